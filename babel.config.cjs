@@ -1,0 +1,10 @@
+const path = require('node:path');
+
+const alias = Object.fromEntries(
+  ['app', 'features', 'shared'].map((layer) => [`@${layer}`, path.join(__dirname, 'src', layer)]),
+);
+
+module.exports = {
+  presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+  plugins: [['module-resolver', { alias }]],
+};

@@ -1,0 +1,4 @@
+export * from './age.js';
+export * from './names.js';
+export * from './person.js';
+export * from './phone.js';

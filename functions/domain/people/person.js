@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { FORMAT_VERSION, lineField, typedDayField } from '../common/index.js';
+import { isMinor } from './age.js';
+import { nameForPublic } from './names.js';
+
+export const POSITIONS = ['F', 'D', 'G'];
+export const HANDS = ['L', 'R'];
+export const CONTACT_VISIBILITIES = ['everyone', 'team', 'nobody'];
+export const THEMES = ['system', 'light', 'dark'];
+
+/** Each has a push toggle in `user.notify`, beside `email`. */
+export const NOTIFICATION_TOPICS = ['schedule', 'lineups', 'games', 'chat', 'money', 'league', 'team'];
+
+export const personNameField = lineField(60);
+
+export const onboardingSchema = z.object({
+  displayName: personNameField,
+  birthDate: typedDayField,
+  city: lineField(60),
+  position: z.enum(POSITIONS),
+  hand: z.enum(HANDS),
+});
+
+/** A `users` document. `fields` has at least id, displayName, birthDate, position and createdAt. */
+export const newUser = (fields) => ({
+  format: FORMAT_VERSION,
+  email: null,
+  phone: null,
+  city: null,
+  hand: null,
+  hideName: false,
+  contactVisibility: 'team',
+  availableForHire: false,
+  parentId: null,
+  guardianIds: [],
+  theme: 'system',
+  notify: Object.fromEntries([...NOTIFICATION_TOPICS, 'email'].map((toggle) => [toggle, true])),
+  ...fields,
+});
+
+/** A dependent has no sign-in of their own. */
+export const hasAccount = (user) => user.parentId === null;
+
+export const profileOf = (user, now) => ({
+  name: nameForPublic(user, now),
+  position: user.position,
+  hand: user.hand,
+});
+
+/** A minor's contacts never reach beyond their teams. */
+export const contactOf = (user, teamIds, now) => ({
+  email: user.email,
+  phone: user.phone,
+  visibility: user.contactVisibility === 'everyone' && isMinor(user, now) ? 'team' : user.contactVisibility,
+  teamIds,
+});

@@ -1,0 +1,37 @@
+import { groupBy, uniq } from 'es-toolkit/array';
+import { mapValues } from 'es-toolkit/object';
+import { isActive, isExternal } from './spot.js';
+
+/**
+ * An account's `access` document, which the security rules and the server both go by.
+ * `spots` are the account's own and its dependents'; `teams` are those spots' teams, by id.
+ */
+export function accessOf({ userId, spots, teams, dependentIds, organizerOf }) {
+  const active = spots.filter(isActive);
+  const byTeam = mapValues(
+    groupBy(active, (spot) => spot.teamId),
+    (teamSpots, teamId) => ({
+      level: teamSpots.every(isExternal) ? 'external' : 'member',
+      // A child's roles do not pass to the parent.
+      roles: teamSpots.find((spot) => spot.userId === userId)?.roles ?? [],
+      spots: Object.fromEntries(teamSpots.map((spot) => [spot.userId, spot.id])),
+      archived: teams[teamId].archived,
+    }),
+  );
+  const memberTeamIds = Object.keys(byTeam).filter((teamId) => byTeam[teamId].level === 'member');
+  return {
+    deleted: false,
+    teams: byTeam,
+    memberTeamIds,
+    spotIds: active.map((spot) => spot.id),
+    dependentIds,
+    organizerOf,
+    leagueIds: uniq([...organizerOf, ...memberTeamIds.flatMap((teamId) => teams[teamId].leagueIds)]),
+  };
+}
+
+/** Stands in for a deleted account's access, since its sign-in token lives on for up to an hour. */
+export const ACCESS_TOMBSTONE = {
+  ...accessOf({ spots: [], dependentIds: [], organizerOf: [] }),
+  deleted: true,
+};

@@ -1,0 +1,5 @@
+export * from './access.js';
+export * from './invite.js';
+export * from './permissions.js';
+export * from './spot.js';
+export * from './team.js';

@@ -1,0 +1,131 @@
+rules_version = '2';
+
+// A client writes a document only when it is that document's one owner. Whatever a group shares
+// is written by the server, so it has no write rule here. What is not allowed below is denied.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function access() {
+      return get(/databases/$(database)/documents/access/$(request.auth.uid)).data;
+    }
+    // Onboarded and not deleted. A deleted account's access grants nothing below either.
+    function isUser() {
+      return request.auth != null && !access().deleted;
+    }
+    function isSelf(userId) {
+      return isUser() && request.auth.uid == userId;
+    }
+    // External players and guardians too.
+    function isOnTeam(teamId) {
+      return request.auth != null && teamId in access().teams;
+    }
+    function isMember(teamId) {
+      return request.auth != null && teamId in access().memberTeamIds;
+    }
+    function hasRole(teamId, roles) {
+      return isOnTeam(teamId) && access().teams[teamId].roles.hasAny(roles);
+    }
+    // The caller's own spot, or a dependent's.
+    function holdsSpot(spotId) {
+      return request.auth != null && spotId in access().spotIds;
+    }
+    function isInLeague(leagueId) {
+      return request.auth != null && leagueId in access().leagueIds;
+    }
+    function organizes(leagueId) {
+      return request.auth != null && leagueId in access().organizerOf;
+    }
+    function changesOnly(keys) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(keys);
+    }
+    function hasExactly(data, keys) {
+      return data.keys().hasAll(keys) && data.keys().hasOnly(keys);
+    }
+    function isText(value, limit) {
+      return value is string && value.size() <= limit;
+    }
+
+    // People
+
+    match /access/{uid} {
+      allow get: if request.auth.uid == uid;
+    }
+
+    match /users/{userId} {
+      function hasValidPreferences(user) {
+        return user.theme in ['system', 'light', 'dark']
+          && hasExactly(user.notify, resource.data.notify.keys())
+          && user.notify.values().hasOnly([true, false]);
+      }
+      allow get: if request.auth.uid == userId || userId in access().dependentIds;
+      // What others can see of a person changes through the server, in one commit with every copy of it.
+      allow update: if isSelf(userId) && changesOnly(['theme', 'notify']) && hasValidPreferences(request.resource.data);
+    }
+
+    match /profiles/{userId} {
+      allow get: if isUser();
+    }
+
+    match /contacts/{userId} {
+      allow get: if isUser() && (
+        request.auth.uid == userId
+        || userId in access().dependentIds
+        || resource.data.visibility == 'everyone'
+        || (resource.data.visibility == 'team' && access().memberTeamIds.hasAny(resource.data.teamIds))
+      );
+    }
+
+    // Teams
+
+    match /teams/{teamId} {
+      allow get: if isUser();
+    }
+
+    match /publicRosters/{teamId} {
+      allow get: if isUser();
+    }
+
+    match /rosters/{teamId} {
+      allow get: if isMember(teamId);
+    }
+
+    match /invites/{inviteId} {
+      allow read: if hasRole(resource.data.teamId, ['admin']);
+    }
+
+    match /joinRequests/{requestId} {
+      allow read: if isSelf(resource.data.askedBy) || hasRole(resource.data.teamId, ['admin']);
+    }
+
+    // Events
+
+    // Games
+
+    // Statistics
+
+    // Leagues
+
+    // Finances
+
+    // Chat and clips
+
+    // Notifications and media
+
+    match /notifications/{notificationId} {
+      allow read: if isSelf(resource.data.userId);
+      allow update: if isSelf(resource.data.userId) && changesOnly(['readAt']) && isText(request.resource.data.readAt, 24);
+    }
+
+    match /media/{storageKey} {
+      function isSmallFile(file) {
+        return hasExactly(file, ['ownerId', 'personal', 'mimeType', 'bytes'])
+          && file.personal is bool
+          && isText(file.mimeType, 100)
+          && file.bytes is bytes
+          && file.bytes.size() <= 900 * 1024;
+      }
+      allow get: if isUser();
+      allow create: if isSelf(request.resource.data.ownerId) && storageKey.size() >= 20 && isSmallFile(request.resource.data);
+      allow delete: if isSelf(resource.data.ownerId);
+    }
+  }
+}

@@ -1,0 +1,5 @@
+import { onboardingActions } from './onboardingActions.js';
+
+export const accounts = {
+  actions: { ...onboardingActions },
+};

@@ -1,0 +1,52 @@
+import { parseOrRefuse, Refusal } from '@rinkday/domain';
+import { readDoc } from './core/index.js';
+import { features } from './features.js';
+
+const actions = new Map(
+  Object.entries(features).flatMap(([featureName, feature]) =>
+    Object.entries(feature.actions ?? {}).map(([name, action]) => [`${featureName}.${name}`, action]),
+  ),
+);
+
+/** Every listener runs even when another fails. Returns their answers by feature. */
+async function announce(context, name, payload) {
+  const answers = {};
+  const failures = [];
+  for (const [featureName, { on }] of Object.entries(features)) {
+    try {
+      if (on?.[name]) answers[featureName] = await on[name](context, payload);
+    } catch (error) {
+      failures.push(error);
+    }
+  }
+  if (failures.length > 1) throw new AggregateError(failures, `Listeners to ${name} failed`);
+  if (failures.length === 1) throw failures[0];
+  return answers;
+}
+
+/** The server without its transport. `services` is { db, auth, mailer, push, sms, clock, appUrl }. */
+export function createServer({ appUrl, ...services }) {
+  function contextFor(caller = { uid: null, token: null, access: null, ip: null }) {
+    const context = {
+      ...services,
+      ...caller,
+      now: services.clock.now(),
+      linkTo: (path) => appUrl().replace(/\/$/, '') + path,
+      announce: (name, payload) => announce(context, name, payload),
+    };
+    return context;
+  }
+
+  /** An action's `caller` is 'onboarded' unless it says 'signedIn' (deleted accounts too) or 'anyone'. */
+  async function runAction(name, input, { token = null, ip = null } = {}) {
+    if (!actions.has(name)) throw new Refusal('refusal.unknownAction');
+    const { schema, caller = 'onboarded', run } = actions.get(name);
+    if (caller !== 'anyone' && !token) throw new Refusal('refusal.signedOut');
+    const cleanInput = parseOrRefuse(schema, input ?? {});
+    const access = token && (await readDoc(services.db.doc(`access/${token.uid}`)));
+    if (caller === 'onboarded' && (!access || access.deleted)) throw new Refusal('refusal.signedOut');
+    return (await run(contextFor({ uid: token?.uid ?? null, token, access, ip }), cleanInput)) ?? null;
+  }
+
+  return { contextFor, runAction };
+}

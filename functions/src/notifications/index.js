@@ -1,0 +1,24 @@
+import { deleteAll, readQuery } from '../core/index.js';
+import { deliverMail, retryMail } from './mailQueue.js';
+
+export { queueMail } from './mailQueue.js';
+export { notify } from './notify.js';
+
+const ownedBy = (db, collection, user) => db.collection(collection).where('userId', '==', user.id);
+
+export const notifications = {
+  triggers: {
+    deliverMail: {
+      onCreated: 'mailQueue/{mailId}',
+      run: (context, { params }) => deliverMail(context, params.mailId),
+    },
+  },
+  on: {
+    upkeep: retryMail,
+    async personDeleted({ db }, { user }) {
+      await deleteAll(ownedBy(db, 'notifications', user));
+      if (user.email) await deleteAll(db.collection('mailQueue').where('mail.to', '==', user.email));
+    },
+    personExported: ({ db }, { user }) => readQuery(ownedBy(db, 'notifications', user)),
+  },
+};

@@ -1,0 +1,116 @@
+import {
+  ACCESS_TOMBSTONE,
+  accessOf,
+  cardForPublic,
+  cardForTeam,
+  contactOf,
+  hasAccount,
+  isActive,
+  profileOf,
+} from '@rinkday/domain';
+import { compact, groupBy, isEqual, keyBy, pick, uniq, uniqBy } from 'es-toolkit';
+import { createDraft } from './draft.js';
+
+const TEAM_FIELDS_THAT_REACH_SPOTS = ['adult', 'archived', 'leagueIds'];
+
+const idsOf = (documents) => documents.map(({ id }) => id);
+const bothSides = (changes) => compact(changes.flatMap(({ before, after }) => [before, after]));
+const forAll = async (items, read) => (await Promise.all(items.map(read))).flat();
+const spotsOf = (draft, userId) => draft.find('memberships', 'userId', '==', userId);
+
+/**
+ * The one way to write `users`, `memberships`, `teams` and a league's `organizerIds`. Whatever follows from
+ * them (access, profiles, contacts, rosters) is worked out again in the same commit, so a removed member
+ * or a hidden name never lingers. `change(draft)` may run more than once.
+ */
+export function changePeople(context, change) {
+  return context.db.runTransaction(async (transaction) => {
+    const draft = createDraft(context.db, transaction);
+    const result = await change(draft);
+    const { spots, userIds, accountIds } = await findAffected(draft);
+    await Promise.all([
+      ...Object.values(groupBy(spots, (spot) => spot.teamId)).map((cards) =>
+        projectCards(context, draft, cards),
+      ),
+      ...userIds.map((userId) => projectPerson(context, draft, userId)),
+      ...accountIds.map((userId) => projectAccess(draft, userId)),
+    ]);
+    draft.flush();
+    return result;
+  });
+}
+
+async function findAffected(draft) {
+  const [users, memberships, teams, leagues] = await Promise.all(
+    ['users', 'memberships', 'teams', 'leagues'].map(draft.changesTo),
+  );
+  const reachingTeams = teams.filter(
+    ({ before, after }) =>
+      before &&
+      after &&
+      !isEqual(pick(before, TEAM_FIELDS_THAT_REACH_SPOTS), pick(after, TEAM_FIELDS_THAT_REACH_SPOTS)),
+  );
+  const spots = uniqBy(
+    [
+      ...memberships.map(({ after }) => after),
+      ...(await forAll(users, ({ id }) => spotsOf(draft, id))),
+      ...(await forAll(reachingTeams, ({ id }) => draft.find('memberships', 'teamId', '==', id))),
+    ],
+    (spot) => spot.id,
+  );
+  const holderIds = [...spots, ...bothSides(memberships)].map((spot) => spot.userId);
+  const userIds = uniq(compact([...idsOf(users), ...holderIds]));
+  const people = compact([...bothSides(users), ...(await forAll(userIds, (id) => draft.get('users', id)))]);
+  const accountIds = uniq([
+    ...userIds,
+    ...people.flatMap((user) => user.guardianIds),
+    ...bothSides(leagues).flatMap((league) => league.organizerIds),
+  ]);
+  return { spots, userIds, accountIds };
+}
+
+async function projectCards({ db, now }, draft, spots) {
+  const team = await draft.get('teams', spots[0].teamId);
+  const users = await Promise.all(spots.map((spot) => spot.userId && draft.get('users', spot.userId)));
+  for (const [collection, cardOf] of Object.entries({ rosters: cardForTeam, publicRosters: cardForPublic })) {
+    const cards = Object.fromEntries(
+      spots.map((spot, index) => [spot.id, cardOf(spot, users[index], team, now)]),
+    );
+    draft.also((transaction) =>
+      transaction.set(db.doc(`${collection}/${team.id}`), { spots: cards }, { merge: true }),
+    );
+  }
+}
+
+async function projectPerson({ now }, draft, id) {
+  const user = await draft.get('users', id);
+  if (!user) {
+    draft.delete('profiles', id);
+    draft.delete('contacts', id);
+    return;
+  }
+  const teamIds = (await spotsOf(draft, id)).filter(isActive).map((spot) => spot.teamId);
+  draft.set('profiles', { id, ...profileOf(user, now) });
+  draft.set('contacts', { id, ...contactOf(user, teamIds, now) });
+}
+
+async function projectAccess(draft, userId) {
+  const user = await draft.get('users', userId);
+  if (!user) return draft.set('access', { id: userId, ...ACCESS_TOMBSTONE });
+  if (!hasAccount(user)) return;
+
+  const [dependents, leagues] = await Promise.all([
+    draft.find('users', 'guardianIds', 'array-contains', userId),
+    draft.find('leagues', 'organizerIds', 'array-contains', userId),
+  ]);
+  const dependentIds = idsOf(dependents);
+  const spots = await forAll([userId, ...dependentIds], (id) => spotsOf(draft, id));
+  const teams = keyBy(
+    await forAll(spots.filter(isActive), (spot) => draft.get('teams', spot.teamId)),
+    (team) => team.id,
+  );
+  draft.set('access', {
+    id: userId,
+    ...accessOf({ userId, spots, teams, dependentIds, organizerOf: idsOf(leagues) }),
+  });
+}

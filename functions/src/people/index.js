@@ -1,0 +1,2 @@
+export { changePeople } from './changePeople.js';
+export { readRoster } from './readRoster.js';

@@ -1,0 +1,129 @@
+import {
+  formatCode,
+  idField,
+  INVITE_DAYS,
+  invitePath,
+  inviteSchema,
+  isActive,
+  Refusal,
+  shiftInstant,
+} from '@rinkday/domain';
+import { z } from 'zod';
+import {
+  limitRate,
+  randomCode,
+  readDoc,
+  requireDoc,
+  requirePermission,
+  requireThat,
+  reviseDoc,
+} from '../core/index.js';
+import { queueMail } from '../notifications/index.js';
+import { t } from './texts.js';
+
+const MAILS_PER_DAY = { limit: 300, minutes: 24 * 60 };
+
+// The dot keeps this id apart from any that a client can choose.
+const teamLinkRef = ({ db }, teamId) => db.doc(`invites/link.${teamId}`);
+
+const expiryFrom = (now) => shiftInstant(now, { days: INVITE_DAYS });
+
+function newInvite({ now, linkTo }, fields) {
+  const code = randomCode();
+  const defaults = { target: null, role: null, spotId: null, expiresAt: null };
+  return {
+    ...defaults,
+    ...fields,
+    code,
+    url: linkTo(invitePath(code)),
+    state: 'pending',
+    usedBy: null,
+    createdAt: now,
+  };
+}
+
+async function mailInvite(context, invite, sendId) {
+  if (invite.channel !== 'email') return;
+  const { name: team } = await readDoc(context.db.doc(`teams/${invite.teamId}`));
+  const role = t(`role.${invite.role ?? 'player'}`);
+  await queueMail(context, ['invite', invite.id, sendId], {
+    to: invite.target,
+    subject: t('inviteSubject', { team }),
+    text: t('inviteBody', { team, role, link: invite.url, code: formatCode(invite.code), days: INVITE_DAYS }),
+  });
+}
+
+/** Creates the invite and mails it. The caller has checked the permission. */
+export async function issueInvite(context, { inviteId, ...fields }) {
+  const { db, now, uid } = context;
+  const { after: invite } = await reviseDoc(db.doc(`invites/${inviteId}`), async (existing) => {
+    if (existing) return requireThat(existing.teamId === fields.teamId);
+    if (fields.spotId) {
+      const spot = await requireDoc(db.doc(`memberships/${fields.spotId}`));
+      requireThat(spot.teamId === fields.teamId);
+      if (spot.userId || !isActive(spot)) throw new Refusal('teams:refusal.spotTaken');
+    }
+    await limitRate(context, ['invite', uid], MAILS_PER_DAY);
+    return newInvite(context, { ...fields, expiresAt: expiryFrom(now) });
+  });
+  if (invite.state === 'pending') await mailInvite(context, invite, inviteId);
+  return invite;
+}
+
+async function reviseInvite(context, inviteId, changes) {
+  const ref = context.db.doc(`invites/${inviteId}`);
+  const { after } = await reviseDoc(ref, (invite) => {
+    requirePermission(context, invite?.teamId, 'manageTeam');
+    if (invite.state === changes.state) return null;
+    if (invite.state !== 'pending') throw new Refusal(`teams:refusal.invite.${invite.state}`);
+    return changes;
+  });
+  return after;
+}
+
+export const inviteActions = {
+  invite: {
+    schema: inviteSchema,
+    run(context, input) {
+      requirePermission(context, input.teamId, 'manageTeam');
+      return issueInvite(context, input);
+    },
+  },
+
+  resendInvite: {
+    schema: z.object({ inviteId: idField, sendId: idField }),
+    async run(context, { inviteId, sendId }) {
+      await limitRate(context, ['invite', context.uid], MAILS_PER_DAY);
+      const invite = await reviseInvite(context, inviteId, { expiresAt: expiryFrom(context.now) });
+      await mailInvite(context, invite, sendId);
+      return invite;
+    },
+  },
+
+  revokeInvite: {
+    schema: z.object({ inviteId: idField }),
+    async run(context, { inviteId }) {
+      await reviseInvite(context, inviteId, { state: 'revoked', target: null });
+    },
+  },
+
+  /** The team's one reusable link. Once closed, it comes back with a new code. */
+  openTeamLink: {
+    schema: z.object({ teamId: idField }),
+    async run(context, { teamId }) {
+      requirePermission(context, teamId, 'manageTeam');
+      const { after } = await reviseDoc(teamLinkRef(context, teamId), (link) =>
+        link?.state === 'pending' ? null : newInvite(context, { teamId, channel: 'link' }),
+      );
+      return after;
+    },
+  },
+
+  closeTeamLink: {
+    schema: z.object({ teamId: idField }),
+    async run(context, { teamId }) {
+      requirePermission(context, teamId, 'manageTeam');
+      await reviseDoc(teamLinkRef(context, teamId), (link) => link && { state: 'revoked' });
+    },
+  },
+};

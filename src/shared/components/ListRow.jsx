@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, size, space } from '../theme/index.js';
+import { Icon } from './Icon.jsx';
+import { Text } from './Text.jsx';
+import { Touchable } from './Touchable.jsx';
+
+/** `trailing` is part of the row's own tap. `actions` are buttons beside it, with taps of their own. */
+export function ListRow({ title, subtitle, icon, leading, trailing, actions, tone = 'ink', ...props }) {
+  const Main = props.onPress ? Touchable : View;
+  const leadsOn = props.onPress && trailing === undefined && !actions;
+  return (
+    <View style={styles.row}>
+      <Main style={styles.main} {...props}>
+        {icon ? <Icon name={icon} tone={tone} /> : leading}
+        <View style={styles.words}>
+          <Text variant="strong" tone={tone} numberOfLines={3}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="caption" tone="muted">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {leadsOn ? <Icon name="chevron-right" tone="muted" /> : trailing}
+      </Main>
+      {actions && <View style={styles.actions}>{actions}</View>}
+    </View>
+  );
+}
+
+/** The whole row is the switch. */
+export function SwitchRow({ value, onChange, ...props }) {
+  const knob = (
+    <View className={value ? 'bg-good' : 'bg-outline'} style={[styles.track, value && styles.trackOn]}>
+      <View className="bg-raised" style={styles.knob} />
+    </View>
+  );
+  return (
+    <ListRow role="switch" aria-checked={value} onPress={() => onChange(!value)} trailing={knob} {...props} />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
+  main: {
+    flex: 1,
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: 10,
+  },
+  words: { flex: 1, gap: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  track: { width: 48, padding: 3, borderRadius: radius.pill },
+  trackOn: { alignItems: 'flex-end' },
+  knob: { width: 22, height: 22, borderRadius: radius.pill },
+});

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { createContext, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '../theme/index.js';
+import { IconButton } from './IconButton.jsx';
+import { Text } from './Text.jsx';
+
+/** Inside the tabs: the buttons that every tab's header ends with. Elsewhere null. */
+export const TabHeaderContext = createContext(null);
+
+export function ScreenHeader({ title, actions }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const tabActions = useContext(TabHeaderContext);
+  const heading =
+    typeof title === 'string' ? (
+      <Text
+        variant={tabActions ? 'display' : 'title'}
+        role="heading"
+        centered={!tabActions}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {title}
+      </Text>
+    ) : (
+      title
+    );
+
+  return (
+    <View style={[styles.header, tabActions && styles.inTab]}>
+      {!tabActions && (
+        <View style={styles.side}>
+          {navigation.canGoBack() && (
+            <IconButton icon="chevron-left" label={t('action.back')} onPress={() => navigation.goBack()} />
+          )}
+        </View>
+      )}
+      <View style={styles.title}>{heading}</View>
+      <View style={styles.side}>
+        {actions}
+        {tabActions}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: size.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+  },
+  inTab: { paddingHorizontal: space.gutter },
+  title: { flex: 1 },
+  side: { minWidth: size.target, flexDirection: 'row', alignItems: 'center' },
+});

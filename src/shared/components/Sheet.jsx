@@ -1,0 +1,86 @@
+import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space, useColors } from '../theme/index.js';
+import { IconButton } from './IconButton.jsx';
+import { Text } from './Text.jsx';
+
+const SLIDE = { duration: 180 };
+
+const Backdrop = (props) => (
+  <BottomSheetBackdrop
+    {...props}
+    accessible={false}
+    accessibilityRole={null}
+    accessibilityLabel={null}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+  />
+);
+const Background = ({ style }) => <View className="bg-raised" style={[style, styles.background]} />;
+const Handle = () => <View style={[styles.handle, { backgroundColor: useColors().outline }]} />;
+
+/**
+ * A bottom sheet, open for as long as it is rendered. `header` replaces the drawn title.
+ * It is for tapping; for typing, use a Dialog.
+ */
+export function Sheet({ title, header, onClose, children }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <Portal>
+      <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          animationConfigs={SLIDE}
+          topInset={insets.top + space.section}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView>
+            <View style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
+              <View style={styles.top}>
+                <View style={styles.fill}>
+                  {header ?? (
+                    <Text variant="title" role="heading">
+                      {title}
+                    </Text>
+                  )}
+                </View>
+                <IconButton icon="close" tone="muted" label={t('action.close')} onPress={onClose} />
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  background: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  handle: { alignSelf: 'center', width: 44, height: 4, marginVertical: space.sm, borderRadius: radius.pill },
+  content: { gap: space.md, paddingHorizontal: space.gutter },
+  top: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
+});

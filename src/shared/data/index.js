@@ -1,0 +1,4 @@
+export { confirmed } from './confirmed.js';
+export { useIsOnline } from './connection.js';
+export { useAction } from './useAction.js';
+export { combineQueries, useLivePages, useLiveQueries, useLiveQuery } from './useLiveQuery.js';

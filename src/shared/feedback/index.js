@@ -1,0 +1,2 @@
+export { askToChoose, askToConfirm } from './questions.js';
+export { copyText, showError, showToast } from './toasts.js';

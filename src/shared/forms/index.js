@@ -1,0 +1,12 @@
+export { ChoiceField, SegmentField } from './ChoiceField.jsx';
+export { DateField, TypedDateField } from './DateField.jsx';
+export { FieldPair, FieldShell, useField } from './FieldShell.jsx';
+export { FormScreen, SubmitButton } from './FormScreen.jsx';
+export { ImageField } from './ImageField.jsx';
+export { SelectField } from './SelectField.jsx';
+export { SwitchField } from './SwitchField.jsx';
+export { EmailField, PasswordField, TextField } from './TextField.jsx';
+export { TimeField } from './TimeField.jsx';
+export { TimeZoneField } from './TimeZoneField.jsx';
+export { useLeaveGuard } from './useLeaveGuard.js';
+export { useSchemaForm } from './useSchemaForm.js';

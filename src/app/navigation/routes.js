@@ -1,0 +1,20 @@
+import { TeamsScreen } from '@features/teams';
+import { features } from '../features.js';
+import { HomeScreen } from '../screens/Home/HomeScreen.jsx';
+import { PlayerScreen } from '../screens/Player/PlayerScreen.jsx';
+import { StartingScreen } from '../screens/Starting/StartingScreen.jsx';
+import { TeamScreen } from '../screens/Team/TeamScreen.jsx';
+
+/** `useBadge` is a hook that gives the number to show on the tab. */
+export const tabs = [
+  { name: 'Home', path: '', icon: 'home-variant-outline', component: HomeScreen },
+  { name: 'Teams', path: 'teams', icon: 'hockey-sticks', component: TeamsScreen },
+];
+
+/** A route exists only in its session `stages`. A stage starts on its first route. */
+export const routes = [
+  { name: 'Starting', path: 'starting', component: StartingScreen, stages: ['loading'] },
+  { name: 'Team', path: 'teams/:teamId', component: TeamScreen },
+  { name: 'Player', path: 'teams/:teamId/players/:spotId', component: PlayerScreen },
+  ...features.flatMap((feature) => feature.routes),
+].map((route) => ({ stages: ['ready'], ...route }));

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { NoTeams } from '@features/teams';
+import { ScreenFrame, ScrollBody, Wordmark } from '@shared/components';
+import { useSession } from '@shared/session';
+
+export function HomeScreen() {
+  const { t } = useTranslation('app');
+  const { user, access } = useSession();
+  const hasTeam = Object.keys(access.teams).length > 0;
+  return (
+    <ScreenFrame title={<Wordmark />}>
+      <ScrollBody>
+        {!hasTeam && <NoTeams title={t('home.welcome', { name: user.displayName.split(' ')[0] })} />}
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}

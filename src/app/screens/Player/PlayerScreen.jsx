@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { SpotHero, SpotMenu, useRoster, useTeam } from '@features/teams';
+import { Missing, QueryView, ScreenFrame, ScrollBody } from '@shared/components';
+import { combineQueries } from '@shared/data';
+
+export function PlayerScreen({ route: { params } }) {
+  const { t } = useTranslation('app');
+  const query = combineQueries([useTeam(params.teamId), useRoster(params.teamId)]);
+  const [team, roster] = query.data ?? [];
+  const spot = roster?.byId[params.spotId];
+
+  return (
+    <ScreenFrame
+      title={t('player.title')}
+      glow={[team?.colorPrimary]}
+      actions={spot && <SpotMenu spot={spot} />}
+    >
+      <QueryView query={query}>
+        {() =>
+          spot ? (
+            <ScrollBody>
+              <SpotHero team={team} spot={spot} />
+            </ScrollBody>
+          ) : (
+            <Missing />
+          )
+        }
+      </QueryView>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { RosterTab, TeamMenu, TeamNotice, TeamTitle, useTeam } from '@features/teams';
+import { QueryView, ScreenFrame, UnderlineTabs } from '@shared/components';
+import { useSession } from '@shared/session';
+
+const TABS = [{ value: 'roster', Content: RosterTab, isFor: () => true }];
+
+export function TeamScreen({ route: { params }, navigation }) {
+  const { t } = useTranslation('app');
+  const { access } = useSession();
+  const teamQuery = useTeam(params.teamId);
+  const team = teamQuery.data;
+  const offered = TABS.filter(({ isFor }) => isFor(access, params.teamId));
+  const { value, Content } = offered.find((tab) => tab.value === params.tab) ?? offered[0];
+
+  return (
+    <ScreenFrame
+      title={team && <TeamTitle team={team} />}
+      glow={[team?.colorPrimary]}
+      actions={team && <TeamMenu team={team} />}
+    >
+      <QueryView query={teamQuery}>
+        {() => (
+          <>
+            {offered.length > 1 && (
+              <UnderlineTabs
+                options={offered.map((tab) => ({ value: tab.value, label: t(`teamTab.${tab.value}`) }))}
+                value={value}
+                onChange={(tab) => navigation.setParams({ tab })}
+              />
+            )}
+            <TeamNotice team={team} />
+            <Content team={team} />
+          </>
+        )}
+      </QueryView>
+    </ScreenFrame>
+  );
+}

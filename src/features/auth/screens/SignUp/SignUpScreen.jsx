@@ -1,0 +1,38 @@
+import { PASSWORD_LENGTH, signUpSchema } from '@rinkday/domain';
+import { useTranslation } from 'react-i18next';
+import { Button, ScreenFrame, ScrollBody } from '@shared/components';
+import { EmailField, PasswordField, SubmitButton, useSchemaForm } from '@shared/forms';
+import { useServices } from '@shared/libs/services.js';
+import { StepHeading } from '../../components/StepHeading.jsx';
+
+export function SignUpScreen({ navigation }) {
+  const { t } = useTranslation('auth');
+  const { auth } = useServices();
+  const form = useSchemaForm({
+    schema: signUpSchema,
+    defaultValues: { email: '', password: '' },
+    onSubmit: auth.signUp,
+  });
+  return (
+    <ScreenFrame footer={<SubmitButton form={form} label={t('next')} />}>
+      <ScrollBody>
+        <StepHeading step="account" />
+        <EmailField
+          form={form}
+          name="email"
+          label={t('email')}
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <PasswordField
+          form={form}
+          name="password"
+          label={t('password')}
+          hint={t('passwordHint', { count: PASSWORD_LENGTH })}
+          autoComplete="new-password"
+          onSubmitEditing={form.submit}
+        />
+        <Button kind="quiet" label={t('haveAccount')} onPress={() => navigation.replace('SignIn')} />
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}

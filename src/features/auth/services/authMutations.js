@@ -1,0 +1,3 @@
+import { useAction } from '@shared/data';
+
+export const useCompleteOnboarding = () => useAction('accounts.completeOnboarding');

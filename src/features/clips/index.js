@@ -1,0 +1,1 @@
+export const clipsFeature = { name: 'clips', strings: {}, routes: [] };

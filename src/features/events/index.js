@@ -1,0 +1,1 @@
+export const eventsFeature = { name: 'events', strings: {}, routes: [] };

@@ -1,0 +1,1 @@
+export const familyFeature = { name: 'family', strings: {}, routes: [] };

@@ -1,0 +1,1 @@
+export const financesFeature = { name: 'finances', strings: {}, routes: [] };

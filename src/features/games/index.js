@@ -1,0 +1,1 @@
+export const gamesFeature = { name: 'games', strings: {}, routes: [] };

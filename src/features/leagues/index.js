@@ -1,0 +1,1 @@
+export const leaguesFeature = { name: 'leagues', strings: {}, routes: [] };

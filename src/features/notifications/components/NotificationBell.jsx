@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@shared/components';
+import { useUnreadNotifications } from '../services/notificationQueries.js';
+
+export function NotificationBell() {
+  const { t } = useTranslation('notifications');
+  const navigation = useNavigation();
+  const count = useUnreadNotifications().data?.length ?? 0;
+  return (
+    <IconButton
+      icon="bell-outline"
+      label={t('bell', { count })}
+      count={count}
+      onPress={() => navigation.navigate('Notifications')}
+    />
+  );
+}

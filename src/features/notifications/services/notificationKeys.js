@@ -1,0 +1,5 @@
+export const notificationKeys = {
+  latest: () => ['notifications', 'latest'],
+  unread: () => ['notifications', 'unread'],
+  permission: () => ['notifications', 'permission'],
+};

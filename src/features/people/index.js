@@ -1,0 +1,1 @@
+export const peopleFeature = { name: 'people', strings: {}, routes: [] };

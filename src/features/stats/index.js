@@ -1,0 +1,1 @@
+export const statsFeature = { name: 'stats', strings: {}, routes: [] };

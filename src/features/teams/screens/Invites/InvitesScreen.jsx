@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { BlankSlate, LongList, QueryView, ScreenFrame } from '@shared/components';
+import { TeamGate } from '../../components/TeamGate.jsx';
+import { useInvites } from '../../services/teamQueries.js';
+import { InviteRow } from './components/InviteRow.jsx';
+
+export function InvitesScreen({ route: { params }, navigation }) {
+  const { t } = useTranslation('teams');
+  const invites = useInvites(params.teamId);
+  const action = { label: t('invite.new'), onPress: () => navigation.popTo('NewInvite', params) };
+  const empty = (
+    <BlankSlate
+      icon="email-outline"
+      title={t('invite.emptyTitle')}
+      text={t('invite.emptyText')}
+      action={action}
+    />
+  );
+
+  return (
+    <TeamGate teamId={params.teamId} permission="manageTeam" title={t('invite.pending')}>
+      {(team) => (
+        <ScreenFrame title={t('invite.pending')} glow={[team.colorPrimary]}>
+          <QueryView query={invites} empty={empty}>
+            {(pending) => (
+              <LongList data={pending} renderRow={(invite) => <InviteRow team={team} invite={invite} />} />
+            )}
+          </QueryView>
+        </ScreenFrame>
+      )}
+    </TeamGate>
+  );
+}

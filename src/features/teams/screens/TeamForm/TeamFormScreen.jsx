@@ -1,0 +1,47 @@
+import { CURRENCY_DECIMALS, TEAM_COLORS } from '@rinkday/domain';
+import { getLocales } from 'expo-localization';
+import { useTranslation } from 'react-i18next';
+import { useGoBack, useNewId } from '@shared/hooks';
+import { deviceTimeZone } from '@shared/libs/formatTime.js';
+import { TeamGate } from '../../components/TeamGate.jsx';
+import { useCreateTeam, useUpdateTeam } from '../../services/teamMutations.js';
+import { TeamForm } from './components/TeamForm.jsx';
+
+function blankTeam(id) {
+  const [{ currencyCode }] = getLocales();
+  return {
+    id,
+    name: '',
+    abbr: '',
+    colorPrimary: TEAM_COLORS.blue,
+    colorSecondary: null,
+    logoKey: null,
+    currency: currencyCode in CURRENCY_DECIMALS ? currencyCode : 'USD',
+    timeZone: deviceTimeZone(),
+    adult: false,
+  };
+}
+
+export function NewTeamScreen({ navigation }) {
+  const { t } = useTranslation('teams');
+  return (
+    <TeamForm
+      title={t('form.newTitle')}
+      submitLabel={t('form.submit')}
+      team={blankTeam(useNewId())}
+      onSubmit={useCreateTeam().run}
+      onDone={({ teamId }) => navigation.replace('Team', { teamId })}
+    />
+  );
+}
+
+export function EditTeamScreen({ route }) {
+  const { t } = useTranslation('teams');
+  const { run } = useUpdateTeam();
+  const goBack = useGoBack();
+  return (
+    <TeamGate teamId={route.params.teamId} permission="manageTeam" title={t('form.editTitle')}>
+      {(team) => <TeamForm title={t('form.editTitle')} team={team} onSubmit={run} onDone={goBack} />}
+    </TeamGate>
+  );
+}

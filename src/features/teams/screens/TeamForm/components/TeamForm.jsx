@@ -1,0 +1,81 @@
+import { CURRENCY_DECIMALS, suggestAbbr, teamSchema } from '@rinkday/domain';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Crest } from '@shared/components';
+import {
+  FormScreen,
+  ImageField,
+  SelectField,
+  SwitchField,
+  TextField,
+  TimeZoneField,
+  useSchemaForm,
+} from '@shared/forms';
+import { ColorField } from './ColorField.jsx';
+
+const LOGO_PIXELS = 256;
+const CURRENCIES = Object.keys(CURRENCY_DECIMALS).map((value) => ({ value, label: value }));
+
+function CrestPreview({ control }) {
+  const team = useWatch({ control });
+  return (
+    <View style={styles.preview}>
+      <Crest team={{ ...team, abbr: team.abbr.toUpperCase() }} size={88} />
+    </View>
+  );
+}
+
+export function TeamForm({ team, onSubmit, onDone, ...screen }) {
+  const { t } = useTranslation('teams');
+  const form = useSchemaForm({
+    schema: teamSchema,
+    defaultValues: { ...team, teamId: team.id },
+    onSubmit,
+    onDone,
+  });
+  const color = useWatch({ control: form.control, name: 'colorPrimary' });
+
+  function followName(name) {
+    if (!team.abbr && !form.getFieldState('abbr').isTouched)
+      form.setValue('abbr', suggestAbbr(name), { shouldValidate: Boolean(name.trim()) });
+  }
+
+  return (
+    <FormScreen form={form} glow={[color]} {...screen}>
+      <CrestPreview control={form.control} />
+      <TextField
+        form={form}
+        name="name"
+        label={t('form.name')}
+        autoCapitalize="words"
+        onChangeText={followName}
+      />
+      <TextField
+        form={form}
+        name="abbr"
+        label={t('form.abbr')}
+        hint={t('form.abbrHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <ColorField form={form} name="colorPrimary" label={t('form.colorPrimary')} />
+      <ColorField form={form} name="colorSecondary" label={t('form.colorSecondary')} optional />
+      <ImageField form={form} name="logoKey" label={t('form.logo')} longEdge={LOGO_PIXELS} format="png" />
+      <SelectField
+        form={form}
+        name="currency"
+        label={t('form.currency')}
+        options={CURRENCIES}
+        disabled={team.currencyLocked}
+        hint={team.currencyLocked ? t('refusal.currencyLocked') : null}
+      />
+      <TimeZoneField form={form} name="timeZone" label={t('form.timeZone')} hint={t('form.timeZoneHint')} />
+      <SwitchField form={form} name="adult" label={t('form.adult')} hint={t('form.adultHint')} />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { alignItems: 'center' },
+});

@@ -1,0 +1,1 @@
+export const transferFeature = { name: 'transfer', strings: {}, routes: [] };

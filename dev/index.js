@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { createURL } from 'expo-linking';
+import { browserLocalPersistence, connectAuthEmulator, getReactNativePersistence } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import { Platform } from 'react-native';
+import { App } from '@app/App.js';
+import { deviceServices } from '@app/deviceServices.js';
+import { connectFirebase, createFirebaseServices } from '@shared/adapters/firebaseServices.js';
+import { i18n } from '@shared/libs/i18n.js';
+import { portsFrom, PROJECT_ID } from './ports.js';
+import { browserServices } from './standIns/browserServices.js';
+import { browserShelf, createLocalMediaStore, phoneShelf } from './standIns/localMediaStore.js';
+import { silentPush } from './standIns/silentPush.js';
+
+const inBrowser = Platform.OS === 'web';
+const [, host, appPort] = createURL('/').match(/\/\/([^:/]+):(\d+)/);
+const ports = portsFrom(appPort);
+
+const firebase = connectFirebase(
+  { apiKey: 'unused', projectId: PROJECT_ID },
+  inBrowser ? browserLocalPersistence : getReactNativePersistence(AsyncStorage),
+);
+connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+connectFirestoreEmulator(firebase.db, host, ports.firestore);
+connectFunctionsEmulator(firebase.functions, host, ports.functions);
+
+const device = { ...deviceServices, ...(inBrowser && browserServices) };
+const services = {
+  ...device,
+  ...createFirebaseServices(firebase),
+  push: silentPush,
+  media: createLocalMediaStore({ ...device, shelf: inBrowser ? browserShelf : phoneShelf }),
+  crashReporter: { report() {} },
+  serverSendsSms: true,
+};
+
+i18n.on('missingKey', (_languages, namespace, key) => console.error(`No text for ${namespace}:${key}`));
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,5 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const withStyles = require('../metro.styles.cjs');
+
+module.exports = withStyles({ ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] });

@@ -1,0 +1,25 @@
+import { createLocalServer } from '../backend/localServer.js';
+import { seedPeople } from './people.js';
+import { seedTeams } from './teams.js';
+
+// Each step acts through the server's own actions, and adds what it made to the club for the next.
+const STEPS = [seedPeople, seedTeams];
+
+export async function seedClub(server) {
+  const club = {};
+  for (const step of STEPS) Object.assign(club, await step(server, club));
+  return club;
+}
+
+/** Seeds the demo club, unless there are accounts already. */
+export async function seedOnce() {
+  const server = createLocalServer();
+  try {
+    const { users } = await server.auth.listUsers(1);
+    if (users.length > 0) return;
+    console.log('Seeding the demo club…');
+    await seedClub(server);
+  } finally {
+    await server.close();
+  }
+}

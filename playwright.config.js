@@ -1,0 +1,42 @@
+import { defineConfig } from '@playwright/test';
+import { fromRoot } from './dev/backend/paths.js';
+import { requireProgram } from './dev/backend/preflight.js';
+
+const port = Number(process.env.RINKDAY_PORT);
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  outputDir: fromRoot('.local/playwright'),
+  globalTeardown: fromRoot('test/e2e/support/checkIndexes.js'),
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  webServer: {
+    command: `sirv dev/dist --single --quiet --etag --host 127.0.0.1 --port ${port}`,
+    cwd: fromRoot(),
+    port,
+  },
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    colorScheme: 'dark',
+    locale: 'en-GB',
+    timezoneId: 'America/Toronto',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? requireProgram('chromium'),
+      // No name but localhost resolves: Firestore probes google.com after a transport error.
+      args: [
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+        '--no-proxy-server',
+        '--disable-quic',
+        '--disable-gpu',
+      ],
+    },
+  },
+});

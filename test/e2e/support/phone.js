@@ -1,0 +1,54 @@
+import { expect } from '@playwright/test';
+import { TEST_PASSWORD } from '../../../dev/backend/localServer.js';
+
+const isBackend = ({ protocol, port }) => protocol === 'http:' && port !== process.env.RINKDAY_PORT;
+
+/** A page with the few verbs that the tests speak in. Names match whole, and only what is in view counts. */
+export function phoneOf(page) {
+  const role = (kind, name) => page.getByRole(kind, { name, exact: true });
+  const phone = {
+    page,
+    role,
+    button: (name) => role('button', name),
+    text: (text) =>
+      page.getByText(text, { exact: true }).and(page.locator(':visible:not([aria-hidden="true"] *)')),
+    // A dialog or a sheet is drawn last, so the last match is the one on top.
+    tap: (name, kind = 'button') => role(kind, name).last().click(),
+    type: (label, text) => role('textbox', label).last().fill(text),
+    setOffline: (isOffline) => page.context().setOffline(isOffline),
+    standIns: () => page.evaluate(() => globalThis.standIns),
+    setStandIns: (controls) =>
+      page.evaluate((changes) => void Object.assign(globalThis.standIns, changes), controls),
+
+    /** Wi-Fi that leads nowhere: the phone has a network and can reload the app, but the backend never answers. */
+    setServerReachable: (isReachable) =>
+      isReachable
+        ? page.context().unroute(isBackend)
+        : page.context().route(isBackend, (route) => route.abort()),
+
+    async pickFile(buttonName, file) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), phone.tap(buttonName)]);
+      await chooser.setFiles(file);
+    },
+
+    async signIn({ email }) {
+      await phone.tap('Sign in');
+      await phone.type('E-mail', email);
+      await phone.type('Password', TEST_PASSWORD);
+      await phone.tap('Sign in');
+      await expect(page.getByRole('tab', { name: 'Home', includeHidden: true })).toBeAttached();
+    },
+
+    async signUp({ email, displayName, birthDate = '14 March 1988' }) {
+      await phone.tap('Create account');
+      await phone.type('E-mail', email);
+      await phone.type('Password', TEST_PASSWORD);
+      await phone.tap('Continue');
+      await phone.type('Full name', displayName);
+      await phone.type('Birth date', birthDate);
+      await phone.type('City', 'Northtown');
+      await phone.tap('Hit the ice');
+    },
+  };
+  return phone;
+}

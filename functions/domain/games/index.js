@@ -1,1 +1,2 @@
-export {};
+export * from './game.js';
+export * from './gameRules.js';

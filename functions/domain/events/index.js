@@ -1,1 +1,4 @@
-export {};
+export * from './attendance.js';
+export * from './event.js';
+export * from './lineup.js';
+export * from './recurrence.js';

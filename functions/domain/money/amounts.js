@@ -1,0 +1,53 @@
+import { groupBy } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
+import { sumBy } from 'es-toolkit/math';
+import { z } from 'zod';
+import { idField } from '../common/index.js';
+import { CURRENCY_DECIMALS } from '../teams/index.js';
+
+export const AMOUNT_LIMIT = 999_999_999;
+
+/** An amount travels with the currency that it was typed in, which the server holds against the team's. */
+export const teamAmountSchema = z.object({
+  teamId: idField,
+  currency: z.enum(Object.keys(CURRENCY_DECIMALS)),
+  amountMinor: z.int().min(1).max(AMOUNT_LIMIT),
+});
+
+const inMajorUnits = (amountMinor, currency) => amountMinor / 10 ** CURRENCY_DECIMALS[currency];
+
+/** "1250.00" in every locale: for banks, files and form fields. */
+export const plainAmount = (amountMinor, currency) =>
+  inMajorUnits(amountMinor, currency).toFixed(CURRENCY_DECIMALS[currency]);
+
+// Making a formatter is slow on Hermes, and a list shows many amounts.
+const formatterFor = memoize(
+  ([currency, locale]) =>
+    new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: CURRENCY_DECIMALS[currency],
+      maximumFractionDigits: CURRENCY_DECIMALS[currency],
+    }),
+  { getCacheKey: String },
+);
+
+/** "€1,250.00": for people. */
+export const formatAmount = (amountMinor, currency, locale = 'en') =>
+  formatterFor([currency, locale]).format(inMajorUnits(amountMinor, currency));
+
+/** Shares that add up to the total. The first ones carry what does not divide. */
+export const splitAmount = (totalMinor, count) =>
+  Array.from(
+    { length: count },
+    (_, index) => Math.floor(totalMinor / count) + (index < totalMinor % count ? 1 : 0),
+  );
+
+/** The sum of items in one currency. */
+export const sumAmounts = (items) => sumBy(items, (item) => item.amountMinor);
+
+/** One `{ currency, amountMinor }` for each currency among the items. */
+export const totalsByCurrency = (items) =>
+  Object.entries(groupBy(items, (item) => item.currency))
+    .map(([currency, group]) => ({ currency, amountMinor: sumAmounts(group) }))
+    .sort((a, b) => a.currency.localeCompare(b.currency));

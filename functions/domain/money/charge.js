@@ -1,0 +1,73 @@
+import { uniq } from 'es-toolkit/array';
+import { z } from 'zod';
+import {
+  dayField,
+  dayOf,
+  FORMAT_VERSION,
+  idField,
+  lineField,
+  optionalField,
+  problem,
+  shiftDay,
+} from '../common/index.js';
+import { ROSTER_LIMIT } from '../teams/index.js';
+import { splitAmount, teamAmountSchema } from './amounts.js';
+
+export const PAYMENT_METHODS = ['qr', 'card', 'cash'];
+export const CHARGES_PER_PAYMENT = 100;
+
+const USUAL_DAYS_TO_PAY = 14;
+
+const idListField = (limit) => z.array(idField).min(1).max(limit).overwrite(uniq);
+
+/** With `split`, the amount is a total that the spots share. Otherwise each of them owes it. */
+export const chargeSchema = teamAmountSchema
+  .extend({
+    billId: idField,
+    title: lineField(60),
+    priceItemId: optionalField(idField),
+    split: z.boolean().default(false),
+    spotIds: idListField(ROSTER_LIMIT),
+    dueDate: dayField,
+  })
+  .refine(({ split, amountMinor, spotIds }) => !split || amountMinor >= spotIds.length, {
+    path: ['amountMinor'],
+    error: problem('finances:problem.tooSmallToSplit'),
+  });
+
+export const chargeRefsSchema = z.object({ teamId: idField, chargeIds: idListField(CHARGES_PER_PAYMENT) });
+
+export const paymentReportSchema = chargeRefsSchema.extend({ method: z.enum(PAYMENT_METHODS) });
+
+export const paymentSchema = paymentReportSchema.extend({ paymentId: idField });
+
+/** What each of a bill's spots owes, in their order. */
+export const sharesOfBill = ({ amountMinor, split, spotIds }) =>
+  split ? splitAmount(amountMinor, spotIds.length) : spotIds.map(() => amountMinor);
+
+export const usualDueDate = (team, now) => shiftDay(dayOf(now, team.timeZone), { days: USUAL_DAYS_TO_PAY });
+
+/** `reportedMethod` is the member's word that they have paid. `entryId` is the payment in the ledger. */
+export const UNPAID = {
+  status: 'open',
+  method: null,
+  paidAt: null,
+  closedAt: null,
+  reportedMethod: null,
+  entryId: null,
+};
+
+/** A `charges` document. `fields` has teamId, spotId, title, amountMinor, currency, dueDate and number. */
+export const newCharge = (fields) => ({ format: FORMAT_VERSION, priceItemId: null, ...UNPAID, ...fields });
+
+/** The status, with 'open' told apart into 'reported', 'overdue' and 'open'. */
+export function chargeStanding({ status, reportedMethod, dueDate }, today) {
+  if (status !== 'open') return status;
+  if (reportedMethod) return 'reported';
+  return dueDate < today ? 'overdue' : 'open';
+}
+
+/** Open, and nobody has said that it is paid. */
+export const awaitsPayment = (charge) => charge.status === 'open' && !charge.reportedMethod;
+
+export const byDueDate = (a, b) => a.dueDate.localeCompare(b.dueDate) || a.number - b.number;

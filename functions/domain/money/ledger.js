@@ -1,0 +1,75 @@
+import { pickBy } from 'es-toolkit/object';
+import { z } from 'zod';
+import { dayField, FORMAT_VERSION, idField, lineField, optionalField, shiftDay } from '../common/index.js';
+import { teamAmountSchema } from './amounts.js';
+
+/** What a treasurer can choose. The payment of a charge has the category 'charges'. */
+export const LEDGER_CATEGORIES = {
+  expense: ['ice', 'referees', 'leagueFees', 'equipment', 'travel', 'social', 'other'],
+  income: ['sponsors', 'fundraising', 'openingBalance', 'other'],
+};
+
+export const ledgerEntrySchema = teamAmountSchema
+  .extend({
+    entryId: idField,
+    type: z.enum(Object.keys(LEDGER_CATEGORIES)),
+    category: z.string(),
+    date: dayField,
+    note: optionalField(lineField(120)),
+  })
+  .refine(({ type, category }) => LEDGER_CATEGORIES[type].includes(category), { path: ['category'] });
+
+/** A `ledgerEntries` document. `fields` has teamId, type, amountMinor, category, date and createdAt. */
+export const newLedgerEntry = (fields) => ({
+  format: FORMAT_VERSION,
+  note: null,
+  chargeId: null,
+  spotId: null,
+  method: null,
+  reversalOf: null,
+  reversed: false,
+  ...fields,
+});
+
+export const signedAmount = ({ type, amountMinor }) => (type === 'income' ? amountMinor : -amountMinor);
+
+const OPPOSITE = { income: 'expense', expense: 'income' };
+
+/** The entry that cancels another. It has the same date, so that the month still adds up. */
+export const reversalFor = (entry) => ({ ...entry, type: OPPOSITE[entry.type], reversalOf: entry.id });
+
+/** A `kitties` document: the running totals of a team's ledger, and in `owed`, of each spot's open charges. */
+export const EMPTY_KITTY = { balanceMinor: 0, months: {}, owed: {}, lastChargeNumber: 1000, revision: 0 };
+
+const QUIET_MONTH = { income: 0, expense: 0 };
+
+export const ledgerMonthOf = (day) => day.slice(0, 7);
+
+export function kittyWithEntry(kitty, entry) {
+  const month = ledgerMonthOf(entry.date);
+  const totals = kitty.months[month] ?? QUIET_MONTH;
+  // A reversed expense is no income: it comes off the month's expenses.
+  const [type, change] = entry.reversalOf
+    ? [OPPOSITE[entry.type], -entry.amountMinor]
+    : [entry.type, entry.amountMinor];
+  return {
+    ...kitty,
+    balanceMinor: kitty.balanceMinor + signedAmount(entry),
+    months: { ...kitty.months, [month]: { ...totals, [type]: totals[type] + change } },
+  };
+}
+
+const owedOn = (charge) => (charge?.status === 'open' ? charge.amountMinor : 0);
+
+/** `before` is null for a new charge. */
+export function kittyWithCharge(kitty, before, after) {
+  const amountMinor = (kitty.owed[after.spotId] ?? 0) - owedOn(before) + owedOn(after);
+  return { ...kitty, owed: pickBy({ ...kitty.owed, [after.spotId]: amountMinor }, Boolean) };
+}
+
+/** `{ month, income, expense }` for the `count` months that end with today's. */
+export const recentMonths = (kitty, today, count) =>
+  Array.from({ length: count }, (_, index) => {
+    const month = ledgerMonthOf(shiftDay(today, { months: index + 1 - count }));
+    return { month, ...(kitty.months[month] ?? QUIET_MONTH) };
+  });

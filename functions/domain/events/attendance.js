@@ -1,11 +1,19 @@
 import { countBy, sortBy } from 'es-toolkit/array';
-import { Refusal } from '../common/index.js';
+import { z } from 'zod';
+import { idField, lineField, optionalField, Refusal } from '../common/index.js';
 import { isActive, isExternal, isGoalie } from '../teams/index.js';
 import { isCancelled, underWayAt } from './event.js';
 
 // `event.answers` maps a spot's id to { state, position, turn, updatedAt }. A spot with no entry is pending.
 
 export const ANSWER_STATES = ['in', 'waiting', 'out', 'pending'];
+
+export const answerSchema = z.object({
+  eventId: idField,
+  spotId: idField,
+  state: z.enum(ANSWER_STATES),
+  note: optionalField(lineField(140)),
+});
 
 export const answerOf = (event, spotId) => event.answers[spotId]?.state ?? 'pending';
 

@@ -1,4 +1,5 @@
 export * from './attendance.js';
 export * from './event.js';
+export * from './eventForm.js';
 export * from './lineup.js';
 export * from './recurrence.js';

@@ -1,0 +1,88 @@
+import { hasGame, newEvent, shiftInstant, signUpsCloseAt } from '@rinkday/domain';
+import { isEqual, keyBy, omit, pick, pickBy } from 'es-toolkit';
+import { hashedId, readByIds, readWhereIn, wasCreated } from '../core/index.js';
+import { notifyOfEvents } from './notifyOfEvents.js';
+import { stageGames } from './stageGames.js';
+
+const SHARED_WITH_OPPONENT = ['start', 'end', 'timeTbd', 'rink', 'status'];
+const REMINDER_HOURS = [24, 2];
+
+const changedFields = ({ before, after }) => pickBy(after, (value, field) => !isEqual(value, before[field]));
+const isRealChange = (change) => Object.keys(changedFields(change)).length > 0;
+const changeOf = (event, fields) => ({ before: event, after: newEvent({ ...event, ...fields }) });
+
+/** A day before sign-ups close, or two hours before for an event that is made or moved at short notice. */
+const reminderTime = (event, now) =>
+  REMINDER_HOURS.map((hours) => shiftInstant(signUpsCloseAt(event), { hours: -hours })).find(
+    (instant) => instant > now,
+  ) ?? null;
+
+async function planCreations({ db, now }, fieldsList) {
+  const ids = fieldsList.map(({ id }) => id);
+  const existing = new Set((await readByIds(db.collection('events'), ids)).map(({ id }) => id));
+  return fieldsList
+    .filter(({ id }) => !existing.has(id))
+    .map((fields) => {
+      const event = newEvent(fields);
+      const gameId = event.gameId ?? (hasGame(event) ? hashedId('game', event.id) : null);
+      return { before: null, after: { ...event, gameId, remindAt: reminderTime(event, now) } };
+    });
+}
+
+/** Two teams that agreed on a game each have an event for it, and both move as one. */
+async function planForOpponents({ db }, edits) {
+  const agreed = edits.filter(({ before }) => before.opponentTeamId && !before.seasonId);
+  const byGame = keyBy(agreed, ({ before }) => before.gameId);
+  const bothSides = await readWhereIn(db.collection('events'), 'gameId', Object.keys(byGame));
+  return bothSides
+    .filter((event) => !agreed.some(({ before }) => before.id === event.id))
+    .map((event) => changeOf(event, pick(byGame[event.gameId].after, SHARED_WITH_OPPONENT)))
+    .filter(isRealChange);
+}
+
+async function planEdits(context, { edit, cancel, restore }) {
+  const asked = [
+    ...edit.map(({ event, ...fields }) => changeOf(event, fields)),
+    ...cancel.map((event) => changeOf(event, { status: 'cancelled' })),
+    ...restore.map((event) => changeOf(event, { status: 'scheduled' })),
+  ].filter(isRealChange);
+
+  return [...asked, ...(await planForOpponents(context, asked))].map(({ before, after }) => {
+    const isDueAsBefore = signUpsCloseAt(before) === signUpsCloseAt(after) && before.status === after.status;
+    const remindAt = isDueAsBefore ? before.remindAt : reminderTime(after, context.now);
+    return { before, after: { ...after, remindAt, revision: before.revision + 1 } };
+  });
+}
+
+/**
+ * The one way to schedule. Adds the writes to `writer`, a batch or a transaction, and resolves to the
+ * changes as `{ before, after }`, for `notifyOfEvents` once they are committed. Sign-ups stay as they are.
+ *
+ * - `create`: fields for `newEvent`. An id that exists is skipped.
+ * - `edit`: each `{ event, ...fields }`, with the stored event. One that changes nothing is skipped.
+ * - `cancel`, `restore`: stored events.
+ *
+ * Outside a season, the game and the opponent's event are made and kept in step too.
+ */
+export async function stageEvents(context, writer, { create = [], edit = [], cancel = [], restore = [] }) {
+  const changes = [
+    ...(await planCreations(context, create)),
+    ...(await planEdits(context, { edit, cancel, restore })),
+  ];
+  await stageGames(context, writer, changes);
+  for (const change of changes) {
+    const ref = context.db.doc(`events/${change.after.id}`);
+    if (change.before) writer.update(ref, changedFields(change));
+    else writer.create(ref, omit(change.after, ['id']));
+  }
+  return changes;
+}
+
+/** Does what `stageEvents` describes in one commit, and tells the teams. */
+export async function changeEvents(context, plan) {
+  const batch = context.db.batch();
+  const changes = await stageEvents(context, batch, plan);
+  if (!(await wasCreated(batch.commit()))) return [];
+  await notifyOfEvents(context, changes);
+  return changes;
+}

@@ -1,0 +1,47 @@
+import { answerOf, dropoutIds, idField, lineupField, Refusal } from '@rinkday/domain';
+import { isEqual } from 'es-toolkit';
+import { z } from 'zod';
+import { requireFound } from '../core/index.js';
+import { readRoster } from '../people/index.js';
+import { requireEvent, requireScheduled } from './eventChecks.js';
+import { notifyOfEvent } from './notifyOfEvents.js';
+
+const lineupSchema = z.object({ eventId: idField, lineup: lineupField });
+
+const draftRef = ({ db }, event) => db.doc(`teams/${event.teamId}/lineupDrafts/${event.id}`);
+
+export const lineupActions = {
+  saveLineup: {
+    schema: lineupSchema,
+    async run(context, { eventId, lineup }) {
+      const event = await requireEvent(context, eventId, 'editLineup');
+      const roster = await readRoster(context, event.teamId);
+      Object.values(lineup).forEach((spotId) => requireFound(roster.find(({ id }) => id === spotId)));
+      await draftRef(context, event).set({ lineup });
+    },
+  },
+
+  publishLineup: {
+    schema: lineupSchema,
+    async run(context, { eventId, lineup }) {
+      const { db, now } = context;
+      const event = requireScheduled(await requireEvent(context, eventId, 'manageEvents'));
+      if (Object.keys(lineup).length === 0) throw new Refusal('events:refusal.emptyLineup');
+      if (dropoutIds(lineup, event).length > 0) throw new Refusal('events:refusal.dropoutInLineup');
+
+      await db
+        .batch()
+        .update(db.doc(`events/${eventId}`), { lineup, lineupPublishedAt: now })
+        .delete(draftRef(context, event))
+        .commit();
+      if (isEqual(lineup, event.lineup) || event.end <= now) return;
+      const concerns = (spot) => answerOf(event, spot.id) === 'in';
+      await notifyOfEvent(context, event, {
+        kind: 'lineupPublished',
+        topic: 'lineups',
+        key: [now, lineup],
+        concerns,
+      });
+    },
+  },
+};

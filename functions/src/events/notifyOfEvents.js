@@ -1,0 +1,93 @@
+import {
+  answerOf,
+  eventName,
+  inZone,
+  isActive,
+  isCancelled,
+  isExternal,
+  spotIsGranted,
+} from '@rinkday/domain';
+import { groupBy, isEqual, pick, sortBy } from 'es-toolkit';
+import { readDoc } from '../core/index.js';
+import { notify } from '../notifications/index.js';
+import { readRoster } from '../people/index.js';
+import { t } from './texts.js';
+
+// News that must reach a closed app.
+const MAILED = [
+  'eventMoved',
+  'eventCancelled',
+  'eventRestored',
+  'admitted',
+  'calledUp',
+  'lineupPublished',
+  'answerWanted',
+  'gameRequested',
+];
+const WHEN_AND_WHERE = ['start', 'end', 'timeTbd', 'rink'];
+
+function describe(event) {
+  const start = inZone(event.start, event.timeZone).setLocale('en-US');
+  const when = { day: start.toFormat('ccc d LLL'), time: start.toFormat('HH:mm') };
+  return {
+    event: eventName(event, t),
+    when: t(event.timeTbd ? 'dayOnly' : 'dayAndTime', when),
+    where: event.rink ? t('where', { rink: event.rink }) : '',
+    opponent: event.opponentName,
+  };
+}
+
+/** Tells those of the event's team for whom `concerns(spot)` holds. `kind` also names the text. */
+export async function notifyOfEvent(context, event, { kind, concerns, key, count = 1, ...options }) {
+  const [team, roster] = await Promise.all([
+    readDoc(context.db.doc(`teams/${event.teamId}`)),
+    readRoster(context, event.teamId),
+  ]);
+  await notify(context, {
+    key: [kind, event.id, event.teamId, ...key],
+    userIds: roster.filter((spot) => isActive(spot) && concerns(spot)).map((spot) => spot.userId),
+    topic: 'schedule',
+    kind,
+    refId: event.id,
+    text: t(kind, { ...describe(event), team: team.name, count }),
+    link: count === 1 ? `/events/${event.id}` : '/calendar',
+    byMail: MAILED.includes(kind),
+    ...options,
+  });
+}
+
+export const managesEvents = (spot) => spotIsGranted(spot, 'manageEvents');
+
+function kindOf({ before, after }) {
+  if (isCancelled(after)) return before && !isCancelled(before) ? 'eventCancelled' : null;
+  if (!before) return 'eventCreated';
+  if (isCancelled(before)) return 'eventRestored';
+  return isEqual(pick(before, WHEN_AND_WHERE), pick(after, WHEN_AND_WHERE)) ? null : 'eventMoved';
+}
+
+const countsOn = (event, spot) => ['in', 'waiting'].includes(answerOf(event, spot.id));
+const sees = (event, spot) => !isExternal(spot) || event.externalSpotIds.includes(spot.id);
+
+/** Tells each team of what `stageEvents` changed: one notification for each kind of change, none for the past. */
+export async function notifyOfEvents(context, changes) {
+  const isAhead = (event) => event?.end > context.now;
+  const news = changes.filter((change) => kindOf(change) && [change.before, change.after].some(isAhead));
+  const groups = Object.values(groupBy(news, (change) => `${change.after.teamId} ${kindOf(change)}`));
+
+  await Promise.all(
+    groups.map((group) => {
+      const kind = kindOf(group[0]);
+      const events = sortBy(
+        group.map(({ after }) => after),
+        ['start'],
+      );
+      const hears = kind === 'eventCancelled' ? countsOn : sees;
+      return notifyOfEvent(context, events[0], {
+        kind,
+        key: [events[0].revision],
+        count: events.length,
+        concerns: (spot) => events.some((event) => hears(event, spot)),
+      });
+    }),
+  );
+}

@@ -1,0 +1,69 @@
+import {
+  answerSchema,
+  can,
+  idField,
+  isActive,
+  isAskedTo,
+  isExternal,
+  playingPosition,
+  Refusal,
+  ROSTER_LIMIT,
+  signUpsCloseAt,
+  withAnswer,
+} from '@rinkday/domain';
+import { difference, omit, uniq } from 'es-toolkit';
+import { z } from 'zod';
+import { requireDoc, requireFound, requirePermission, requireThat } from '../core/index.js';
+import { readRoster } from '../people/index.js';
+import { requireEvent, requireScheduled } from './eventChecks.js';
+import { notifyOfEvent } from './notifyOfEvents.js';
+import { reviseSignUps } from './reviseSignUps.js';
+
+function requireMayAnswer(context, event, spotId) {
+  const { access, now } = context;
+  if (!access.spotIds.includes(spotId)) requirePermission(context, event.teamId, 'manageEvents');
+  if (access.teams[event.teamId]?.archived) throw new Refusal('teams:refusal.archived');
+  requireScheduled(event);
+  if (signUpsCloseAt(event) <= now && !can(access, event.teamId, 'manageEvents')) {
+    throw new Refusal('events:refusal.closed');
+  }
+}
+
+export const signUpActions = {
+  /** A note belongs to its answer, so an answer without one clears the last. */
+  answer: {
+    schema: answerSchema,
+    async run(context, { eventId, spotId, state, note }) {
+      const { db, now } = context;
+      const spot = await requireDoc(db.doc(`memberships/${spotId}`));
+      await reviseSignUps(context, eventId, (event, batch) => {
+        requireThat(spot.teamId === event.teamId && isAskedTo(event, spot));
+        requireMayAnswer(context, event, spotId);
+        const noteRef = db.doc(`answerNotes/${eventId}_${spotId}`);
+        if (note) batch.set(noteRef, { teamId: event.teamId, eventId, spotId, note });
+        else batch.delete(noteRef);
+        return withAnswer(event, { spotId, position: playingPosition(spot), state }, now);
+      });
+    },
+  },
+
+  /** `spotIds` are all the external players who are assigned from now on. */
+  assignSpares: {
+    schema: z.object({ eventId: idField, spotIds: z.array(idField).max(ROSTER_LIMIT).transform(uniq) }),
+    async run(context, { eventId, spotIds }) {
+      const { teamId } = requireScheduled(await requireEvent(context, eventId, 'manageEvents'));
+      const spares = (await readRoster(context, teamId)).filter((spot) => isActive(spot) && isExternal(spot));
+      spotIds.forEach((spotId) => requireFound(spares.find(({ id }) => id === spotId)));
+
+      const { before, after } = await reviseSignUps(context, eventId, (event) => ({
+        ...event,
+        externalSpotIds: spotIds,
+        answers: omit(event.answers, difference(event.externalSpotIds, spotIds)),
+      }));
+      const called = difference(spotIds, before.externalSpotIds);
+      if (called.length === 0 || after.end <= context.now) return;
+      const concerns = (spot) => called.includes(spot.id);
+      await notifyOfEvent(context, after, { kind: 'calledUp', key: [], renew: true, concerns });
+    },
+  },
+};

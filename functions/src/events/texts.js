@@ -1,0 +1,31 @@
+import { createTexts } from '../core/index.js';
+
+export const t = createTexts({
+  type: { practice: 'Practice', game: 'Game', friendly: 'Friendly', tournament: 'Tournament', camp: 'Camp' },
+  name: { home: 'Game vs {{opponent}}', away: 'Game at {{opponent}}' },
+  dayAndTime: '{{day}} at {{time}}',
+  dayOnly: '{{day}} (time to be decided)',
+  where: ', {{rink}}',
+
+  eventCreated_one: 'New for {{team}}: {{event}} on {{when}}',
+  eventCreated_other: 'New for {{team}}: {{count}} events, the first on {{when}}',
+  eventMoved_one: '{{team}}: {{event}} is now on {{when}}{{where}}',
+  eventMoved_other: '{{team}}: {{count}} events have changed. The first is now on {{when}}{{where}}',
+  eventCancelled_one: '{{team}}: {{event}} on {{when}} is cancelled',
+  eventCancelled_other: '{{team}}: {{count}} events are cancelled, the first on {{when}}',
+  eventRestored_one: '{{team}}: {{event}} on {{when}} is back on',
+  eventRestored_other: '{{team}}: {{count}} events are back on, the first on {{when}}',
+
+  admitted: '{{team}}: a place opened up. You are in for {{event}} on {{when}}',
+  calledUp: '{{team}} needs a spare for {{event}} on {{when}}. In or out?',
+  answerWanted: '{{team}}: in or out for {{event}} on {{when}}?',
+  lineupPublished: '{{team}}: the lineup is out for {{event}} on {{when}}',
+  lineupDropout: '{{team}}: a player in the lineup dropped out of {{event}} on {{when}}',
+
+  gameRequested: '{{opponent}} would like to play {{team}} on {{when}}',
+  gameAccepted: '{{opponent}} accepted the game with {{team}} on {{when}}',
+  gameDeclined: '{{opponent}} declined the game with {{team}} on {{when}}',
+
+  calendarEntry: '{{team}}: {{event}}',
+  cancelledEntry: 'Cancelled – {{team}}: {{event}}',
+});

@@ -1,0 +1,55 @@
+import { formatAmount, isActive, spotIsGranted, sumAmounts } from '@rinkday/domain';
+import { groupBy } from 'es-toolkit';
+import { notify } from '../notifications/index.js';
+import { readRoster } from '../people/index.js';
+import { t } from './texts.js';
+
+/**
+ * Tells each member, once for each `key`, of their own among the charges. `kind` also names the text.
+ * Returns how many members have an account to be told on.
+ */
+export async function tellDebtors(context, team, charges, { kind, key, ...options }) {
+  if (charges.length === 0) return 0;
+  const bySpot = groupBy(charges, (charge) => charge.spotId);
+  const roster = await readRoster(context, team.id);
+  const debtors = roster.filter((spot) => bySpot[spot.id] && spot.userId && isActive(spot));
+
+  function tell(spot) {
+    const own = bySpot[spot.id];
+    const [{ id, title }] = own;
+    const amount = formatAmount(sumAmounts(own), team.currency);
+    return notify(context, {
+      key: [kind, spot.id, key ?? id],
+      userIds: [spot.userId],
+      topic: 'money',
+      kind,
+      refId: id,
+      text: t(kind, { team: team.name, title, amount, count: own.length }),
+      link: own.length === 1 ? `/charges/${id}` : '/charges',
+      ...options,
+    });
+  }
+
+  await Promise.all(debtors.map(tell));
+  return debtors.length;
+}
+
+/** Tells the team's treasurers, or its admins when it has none or `adminsToo` is set. */
+export async function tellTreasurers(context, team, kind, { adminsToo = false, ...options } = {}) {
+  const roster = await readRoster(context, team.id);
+  const managers = roster.filter(
+    (spot) => spot.userId && isActive(spot) && spotIsGranted(spot, 'manageFinances'),
+  );
+  const treasurers = managers.filter((spot) => spot.roles.includes('treasurer'));
+  await notify(context, {
+    key: [kind, team.id],
+    renew: true,
+    userIds: (adminsToo || treasurers.length === 0 ? managers : treasurers).map((spot) => spot.userId),
+    topic: 'money',
+    kind,
+    refId: team.id,
+    text: t(kind, { team: team.name }),
+    link: `/teams/${team.id}?tab=finances`,
+    ...options,
+  });
+}

@@ -1,0 +1,34 @@
+import { hasAccount, isMinor, mayBeHandedOver } from '@rinkday/domain';
+import { readQuery } from '../core/index.js';
+import { notify } from '../notifications/index.js';
+import { t } from './texts.js';
+import { reviseUser } from './users.js';
+
+const BIRTHDAYS_PER_RUN = 200;
+
+async function markBirthday(context, person) {
+  const { now } = context;
+  const tell = (kind, userIds, link) =>
+    notify(context, {
+      key: [kind, person.id],
+      userIds,
+      topic: 'team',
+      kind,
+      refId: person.id,
+      text: t(kind),
+      link,
+    });
+
+  if (mayBeHandedOver(person, now)) await tell('readyForHandOver', [person.id], `/family/${person.id}`);
+  const outgrowsGuardians = hasAccount(person) && !isMinor(person, now) && person.guardianIds.length > 0;
+  if (outgrowsGuardians) await tell('guardianshipEnded', person.guardianIds, '/family');
+
+  const user = await reviseUser(context, person.id, () => (outgrowsGuardians ? { guardianIds: [] } : {}));
+  if (outgrowsGuardians) await context.announce('guardiansChanged', { user });
+}
+
+/** Writing a person again renews their age, and at 18 lifts a minor's limits from their name and contacts. */
+export async function markBirthdays(context) {
+  const due = context.db.collection('users').where('nextBirthday', '<=', context.now.slice(0, 10));
+  for (const person of await readQuery(due.limit(BIRTHDAYS_PER_RUN))) await markBirthday(context, person);
+}

@@ -1,0 +1,75 @@
+import {
+  ACCOUNT_AGE,
+  ADULT_AGE,
+  childSchema,
+  handOverSchema,
+  mayBeHandedOver,
+  newUser,
+  Refusal,
+  requireRealAge,
+  withLookups,
+} from '@rinkday/domain';
+import { readDoc, requireActsFor, requireThat } from '../core/index.js';
+import { queueMail } from '../notifications/index.js';
+import { changePeople } from '../people/index.js';
+import { requireFitGuardian } from './guardianActions.js';
+import { checkCode } from './oneTimeCodes.js';
+import { t } from './texts.js';
+import { accountOrNull, requireKeeper, reviseUser } from './users.js';
+
+/** An earlier try may have made the account already. */
+async function openAccount({ auth }, uid, email) {
+  const holder = await accountOrNull(auth.getUserByEmail(email));
+  if (holder && holder.uid !== uid) throw new Refusal('family:refusal.addressTaken');
+  const fields = { email, emailVerified: true };
+  if (!(await accountOrNull(auth.updateUser(uid, fields)))) await auth.createUser({ uid, ...fields });
+}
+
+export const childActions = {
+  addChild: {
+    schema: childSchema,
+    async run(context, { userId, ...fields }) {
+      const { auth, uid, now } = context;
+      if (requireRealAge(fields.birthDate, now) >= ADULT_AGE)
+        throw new Refusal('family:refusal.notAChild', { field: 'birthDate', params: { age: ADULT_AGE } });
+      const account = await accountOrNull(auth.getUser(userId));
+
+      await changePeople(context, async (draft) => {
+        const existing = await draft.get('users', userId);
+        if (existing) return requireThat(existing.guardianIds.includes(uid));
+        // The id of someone who is signing up, or was deleted, must not become anyone's dependent.
+        requireThat(!account && !(await draft.get('access', userId)));
+        await requireFitGuardian(context, draft);
+        const child = newUser({ ...fields, id: userId, parentId: uid, guardianIds: [uid], createdAt: now });
+        draft.set('users', withLookups(child, now));
+      });
+      return { userId };
+    },
+  },
+
+  /** The code shows that the address is really the child's, since a typo would give the profile away. */
+  handOver: {
+    schema: handOverSchema,
+    async run(context, { childId, address, code }) {
+      requireActsFor(context, childId);
+      const child = await readDoc(context.db.doc(`users/${childId}`));
+      if (child.email === address) return;
+      requireKeeper(context, child);
+      if (!mayBeHandedOver(child, context.now))
+        throw new Refusal('family:refusal.tooYoung', { params: { age: ACCOUNT_AGE } });
+
+      const spend = await checkCode(context, { purpose: 'handOver', address, code });
+      await openAccount(context, childId, address);
+      await reviseUser(context, childId, (_child, draft) => {
+        draft.delete('guardianInvites', childId);
+        return { parentId: null, email: address, provenEmail: address };
+      });
+      await spend();
+      await queueMail(context, ['handedOver', childId], {
+        to: address,
+        subject: t('handedOverSubject'),
+        text: t('handedOverBody', { link: context.linkTo('/sign-in/code') }),
+      });
+    },
+  },
+};

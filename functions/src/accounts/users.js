@@ -1,0 +1,18 @@
+import { keepsProfile, withLookups } from '@rinkday/domain';
+import { requireFound, requireThat } from '../core/index.js';
+import { changePeople } from '../people/index.js';
+
+/** Settles a look-up in Auth: the account, or null when there is none. */
+export const accountOrNull = (lookingUp) =>
+  lookingUp.catch((error) => (error.code === 'auth/user-not-found' ? null : Promise.reject(error)));
+
+export const requireKeeper = ({ uid }, person) => requireThat(person && keepsProfile(uid, person));
+
+/** Changes the fields that `decide(user, draft)` returns, and resolves to the changed user. */
+export const reviseUser = (context, userId, decide) =>
+  changePeople(context, async (draft) => {
+    const user = requireFound(await draft.get('users', userId));
+    const changed = withLookups({ ...user, ...(await decide(user, draft)) }, context.now);
+    draft.set('users', changed);
+    return changed;
+  });

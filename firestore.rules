@@ -106,6 +106,35 @@ service cloud.firestore {
 
     // Finances
 
+    function keepsKitty(teamId) {
+      return hasRole(teamId, ['admin', 'treasurer']);
+    }
+
+    match /priceItems/{itemId} {
+      allow read: if isMember(resource.data.teamId);
+    }
+
+    // External players too: they have charges to pay.
+    match /paymentDetails/{teamId} {
+      allow get: if isOnTeam(teamId);
+    }
+
+    match /charges/{chargeId} {
+      allow read: if holdsSpot(resource.data.spotId) || keepsKitty(resource.data.teamId);
+    }
+
+    match /chargeSuggestions/{suggestionId} {
+      allow read: if keepsKitty(resource.data.teamId);
+    }
+
+    match /ledgerEntries/{entryId} {
+      allow read: if keepsKitty(resource.data.teamId);
+    }
+
+    match /kitties/{teamId} {
+      allow get: if keepsKitty(teamId);
+    }
+
     // Chat and clips
 
     // Notifications and media

@@ -11,7 +11,9 @@ import { connectFirebase, createFirebaseServices } from '@shared/adapters/fireba
 import { i18n } from '@shared/libs/i18n.js';
 import { portsFrom, PROJECT_ID } from './ports.js';
 import { browserServices } from './standIns/browserServices.js';
-import { browserShelf, createLocalMediaStore, phoneShelf } from './standIns/localMediaStore.js';
+import { browserShelf } from './standIns/browserShelf.js';
+import { createLocalMediaStore } from './standIns/localMediaStore.js';
+import { phoneShelf } from './standIns/phoneShelf.js';
 import { silentPush } from './standIns/silentPush.js';
 
 const inBrowser = Platform.OS === 'web';

@@ -2,6 +2,8 @@ import { controls, isPermitted } from './controls.js';
 
 const blobAt = async (uri) => (await fetch(uri)).blob();
 
+const download = (href, name) => Object.assign(document.createElement('a'), { href, download: name }).click();
+
 async function shareFile(file) {
   const { name, mimeType, content, encoding } = file;
   controls.shared.push(file);
@@ -9,7 +11,7 @@ async function shareFile(file) {
     encoding === 'base64'
       ? await blobAt(`data:${mimeType};base64,${content}`)
       : new Blob([content], { type: mimeType });
-  Object.assign(document.createElement('a'), { href: URL.createObjectURL(blob), download: name }).click();
+  download(URL.createObjectURL(blob), name);
 }
 
 /** What a browser lacks of a phone. Whatever is shared becomes a download. */
@@ -17,9 +19,12 @@ export const browserServices = {
   files: {
     sizeOf: async (uri) => (await blobAt(uri)).size,
     readBytes: async (uri) => new Uint8Array(await (await blobAt(uri)).arrayBuffer()),
+    // The picker counts in seconds here, and in milliseconds on a phone.
+    secondsOf: (pickedVideo) => pickedVideo.duration,
   },
   sharing: {
     shareFile,
+    shareStored: async ({ url, name }) => download(url, name),
     shareText: (content) => shareFile({ name: 'message.txt', mimeType: 'text/plain', content }),
     sharePdf: ({ name, html }) => shareFile({ name: `${name}.html`, mimeType: 'text/html', content: html }),
   },

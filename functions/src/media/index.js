@@ -1,6 +1,15 @@
-import { deleteAll, readQuery } from '../core/index.js';
+import { idField } from '@rinkday/domain';
+import { deleteAll, readDoc, readQuery } from '../core/index.js';
 
 const uploadsOf = (db, userId) => db.collection('media').where('ownerId', '==', userId);
+
+/** Removes the file of a deleted message or clip. Its author chose the key, so it may be anyone's, or no key at all. */
+export async function eraseUpload({ db }, storageKey, ownerId) {
+  if (!idField.safeParse(storageKey).success) return;
+  const ref = db.doc(`media/${storageKey}`);
+  const file = await readDoc(ref);
+  if (file?.ownerId === ownerId && file.personal) await ref.delete();
+}
 
 export const media = {
   on: {

@@ -11,6 +11,7 @@ import { t } from './texts.js';
  *
  * - `key`: parts that name this piece of news. An account hears each key once, so a repeat is harmless.
  * - `userIds`: who it concerns. Nulls (spots without an account) are skipped.
+ * - `exceptIds`: accounts to leave out, even as guardians.
  * - `topic`: one of NOTIFICATION_TOPICS. `kind` and `refId` say what happened, and to what.
  * - `text`: never holds a person's name. `link`: the app path that it opens.
  * - `byMail`: also send it by e-mail, for news that must reach a closed app.
@@ -18,11 +19,11 @@ import { t } from './texts.js';
  */
 export async function notify(
   context,
-  { key, userIds, topic, kind, refId, text, link, byMail = false, renew = false },
+  { key, userIds, exceptIds = [], topic, kind, refId, text, link, byMail = false, renew = false },
 ) {
   const { db, now } = context;
   const collection = db.collection('notifications');
-  const recipients = (await findRecipients(context, userIds)).map((recipient) => ({
+  const recipients = (await findRecipients(context, userIds, exceptIds)).map((recipient) => ({
     ...recipient,
     notificationId: hashedId(...key, recipient.id),
   }));
@@ -56,13 +57,13 @@ export async function notify(
 }
 
 /** The accounts behind these people, each with the dependents (`aboutIds`) on whose behalf it hears. */
-async function findRecipients({ db, uid }, userIds) {
+async function findRecipients({ db, uid }, userIds, exceptIds) {
   const users = db.collection('users');
   const people = await readByIds(users, compact(userIds));
   const guardianIds = people.flatMap((person) => person.guardianIds);
   const guardians = await readByIds(users, difference(guardianIds, userIds));
   return [...people.filter(hasAccount), ...guardians]
-    .filter((account) => account.id !== uid)
+    .filter((account) => account.id !== uid && !exceptIds.includes(account.id))
     .map((account) => ({
       ...account,
       aboutIds: people.filter((person) => person.guardianIds.includes(account.id)).map(({ id }) => id),

@@ -5,37 +5,40 @@ import { ListRow } from './ListRow.jsx';
 import { RowGroup } from './RowGroup.jsx';
 import { Sheet } from './Sheet.jsx';
 
-/** The "…" button and its sheet. `options` are `{ label, icon, destructive, onPress }`; falsy ones are left out. */
-export function OptionsMenu({ title, label, options }) {
-  const { t } = useTranslation();
-  const [isOpen, setOpen] = useState(false);
-  const offered = options.filter(Boolean);
-  if (offered.length === 0) return null;
-
+/** A sheet of `options`, each `{ label, icon, destructive, onPress }`. Falsy ones are left out. */
+export function OptionsSheet({ title, options, onClose }) {
   function choose(option) {
-    setOpen(false);
+    onClose();
     option.onPress();
   }
 
   return (
+    <Sheet title={title} onClose={onClose}>
+      <RowGroup>
+        {options.filter(Boolean).map((option) => (
+          <ListRow
+            key={option.label}
+            title={option.label}
+            icon={option.icon}
+            tone={option.destructive ? 'danger' : 'ink'}
+            trailing={null}
+            onPress={() => choose(option)}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}
+
+/** The "…" button and its OptionsSheet. */
+export function OptionsMenu({ title, label, options }) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  if (!options.some(Boolean)) return null;
+  return (
     <>
       <IconButton icon="dots-horizontal" label={label ?? t('action.more')} onPress={() => setOpen(true)} />
-      {isOpen && (
-        <Sheet title={title} onClose={() => setOpen(false)}>
-          <RowGroup>
-            {offered.map((option) => (
-              <ListRow
-                key={option.label}
-                title={option.label}
-                icon={option.icon}
-                tone={option.destructive ? 'danger' : 'ink'}
-                trailing={null}
-                onPress={() => choose(option)}
-              />
-            ))}
-          </RowGroup>
-        </Sheet>
-      )}
+      {isOpen && <OptionsSheet title={title} options={options} onClose={() => setOpen(false)} />}
     </>
   );
 }

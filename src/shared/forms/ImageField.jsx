@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, StoredImage } from '../components/index.js';
 import { describeError } from '../libs/errors.js';
-import { pickImage } from '../libs/media.js';
+import { pickImage } from '../libs/pickMedia.js';
 import { useServices } from '../libs/services.js';
 import { useSession } from '../session/index.js';
 import { radius, space } from '../theme/index.js';

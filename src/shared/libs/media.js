@@ -1,6 +1,4 @@
 import { Refusal } from '@rinkday/domain';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
 
 const KB = 1024;
 const MB = 1024 * KB;
@@ -18,21 +16,11 @@ export function requireAccepted({ kinds, maxBytes }, { mimeType, size }) {
     throw new Refusal('refusal.fileTooLarge', { params: { limit: formatBytes(maxBytes) } });
 }
 
-/** Encodes a picture anew, at most `longEdge` pixels long, which also drops its location data. */
-export async function shrinkImage(uri, { longEdge, format = SaveFormat.JPEG }) {
-  const context = ImageManipulator.manipulate(uri);
-  let image = await context.renderAsync();
-  if (Math.max(image.width, image.height) > longEdge) {
-    image = await context
-      .resize(image.width > image.height ? { width: longEdge } : { height: longEdge })
-      .renderAsync();
-  }
-  const saved = await image.saveAsync({ format, compress: 0.7 });
-  return { uri: saved.uri, width: saved.width, height: saved.height, mimeType: `image/${format}` };
-}
-
-/** A picture from the library, shrunk, or null when the user backs out. */
-export async function pickImage(options) {
-  const { canceled, assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
-  return canceled ? null : shrinkImage(assets[0].uri, options);
-}
+/** Waits for a step of an upload, and rejects as soon as the AbortSignal, if there is one, fires. */
+export const unlessCancelled = (step, signal) =>
+  new Promise((resolve, reject) => {
+    const cancel = () => reject(new Refusal('refusal.uploadCancelled'));
+    if (signal?.aborted) cancel();
+    signal?.addEventListener('abort', cancel);
+    step.then(resolve, reject).finally(() => signal?.removeEventListener('abort', cancel));
+  });

@@ -22,6 +22,9 @@ export const UNPLAYED = {
   decidedIn: null,
   forfeit: false,
   period: null,
+  periodScores: [],
+  shotsHome: 0,
+  shotsAway: 0,
 };
 
 /** A `games` document. `fields` has at least homeTeamId, awayTeamId, start and timeZone. */
@@ -41,6 +44,9 @@ export const newGame = (fields) => ({
   ...UNPLAYED,
   ...fields,
 });
+
+/** A friendly may always end level, since the ice time can run out. */
+export const gameNeedsWinner = (game) => Boolean(game.leagueId) && !game.rules.tiesAllowed;
 
 export const organizesGame = (access, game) => access.organizerOf.includes(game.leagueId);
 

@@ -1,0 +1,81 @@
+import { uniqBy } from 'es-toolkit/array';
+import { readGameEvent } from './gameEvent.js';
+
+// A sheet is what one scorer records on one phone, numbered by `seq` from 0. A sheet that opens with a
+// takeOver continues another. The active sheet counts, with those that it continues up to their hand-over.
+
+const inOrder = (a, b) => a.seq - b.seq || (a.clientId < b.clientId ? -1 : 1);
+
+/** Each sheet's events in order, however often and in whatever order they were delivered. */
+export function sheetsOf(events) {
+  const readable = events.map(readGameEvent).filter(Boolean);
+  const sheets = new Map();
+  for (const event of uniqBy(readable, ({ clientId }) => clientId).sort(inOrder)) {
+    if (!sheets.has(event.sheetId)) sheets.set(event.sheetId, []);
+    sheets.get(event.sheetId).push(event);
+  }
+  return sheets;
+}
+
+/** The sheet that is active once `arrivals` are in. A new sheet counts only if it goes on from the active one. */
+export const activeSheetAfter = (activeSheetId, arrivals) =>
+  arrivals.reduce(
+    (active, { seq, sheetId, fromSheetId = null }) =>
+      seq === 0 && fromSheetId === active ? sheetId : active,
+    activeSheetId,
+  );
+
+/** The events that count when this sheet is the active one, in order. */
+export function eventsThrough(sheets, sheetId) {
+  const parts = new Map();
+  let link = { fromSheetId: sheetId, fromSeq: Infinity };
+  while (sheets.has(link.fromSheetId) && !parts.has(link.fromSheetId)) {
+    const { fromSheetId, fromSeq } = link;
+    parts.set(
+      fromSheetId,
+      sheets.get(fromSheetId).filter(({ seq }) => seq <= fromSeq),
+    );
+    [link] = sheets.get(fromSheetId);
+  }
+  return [...parts.values()].reverse().flat();
+}
+
+const BOOKKEEPING = ['takeOver', 'clock', 'unreadable'];
+
+/** The sheets with entries that do not count: a rival's, or an old scorer's after the hand-over. */
+export function setAsideSheets({ events, activeSheetId }) {
+  const sheets = sheetsOf(Object.values(events));
+  const counted = new Set(eventsThrough(sheets, activeSheetId));
+  return [...sheets]
+    .map(([sheetId, sheet]) => ({
+      sheetId,
+      recorderId: sheet[0].recorderId,
+      count: sheet.filter((event) => !counted.has(event) && !BOOKKEEPING.includes(event.kind)).length,
+    }))
+    .filter(({ count }) => count > 0);
+}
+
+/** A log is `{ events, activeSheetId }`, with the events by clientId. */
+export const EMPTY_LOG = { events: {}, activeSheetId: null };
+
+/** The log with those of `arrivals` that it lacks, which come in the order in which they were recorded. */
+export function extendLog(log, arrivals) {
+  const fresh = arrivals.filter(({ clientId }) => !log.events[clientId]);
+  return {
+    events: { ...log.events, ...Object.fromEntries(fresh.map((event) => [event.clientId, event])) },
+    activeSheetId: activeSheetAfter(log.activeSheetId, fresh),
+  };
+}
+
+/** The newest event of a sheet, or null. */
+export const lastOnSheet = (log, sheetId) =>
+  Object.values(log.events).reduce(
+    (last, event) => (event.sheetId === sheetId && event.seq >= (last?.seq ?? 0) ? event : last),
+    null,
+  );
+
+/** What a new sheet must open with in order to count: nothing for the first, and a takeOver after that. */
+export function sheetOpening(log) {
+  const last = lastOnSheet(log, log.activeSheetId);
+  return last ? [{ kind: 'takeOver', fromSheetId: last.sheetId, fromSeq: last.seq }] : [];
+}

@@ -1,0 +1,7 @@
+import { createTexts } from '../core/index.js';
+
+export const t = createTexts({
+  scorekeeperNamed: 'You are the scorekeeper for {{home}} vs {{away}}',
+  sheetSetAside: 'Two phones scored {{home}} vs {{away}}. Both sheets are kept, and one counts',
+  sheetChosen: 'Another scoresheet now counts for {{home}} vs {{away}}',
+});

@@ -25,6 +25,7 @@ export const UNPLAYED = {
   periodScores: [],
   shotsHome: 0,
   shotsAway: 0,
+  powerPlays: forBothSides(() => ({ goals: 0, chances: 0 })),
 };
 
 /** A `games` document. `fields` has at least homeTeamId, awayTeamId, start and timeZone. */

@@ -91,7 +91,7 @@ export const replayLog = (game, { events, activeSheetId }) =>
   replayGame({ ...game, events: Object.values(events), activeSheetId });
 
 /** What the game document repeats of a summary, so that lists need no log. */
-export const scorelineOf = ({ state, score, decidedIn, forfeit, period, periods, shots }) => ({
+export const scorelineOf = ({ state, score, decidedIn, forfeit, period, periods, shots, powerPlays }) => ({
   state,
   score: state === 'scheduled' ? null : score,
   decidedIn,
@@ -100,4 +100,5 @@ export const scorelineOf = ({ state, score, decidedIn, forfeit, period, periods,
   periodScores: periods,
   shotsHome: shots.home,
   shotsAway: shots.away,
+  powerPlays,
 });

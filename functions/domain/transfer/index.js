@@ -1,1 +1,3 @@
-export {};
+export * from './exporting.js';
+export * from './importing.js';
+export * from './inviting.js';

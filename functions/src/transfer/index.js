@@ -1,1 +1,7 @@
-export const transfer = {};
+import { importActions } from './importActions.js';
+import { detailActions, detailListeners } from './roster/index.js';
+
+export const transfer = {
+  actions: { ...importActions, ...detailActions },
+  on: detailListeners,
+};

@@ -1,0 +1,84 @@
+import { IMPORT_COLUMN_LIMIT, IMPORT_ROW_LIMIT } from '@rinkday/domain';
+import { maxBy } from 'es-toolkit';
+import { unzipSync } from 'fflate';
+import Papa from 'papaparse';
+import readWorkbook from 'read-excel-file/node';
+import { refuseFile } from '../preview/index.js';
+import { recogniseHeadings } from './headings.js';
+
+/** How far down the headings may stand. */
+export const TOP_ROWS = 30;
+
+const DELIMITERS = ['\t', ';', ',', '|'];
+const SAMPLE_LENGTH = 20_000;
+// Far more than the rows that are allowed can fill, and little enough to parse in a moment.
+const UNPACKED_BYTE_LIMIT = 12 * 1024 * 1024;
+
+export const tooManyRows = () => refuseFile('tooManyRows', { limit: IMPORT_ROW_LIMIT });
+
+/** Drops invisible characters, and the apostrophe or `="…"` that keeps a spreadsheet from computing a cell. */
+const cleanCell = (text) =>
+  text
+    .normalize()
+    .replace(/[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g, '')
+    .trim()
+    .replace(/^'(?='*[=+\-@])/, '')
+    .replace(/^="([^"]*)"$/, '$1');
+
+/** The rows that hold anything, as `{ row, cells }`, numbered as a spreadsheet shows them. */
+function toLines(grid, toText = String) {
+  return grid.flatMap((values, index) => {
+    const width = values.findLastIndex((value) => value !== null && /[^\s\-=_:]/.test(value)) + 1;
+    if (width > IMPORT_COLUMN_LIMIT) throw refuseFile('tooManyColumns', { limit: IMPORT_COLUMN_LIMIT });
+    if (width === 0) return [];
+    return {
+      row: index + 1,
+      cells: values.slice(0, width).map((value) => cleanCell(toText(value))),
+      span: values.length,
+    };
+  });
+}
+
+/** A title above the table misleads Papa's own guess, so take the delimiter that shows the most headings. */
+function findDelimiter(kind, text) {
+  return maxBy(DELIMITERS, (delimiter) => {
+    const { data } = Papa.parse(text.trimStart().slice(0, SAMPLE_LENGTH), {
+      delimiter,
+      skipEmptyLines: 'greedy',
+    });
+    const top = data.slice(0, TOP_ROWS);
+    const scores = top.map((cells) => {
+      const headings = recogniseHeadings(kind, cells).filter(Boolean).length;
+      return headings && headings * SAMPLE_LENGTH + cells.length;
+    });
+    return Math.max(...scores, top.filter((cells) => cells.length > 1).length);
+  });
+}
+
+export function readDelimited(kind, fileText) {
+  const text = fileText.replace(/\r*\n|\r/g, '\n');
+  const { data, errors } = Papa.parse(text, { delimiter: findDelimiter(kind, text), newline: '\n' });
+  if (errors.length > 0) throw refuseFile('quotes', { row: errors[0].row + 1 });
+  return [{ name: '', lines: toLines(data) }];
+}
+
+/** A workbook's dates are wall-clock times handed over as UTC, and its times are dates at the start of its calendar. */
+function workbookText(value) {
+  if (!(value instanceof Date)) return String(value ?? '');
+  const [day, time] = new Date(Math.round(value / 60_000) * 60_000).toISOString().split(/[T.]/);
+  if (day < '1905') return time;
+  return time === '00:00:00' ? day : `${day} ${time}`;
+}
+
+export async function readWorkbookSheets(bytes) {
+  let unpacked = 0;
+  let sheets;
+  try {
+    unzipSync(bytes, { filter: ({ originalSize }) => void (unpacked += originalSize) });
+    sheets = unpacked <= UNPACKED_BYTE_LIMIT && (await readWorkbook(bytes));
+  } catch {
+    throw refuseFile('workbook');
+  }
+  if (!sheets) throw tooManyRows();
+  return sheets.map(({ sheet, data }) => ({ name: sheet, lines: toLines(data, workbookText) }));
+}

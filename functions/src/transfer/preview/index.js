@@ -1,0 +1,3 @@
+export * from './interview.js';
+export * from './pairUp.js';
+export * from './remarks.js';

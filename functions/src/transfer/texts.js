@@ -1,0 +1,5 @@
+import { createTexts } from '../core/index.js';
+
+export const t = createTexts({
+  undecided: 'TBD',
+});

@@ -4,8 +4,14 @@ rules_version = '2';
 // is written by the server, so it has no write rule here. What is not allowed below is denied.
 service cloud.firestore {
   match /databases/{database}/documents {
+    // Once an account's address is proved, a sign-in token from before that no longer counts.
+    function tokenCounts(granted) {
+      return granted.provenEmail == null
+        || (request.auth.token.email_verified == true && request.auth.token.email == granted.provenEmail);
+    }
     function access() {
-      return get(/databases/$(database)/documents/access/$(request.auth.uid)).data;
+      let granted = get(/databases/$(database)/documents/access/$(request.auth.uid)).data;
+      return tokenCounts(granted) ? granted : null;
     }
     // Onboarded and not deleted. A deleted account's access grants nothing below either.
     function isUser() {
@@ -47,7 +53,7 @@ service cloud.firestore {
     // People
 
     match /access/{uid} {
-      allow get: if request.auth.uid == uid;
+      allow get: if request.auth.uid == uid && (resource == null || tokenCounts(resource.data));
     }
 
     match /users/{userId} {
@@ -56,7 +62,7 @@ service cloud.firestore {
           && hasExactly(user.notify, resource.data.notify.keys())
           && user.notify.values().hasOnly([true, false]);
       }
-      allow get: if request.auth.uid == userId || userId in access().dependentIds;
+      allow get: if (request.auth.uid == userId && resource == null) || isSelf(userId) || userId in access().dependentIds;
       // What others can see of a person changes through the server, in one commit with every copy of it.
       allow update: if isSelf(userId) && changesOnly(['theme', 'notify']) && hasValidPreferences(request.resource.data);
     }

@@ -1,4 +1,4 @@
-import { parseOrRefuse, Refusal } from '@rinkday/domain';
+import { parseOrRefuse, Refusal, tokenCounts } from '@rinkday/domain';
 import { readDoc } from './core/index.js';
 import { features } from './features.js';
 
@@ -44,6 +44,7 @@ export function createServer({ appUrl, ...services }) {
     if (caller !== 'anyone' && !token) throw new Refusal('refusal.signedOut');
     const cleanInput = parseOrRefuse(schema, input ?? {});
     const access = token && (await readDoc(services.db.doc(`access/${token.uid}`)));
+    if (caller !== 'anyone' && !tokenCounts(token, access)) throw new Refusal('refusal.signedOut');
     if (caller === 'onboarded' && (!access || access.deleted)) throw new Refusal('refusal.signedOut');
     return (await run(contextFor({ uid: token?.uid ?? null, token, access, ip }), cleanInput)) ?? null;
   }

@@ -1,7 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { newUser } from '@rinkday/domain';
+import { addChild } from '../../dev/builders/family.js';
 import { foundTeam, joinTeam } from '../../dev/builders/teams.js';
-import { changePeople } from '../../functions/src/people/index.js';
 
 // prettier-ignore
 export const EVERYONE = [
@@ -28,20 +26,9 @@ export async function castTeam(server) {
 
   cast.guardian = await signUp('guardian');
   cast.deleted = await signUp('deleted');
-  const context = server.contextFor();
-  const child = newUser({
-    id: randomUUID(),
-    displayName: 'The child',
-    birthDate: `${context.now.slice(0, 4) - 10}-01-01`,
-    position: 'D',
-    parentId: cast.guardian.id,
-    guardianIds: [cast.guardian.id],
-    createdAt: context.now,
-  });
-  await changePeople(context, (draft) => {
-    draft.set('users', child);
-    draft.delete('users', cast.deleted.id);
-  });
+  await cast.deleted.call('accounts.deleteAccount');
+  const birthDate = `${server.contextFor().now.slice(0, 4) - 10}-01-01`;
+  const child = await addChild(cast.guardian, { displayName: 'The child', birthDate, position: 'D' });
   cast.child = await joinTeam(team, child, { role: 'captain', guardian: cast.guardian });
   cast.signedOut = { id: null, call: (name, input) => server.runAction(name, input) };
   return cast;

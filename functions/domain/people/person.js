@@ -25,6 +25,7 @@ export const onboardingSchema = z.object({
 export const newUser = (fields) => ({
   format: FORMAT_VERSION,
   email: null,
+  provenEmail: null,
   phone: null,
   city: null,
   hand: null,

@@ -6,7 +6,7 @@ import { isActive, isExternal } from './spot.js';
  * An account's `access` document, which the security rules and the server both go by.
  * `spots` are the account's own and its dependents'; `teams` are those spots' teams, by id.
  */
-export function accessOf({ userId, spots, teams, dependentIds, organizerOf }) {
+export function accessOf({ userId, spots, teams, dependentIds, organizerOf, provenEmail = null }) {
   const active = spots.filter(isActive);
   const byTeam = mapValues(
     groupBy(active, (spot) => spot.teamId),
@@ -21,6 +21,7 @@ export function accessOf({ userId, spots, teams, dependentIds, organizerOf }) {
   const memberTeamIds = Object.keys(byTeam).filter((teamId) => byTeam[teamId].level === 'member');
   return {
     deleted: false,
+    provenEmail,
     teams: byTeam,
     memberTeamIds,
     spotIds: active.map((spot) => spot.id),

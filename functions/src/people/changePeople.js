@@ -27,13 +27,12 @@ export function changePeople(context, change) {
   return context.db.runTransaction(async (transaction) => {
     const draft = createDraft(context.db, transaction);
     const result = await change(draft);
-    const { spots, userIds, accountIds } = await findAffected(draft);
+    const { spots, userIds } = await findAffected(draft);
     await Promise.all([
       ...Object.values(groupBy(spots, (spot) => spot.teamId)).map((cards) =>
         projectCards(context, draft, cards),
       ),
       ...userIds.map((userId) => projectPerson(context, draft, userId)),
-      ...accountIds.map((userId) => projectAccess(draft, userId)),
     ]);
     draft.flush();
     return result;
@@ -59,14 +58,17 @@ async function findAffected(draft) {
     (spot) => spot.id,
   );
   const holderIds = [...spots, ...bothSides(memberships)].map((spot) => spot.userId);
-  const userIds = uniq(compact([...idsOf(users), ...holderIds]));
-  const people = compact([...bothSides(users), ...(await forAll(userIds, (id) => draft.get('users', id)))]);
-  const accountIds = uniq([
-    ...userIds,
+  const changedIds = uniq(compact([...idsOf(users), ...holderIds]));
+  const people = compact([
+    ...bothSides(users),
+    ...(await forAll(changedIds, (id) => draft.get('users', id))),
+  ]);
+  const userIds = uniq([
+    ...changedIds,
     ...people.flatMap((user) => user.guardianIds),
     ...bothSides(leagues).flatMap((league) => league.organizerIds),
   ]);
-  return { spots, userIds, accountIds };
+  return { spots, userIds };
 }
 
 async function projectCards({ db, now }, draft, spots) {
@@ -87,30 +89,28 @@ async function projectPerson({ now }, draft, id) {
   if (!user) {
     draft.delete('profiles', id);
     draft.delete('contacts', id);
+    draft.set('access', { id, ...ACCESS_TOMBSTONE });
     return;
   }
-  const teamIds = (await spotsOf(draft, id)).filter(isActive).map((spot) => spot.teamId);
+  const dependentIds = idsOf(await draft.find('users', 'guardianIds', 'array-contains', id));
+  const spots = (await forAll([id, ...dependentIds], (userId) => spotsOf(draft, userId))).filter(isActive);
+  // A child's teams count as the parent's, so that the coach can reach them.
+  const teamIds = uniq(spots.map((spot) => spot.teamId));
   draft.set('profiles', { id, ...profileOf(user, now) });
   draft.set('contacts', { id, ...contactOf(user, teamIds, now) });
-}
-
-async function projectAccess(draft, userId) {
-  const user = await draft.get('users', userId);
-  if (!user) return draft.set('access', { id: userId, ...ACCESS_TOMBSTONE });
   if (!hasAccount(user)) return;
 
-  const [dependents, leagues] = await Promise.all([
-    draft.find('users', 'guardianIds', 'array-contains', userId),
-    draft.find('leagues', 'organizerIds', 'array-contains', userId),
+  const [teams, leagues] = await Promise.all([
+    forAll(teamIds, (teamId) => draft.get('teams', teamId)),
+    draft.find('leagues', 'organizerIds', 'array-contains', id),
   ]);
-  const dependentIds = idsOf(dependents);
-  const spots = await forAll([userId, ...dependentIds], (id) => spotsOf(draft, id));
-  const teams = keyBy(
-    await forAll(spots.filter(isActive), (spot) => draft.get('teams', spot.teamId)),
-    (team) => team.id,
-  );
-  draft.set('access', {
-    id: userId,
-    ...accessOf({ userId, spots, teams, dependentIds, organizerOf: idsOf(leagues) }),
+  const access = accessOf({
+    userId: id,
+    provenEmail: user.provenEmail,
+    spots,
+    teams: keyBy(teams, (team) => team.id),
+    dependentIds,
+    organizerOf: idsOf(leagues),
   });
+  draft.set('access', { id, ...access });
 }

@@ -3,6 +3,7 @@ import { watchNetwork, watchServer } from '../data/connection.js';
 import { useLiveQuery } from '../data/index.js';
 import { LiveCacheContext } from '../data/liveCache.js';
 import { eraseAccountStorage } from '../libs/deviceStorage.js';
+import { isDenied } from '../libs/errors.js';
 import { useServices } from '../libs/services.js';
 import { sessionQueries } from './sessionQueries.js';
 import { useDeviceStore } from './useDeviceStore.js';
@@ -58,6 +59,11 @@ export function SessionProvider({ children }) {
     if (access?.deleted) signOut();
     else if (access) retry();
   }, [access, retry, signOut]);
+
+  useEffect(() => {
+    // This sign-in was ended from another phone. Unsynced work stays for the next one.
+    if (isDenied(accessError)) auth.signOut();
+  }, [accessError, auth]);
 
   useEffect(() => {
     if (user?.theme) useDeviceStore.setState({ theme: user.theme });

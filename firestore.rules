@@ -108,6 +108,28 @@ service cloud.firestore {
 
     // Statistics
 
+    match /statLines/{lineId} {
+      allow read: if isMember(resource.data.teamId) || isInLeague(resource.data.leagueId);
+    }
+
+    match /seasonTotals/{totalsId} {
+      allow read: if isMember(resource.data.teamId) || isInLeague(resource.data.leagueId);
+    }
+
+    match /teamTotals/{teamId} {
+      allow get: if isMember(teamId);
+    }
+
+    match /careers/{spotId} {
+      allow get: if isUser() && (resource.data.isPublic || isMember(resource.data.teamId));
+      // Naming `userId` makes a list be one person's, so that nobody can page through everyone.
+      allow read: if isUser() && resource.data.userId is string && (
+        resource.data.userId == request.auth.uid
+        || resource.data.userId in access().dependentIds
+        || resource.data.isPublic == true
+      );
+    }
+
     // Leagues
 
     // Finances

@@ -3,6 +3,7 @@ import {
   accessOf,
   cardForPublic,
   cardForTeam,
+  careerHolderOf,
   contactOf,
   hasAccount,
   isActive,
@@ -20,8 +21,8 @@ const spotsOf = (draft, userId) => draft.find('memberships', 'userId', '==', use
 
 /**
  * The one way to write `users`, `memberships`, `teams` and a league's `organizerIds`. Whatever follows from
- * them (access, profiles, contacts, rosters) is worked out again in the same commit, so a removed member
- * or a hidden name never lingers. `change(draft)` may run more than once.
+ * them (access, profiles, contacts, rosters, whose a career is) is worked out again in the same commit, so a
+ * removed member or a hidden name never lingers. `change(draft)` may run more than once.
  */
 export function changePeople(context, change) {
   return context.db.runTransaction(async (transaction) => {
@@ -82,6 +83,10 @@ async function projectCards({ db, now }, draft, spots) {
       transaction.set(db.doc(`${collection}/${team.id}`), { spots: cards }, { merge: true }),
     );
   }
+  spots.forEach((spot, index) => {
+    const holder = careerHolderOf(spot, users[index], team, now);
+    draft.also((transaction) => transaction.set(db.doc(`careers/${spot.id}`), holder, { merge: true }));
+  });
 }
 
 async function projectPerson({ now }, draft, id) {

@@ -98,6 +98,10 @@ service cloud.firestore {
       allow read: if hasRole(resource.data.teamId, ['admin']);
     }
 
+    match /spotDetails/{spotId} {
+      allow read: if hasRole(resource.data.teamId, ['admin', 'coach']);
+    }
+
     match /joinRequests/{requestId} {
       allow read: if isSelf(resource.data.askedBy) || hasRole(resource.data.teamId, ['admin']);
     }

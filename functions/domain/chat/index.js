@@ -1,1 +1,3 @@
-export {};
+export * from './clips.js';
+export * from './messages.js';
+export * from './threads.js';

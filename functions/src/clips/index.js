@@ -1,1 +1,50 @@
-export const clips = {};
+import { idField, mayRemoveClip } from '@rinkday/domain';
+import { FieldValue } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { deleteAll, readDoc, readQuery, requireThat, writeAll } from '../core/index.js';
+import { eraseUpload } from '../media/index.js';
+import { keepToTeam, publishClip } from './audience.js';
+
+const uploadedBy = (db, user) => db.collection('clips').where('uploaderId', '==', user.id);
+
+async function untag(db, spotId) {
+  const tagged = await readQuery(
+    db.collection('clips').where('playerIds', 'array-contains', spotId).select(),
+  );
+  await writeAll(db, tagged, (batch, { id }) =>
+    batch.update(db.doc(`clips/${id}`), { playerIds: FieldValue.arrayRemove(spotId) }),
+  );
+}
+
+export const clips = {
+  actions: {
+    remove: {
+      schema: z.object({ clipId: idField }),
+      async run(context, { clipId }) {
+        const ref = context.db.doc(`clips/${clipId}`);
+        const clip = await readDoc(ref);
+        if (!clip) return;
+        requireThat(mayRemoveClip(context.uid, context.access, clip));
+        await eraseUpload(context, clip.storageKey, clip.uploaderId);
+        await ref.delete();
+      },
+    },
+  },
+  triggers: {
+    publishClip: {
+      onCreated: 'clips/{clipId}',
+      run: (context, { params }) => publishClip(context, params.clipId),
+    },
+  },
+  on: {
+    teamChanged: keepToTeam,
+    async personDeleted({ db }, { user, spots }) {
+      await deleteAll(uploadedBy(db, user));
+      for (const spot of spots) await untag(db, spot.id);
+    },
+    async personExported({ db }, { user }) {
+      const uploaded = await readQuery(uploadedBy(db, user));
+      return uploaded.map((clip) => ({ ...clip, createdAt: clip.createdAt.toDate().toISOString() }));
+    },
+  },
+};

@@ -28,13 +28,16 @@ export const teamActions = {
     schema: teamSchema,
     async run(context, { teamId, ...fields }) {
       requirePermission(context, teamId, 'manageTeam');
-      await changePeople(context, async (draft) => {
+      const change = await changePeople(context, async (draft) => {
         const team = await draft.get('teams', teamId);
         if (team.currencyLocked && fields.currency !== team.currency) {
           throw new Refusal('teams:refusal.currencyLocked', { field: 'currency' });
         }
-        draft.set('teams', { ...team, ...fields });
+        const after = { ...team, ...fields };
+        draft.set('teams', after);
+        return { before: team, after };
       });
+      await context.announce('teamChanged', change);
     },
   },
 

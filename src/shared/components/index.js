@@ -34,4 +34,5 @@ export { Text } from './Text.jsx';
 export { Touchable } from './Touchable.jsx';
 export { UnderlineTabs } from './UnderlineTabs.jsx';
 export { UploadProgress } from './UploadProgress.jsx';
+export { VideoPoster } from './VideoPoster.jsx';
 export { Wordmark } from './Wordmark.jsx';

@@ -14,8 +14,8 @@ export function SubmitButton({ form, ...props }) {
   );
 }
 
-/** A screen that is one form: its button is pinned, and leaving with changes asks first. */
-export function FormScreen({ form, submitLabel, children, ...frame }) {
+/** A screen that is one form: its button is pinned, below any `status`, and leaving with changes asks first. */
+export function FormScreen({ form, submitLabel, status, children, ...frame }) {
   const { t } = useTranslation();
   const { isDirty, errors } = useFormState({ control: form.control });
   useLeaveGuard(isDirty, form.wasJustSaved);
@@ -25,6 +25,7 @@ export function FormScreen({ form, submitLabel, children, ...frame }) {
       {Object.keys(errors).length > 0 && !form.failure && (
         <Notice tone="danger" text={t('form.checkFields')} />
       )}
+      {status}
       <SubmitButton form={form} label={submitLabel ?? t('action.save')} />
     </>
   );

@@ -11,5 +11,7 @@ function reasonFor(error) {
 
 export const isUnexpected = (error) => reasonFor(error) === 'refusal.unexpected';
 
+export const isUnreachable = (error) => reasonFor(error) === 'refusal.unreachable';
+
 /** Any error, as a sentence for the user. */
 export const describeError = (error) => i18n.t(reasonFor(error), { ...error.params });

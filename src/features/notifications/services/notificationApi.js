@@ -20,6 +20,15 @@ export const latestNotifications = (db, uid) =>
 export const unreadNotifications = (db, uid, count = UNREAD_SHOWN) =>
   query(latestNotifications(db, uid), where('readAt', '==', null), limit(count));
 
+export const unreadAbout = (db, uid, topic, refId) =>
+  query(
+    collection(db, 'notifications'),
+    where('userId', '==', uid),
+    where('readAt', '==', null),
+    where('topic', '==', topic),
+    where('refId', '==', refId),
+  );
+
 export function markRead(db, notifications) {
   const batch = writeBatch(db);
   const readAt = new Date().toISOString();

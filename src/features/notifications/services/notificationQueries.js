@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useLivePages, useLiveQuery } from '@shared/data';
 import { useServices } from '@shared/libs/services.js';
 import { useSession } from '@shared/session';
-import { latestNotifications, unreadNotifications } from './notificationApi.js';
+import { latestNotifications, unreadAbout, unreadNotifications } from './notificationApi.js';
 import { notificationKeys } from './notificationKeys.js';
 
 export function useNotifications() {
@@ -13,6 +13,15 @@ export function useNotifications() {
 export function useUnreadNotifications() {
   const { uid } = useSession();
   return useLiveQuery({ queryKey: notificationKeys.unread(), source: (db) => unreadNotifications(db, uid) });
+}
+
+export function useUnreadAbout(topic, refId) {
+  const { uid } = useSession();
+  return useLiveQuery({
+    queryKey: notificationKeys.unreadAbout(topic, refId),
+    source: (db) => unreadAbout(db, uid, topic, refId),
+    enabled: Boolean(refId),
+  });
 }
 
 /** Asks for permission once there is a team or a league to hear from. */

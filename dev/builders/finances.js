@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { usualDueDate } from '@rinkday/domain';
+import { dayOf, shiftDay, usualDueDate } from '@rinkday/domain';
+import { joinTeam } from './teams.js';
 
 /** Calls a finances action as the team's admin, in the team's currency. */
 export const manageKitty = (team, action, input) =>
@@ -42,4 +43,15 @@ export async function addPriceItem(team, name, amountMinor) {
 export async function setSystemPrices(team, prices) {
   for (const [systemCode, amountMinor] of Object.entries(prices))
     await manageKitty(team, 'setSystemPrice', { systemCode, amountMinor });
+}
+
+/** Adds a member whose birthday is today by the server's clock, and returns the id of the suggested charge. */
+export async function suggestBirthday(server, team) {
+  const context = server.contextFor();
+  const birthDate = shiftDay(dayOf(context.now, team.timeZone), { years: -32 });
+  const { spotId } = await joinTeam(team, await server.signUp({ birthDate }));
+  await setSystemPrices(team, { birthday: 1500 });
+  await server.runUpkeep();
+  const { docs } = await server.db.collection('chargeSuggestions').where('spotId', '==', spotId).get();
+  return docs[0].id;
 }

@@ -13,12 +13,13 @@ import {
 import { ROSTER_LIMIT } from '../teams/index.js';
 import { splitAmount, teamAmountSchema } from './amounts.js';
 
+export const CHARGE_STATUSES = ['open', 'paid', 'void'];
 export const PAYMENT_METHODS = ['qr', 'card', 'cash'];
 export const CHARGES_PER_PAYMENT = 100;
 
 const USUAL_DAYS_TO_PAY = 14;
 
-const idListField = (limit) => z.array(idField).min(1).max(limit).overwrite(uniq);
+const idListField = (limit, whenEmpty) => z.array(idField).min(1, whenEmpty).max(limit).overwrite(uniq);
 
 /** With `split`, the amount is a total that the spots share. Otherwise each of them owes it. */
 export const chargeSchema = teamAmountSchema
@@ -27,7 +28,7 @@ export const chargeSchema = teamAmountSchema
     title: lineField(60),
     priceItemId: optionalField(idField),
     split: z.boolean().default(false),
-    spotIds: idListField(ROSTER_LIMIT),
+    spotIds: idListField(ROSTER_LIMIT, problem('finances:problem.nobody')),
     dueDate: dayField,
   })
   .refine(({ split, amountMinor, spotIds }) => !split || amountMinor >= spotIds.length, {
@@ -69,5 +70,8 @@ export function chargeStanding({ status, reportedMethod, dueDate }, today) {
 
 /** Open, and nobody has said that it is paid. */
 export const awaitsPayment = (charge) => charge.status === 'open' && !charge.reportedMethod;
+
+/** As many of the unpaid charges as one payment takes. */
+export const chargesToPay = (charges) => charges.filter(awaitsPayment).slice(0, CHARGES_PER_PAYMENT);
 
 export const byDueDate = (a, b) => a.dueDate.localeCompare(b.dueDate) || a.number - b.number;

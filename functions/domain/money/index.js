@@ -1,5 +1,6 @@
 export * from './amounts.js';
 export * from './charge.js';
+export * from './keepers.js';
 export * from './ledger.js';
 export * from './occasions.js';
 export * from './paymentCodes.js';

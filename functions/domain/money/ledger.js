@@ -1,6 +1,14 @@
 import { pickBy } from 'es-toolkit/object';
 import { z } from 'zod';
-import { dayField, FORMAT_VERSION, idField, lineField, optionalField, shiftDay } from '../common/index.js';
+import {
+  dayField,
+  FORMAT_VERSION,
+  idField,
+  lineField,
+  optionalField,
+  problem,
+  shiftDay,
+} from '../common/index.js';
 import { teamAmountSchema } from './amounts.js';
 
 /** What a treasurer can choose. The payment of a charge has the category 'charges'. */
@@ -17,7 +25,10 @@ export const ledgerEntrySchema = teamAmountSchema
     date: dayField,
     note: optionalField(lineField(120)),
   })
-  .refine(({ type, category }) => LEDGER_CATEGORIES[type].includes(category), { path: ['category'] });
+  .refine(({ type, category }) => LEDGER_CATEGORIES[type].includes(category), {
+    path: ['category'],
+    error: problem('finances:problem.category'),
+  });
 
 /** A `ledgerEntries` document. `fields` has teamId, type, amountMinor, category, date and createdAt. */
 export const newLedgerEntry = (fields) => ({

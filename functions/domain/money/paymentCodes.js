@@ -55,7 +55,7 @@ export function spaydPayload({ iban, amountMinor, currency, reference, payee, va
   return ['SPD', '1.0', ...filled.map((field) => field.join(':'))].join('*');
 }
 
-function linkWithAmount({ link, amountMinor, currency }) {
+function linkWithAmount({ link = null, amountMinor, currency }) {
   const [, name] = PAYPAL_ME.exec(link) ?? [];
   return name ? `https://paypal.me/${name}/${plainAmount(amountMinor, currency)}${currency}` : link;
 }

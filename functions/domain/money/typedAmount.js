@@ -40,13 +40,14 @@ function readAmount(typed, currency) {
   if (/^\D*[-−–(]\D*\d/.test(text)) return refused('notPositive');
 
   const [, before = '', figure, after = ''] = MARKED_FIGURE.exec(text) ?? [];
-  const isOwnMark = (mark) => !mark.trim() || marksOf(currency).includes(mark.trim());
+  const isOwnMark = (mark) => !mark.trim() || marksOf(currency).includes(mark.replace(/[ .]/g, ''));
   const readings = figure && [before, after].every(isOwnMark) ? readingsOf(figure) : [];
   if (readings.length === 0) return refused('amount', { currency, example: plainAmount(2000, currency) });
 
-  const isExactlyPlain = decimals === 3 && figure.includes('.');
-  if (readings.length === 2 && decimals > 0 && !isExactlyPlain)
-    return refused('ambiguousAmount', { thousands: readings[0][0], count: decimals });
+  // Where a currency has three decimals, "1.250" is its plain form.
+  const isPlainForm = decimals === 3 && figure.includes('.');
+  if (readings.length === 2 && decimals > 0 && !isPlainForm)
+    return refused('ambiguousAmount', { thousands: readings[0][0] });
 
   const [whole, fraction] = decimals === 0 ? readings[0] : readings.at(-1);
   if (/[1-9]/.test(fraction.slice(decimals))) return refused('decimals', { currency, count: decimals });

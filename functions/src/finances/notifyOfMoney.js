@@ -1,4 +1,4 @@
-import { formatAmount, isActive, spotIsGranted, sumAmounts } from '@rinkday/domain';
+import { formatAmount, isActive, kittyKeepers, sumAmounts } from '@rinkday/domain';
 import { groupBy } from 'es-toolkit';
 import { notify } from '../notifications/index.js';
 import { readRoster } from '../people/index.js';
@@ -34,17 +34,13 @@ export async function tellDebtors(context, team, charges, { kind, key, ...option
   return debtors.length;
 }
 
-/** Tells the team's treasurers, or its admins when it has none or `adminsToo` is set. */
-export async function tellTreasurers(context, team, kind, { adminsToo = false, ...options } = {}) {
+/** `audience(roster)` picks who is told. */
+export async function tellTreasurers(context, team, kind, { audience = kittyKeepers, ...options } = {}) {
   const roster = await readRoster(context, team.id);
-  const managers = roster.filter(
-    (spot) => spot.userId && isActive(spot) && spotIsGranted(spot, 'manageFinances'),
-  );
-  const treasurers = managers.filter((spot) => spot.roles.includes('treasurer'));
   await notify(context, {
     key: [kind, team.id],
     renew: true,
-    userIds: (adminsToo || treasurers.length === 0 ? managers : treasurers).map((spot) => spot.userId),
+    userIds: audience(roster).map((spot) => spot.userId),
     topic: 'money',
     kind,
     refId: team.id,

@@ -2,6 +2,7 @@ import {
   awaitsPayment,
   chargeRefsSchema,
   dayOf,
+  financeManagers,
   paymentDetailsSchema,
   paymentReportSchema,
   paymentSchema,
@@ -45,7 +46,7 @@ async function recordPayment(context, { paymentId, chargeIds, method }, team) {
 
 async function reportPayment(context, input) {
   const reported = await changeBooks(context, input.teamId, async (books) =>
-    (await requireOwnCharges(context, books, input))
+    refuseStatus(await requireOwnCharges(context, books, input), 'void')
       .filter(awaitsPayment)
       .map((charge) => books.changeCharge(charge, { reportedMethod: input.method })),
   );
@@ -77,7 +78,7 @@ async function savePaymentDetails(context, input, team) {
   // Where the team's money goes should never change unnoticed.
   if (!isEqual(before, after)) {
     await tellTreasurers(context, team, 'paymentDetailsChanged', {
-      adminsToo: true,
+      audience: financeManagers,
       link: `/teams/${team.id}/payment-details`,
     });
   }

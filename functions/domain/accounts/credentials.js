@@ -1,3 +1,4 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
 import { codeField, emailField, optionalField } from '../common/index.js';
 import { phoneField } from '../people/index.js';
@@ -9,6 +10,8 @@ const passwordField = z.string().min(PASSWORD_LENGTH).max(200);
 
 export const isEmail = (address) => address.includes('@');
 
+export const formatPhone = (phone) => parsePhoneNumberFromString(phone).formatInternational();
+
 /** An e-mail address or a phone number. A mistake is explained as one in whichever it looks like. */
 const addressField = z.string().transform((typed, context) => {
   const { data, error } = (
@@ -19,11 +22,13 @@ const addressField = z.string().transform((typed, context) => {
   return z.NEVER;
 });
 
-export const signInSchema = z.object({ email: emailField, password: z.string().min(1) });
+export const currentPasswordSchema = z.object({ password: z.string().min(1) });
+
+export const signInSchema = currentPasswordSchema.extend({ email: emailField });
 
 export const signUpSchema = z.object({ email: emailField, password: passwordField });
 
-export const changePasswordSchema = signInSchema.extend({ newPassword: passwordField });
+export const changePasswordSchema = currentPasswordSchema.extend({ newPassword: passwordField });
 
 /** A code works only for the purpose that its message names. */
 export const codeRequestSchema = z.discriminatedUnion('purpose', [

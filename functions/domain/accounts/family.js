@@ -11,6 +11,9 @@ export const childSchema = profileSchema.extend({ birthDate: typedDayField });
 
 export const handOverSchema = z.object({ childId: idField, address: emailField, code: codeField });
 
+export const guardianInviteIsOpen = (invite, now) =>
+  Boolean(invite) && !invite.usedBy && invite.expiresAt > now;
+
 /** Guardians keep a child's profile until it is handed over. From then on it is the child's own. */
 export const keepsProfile = (uid, person) =>
   hasAccount(person) ? person.id === uid : person.guardianIds.includes(uid);

@@ -3,6 +3,7 @@ import {
   CHILD_LIMIT,
   GUARDIAN_INVITE_DAYS,
   GUARDIAN_LIMIT,
+  guardianInviteIsOpen,
   idField,
   inviteCodeSchema,
   isMinor,
@@ -22,8 +23,6 @@ const CODE_TRIES = { limit: 10, minutes: 10 };
 const childRefSchema = z.object({ childId: idField });
 
 const requireGuardianOf = ({ access }, childId) => requireThat(access.dependentIds.includes(childId));
-
-const isOpen = (invite, now) => Boolean(invite) && !invite.usedBy && invite.expiresAt > now;
 
 const refuseCode = () => new Refusal('family:refusal.wrongInvite', { field: 'code' });
 
@@ -52,13 +51,13 @@ export const guardianActions = {
       const code = randomCode();
       const invite = {
         code,
-        url: context.linkTo(`/guardian?code=${code}`),
+        url: context.linkTo(`/guardian/${code}`),
         invitedBy: uid,
         usedBy: null,
         expiresAt: shiftInstant(now, { days: GUARDIAN_INVITE_DAYS }),
       };
       const { after } = await reviseDoc(db.doc(`guardianInvites/${childId}`), (earlier) =>
-        isOpen(earlier, now) ? null : invite,
+        guardianInviteIsOpen(earlier, now) ? null : invite,
       );
       return after;
     },
@@ -83,7 +82,7 @@ export const guardianActions = {
       const user = await reviseUser(context, found.id, async (child, draft) => {
         const invite = await draft.get('guardianInvites', child.id);
         if (child.guardianIds.includes(uid)) return {};
-        if (!isOpen(invite, now) || invite.code !== code) throw refuseCode();
+        if (!guardianInviteIsOpen(invite, now) || invite.code !== code) throw refuseCode();
         requireVacancy(child);
         await requireFitGuardian(context, draft);
         draft.set('guardianInvites', { ...invite, usedBy: uid });

@@ -2,11 +2,14 @@ import { Refusal } from '@rinkday/domain';
 import { initializeApp } from 'firebase/app';
 import {
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
   initializeAuth,
   onAuthStateChanged,
+  reauthenticateWithCredential,
   signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
+  updatePassword,
 } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions, httpsCallable } from 'firebase/functions';
@@ -34,6 +37,11 @@ function throwAsRefusal(error) {
   throw error.code in REFUSALS ? new Refusal(...REFUSALS[error.code]) : error;
 }
 
+const signInAgain = (user, password) =>
+  reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email, password)).catch(
+    throwAsRefusal,
+  );
+
 export function connectFirebase(options, persistence) {
   const app = initializeApp(options);
   return { auth: initializeAuth(app, { persistence }), db: getFirestore(app), functions: getFunctions(app) };
@@ -48,6 +56,11 @@ export const createFirebaseServices = ({ auth, db, functions }) => ({
       createUserWithEmailAndPassword(auth, email, password).catch(throwAsRefusal),
     signIn: ({ email, password }) => signInWithEmailAndPassword(auth, email, password).catch(throwAsRefusal),
     signInWithToken: (token) => signInWithCustomToken(auth, token).catch(throwAsRefusal),
+    signInAgain: (password) => signInAgain(auth.currentUser, password),
+    async changePassword({ password, newPassword }) {
+      const { user } = await signInAgain(auth.currentUser, password);
+      await updatePassword(user, newPassword).catch(throwAsRefusal);
+    },
     signOut: () => signOut(auth),
   },
 

@@ -4,32 +4,26 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@shared/components';
 import { radius, space } from '@shared/theme';
 
-const STEPS = ['account', 'about'];
+const STEPS = [1, 2];
 
-export function StepHeading({ step }) {
+export function StepHeading({ step, title }) {
   const { t } = useTranslation('auth');
-  const current = STEPS.indexOf(step);
   return (
     <View style={styles.heading}>
-      <View
-        accessible
-        role="img"
-        aria-label={t('step', { step: current + 1, steps: STEPS.length })}
-        style={styles.track}
-      >
-        {STEPS.map((name, index) => (
-          <Fragment key={name}>
-            {index > 0 && <View className="bg-line" style={styles.connector} />}
-            <View className={index === current ? 'bg-selected' : 'bg-wash'} style={styles.circle}>
-              {index < current ? (
+      <View accessible role="img" aria-label={t('step', { step, steps: STEPS.length })} style={styles.track}>
+        {STEPS.map((number) => (
+          <Fragment key={number}>
+            {number > 1 && <View className="bg-line" style={styles.connector} />}
+            <View className={number === step ? 'bg-selected' : 'bg-wash'} style={styles.circle}>
+              {number < step ? (
                 <Icon name="check" size={18} />
               ) : (
                 <Text
                   variant="label"
-                  tone={index === current ? 'onSelected' : 'muted'}
+                  tone={number === step ? 'onSelected' : 'muted'}
                   allowFontScaling={false}
                 >
-                  {index + 1}
+                  {number}
                 </Text>
               )}
             </View>
@@ -37,7 +31,7 @@ export function StepHeading({ step }) {
         ))}
       </View>
       <Text variant="display" role="heading">
-        {t(`steps.${step}`)}
+        {title}
       </Text>
     </View>
   );

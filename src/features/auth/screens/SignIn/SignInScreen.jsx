@@ -1,10 +1,11 @@
 import { signInSchema } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
-import { ScreenFrame, ScrollBody } from '@shared/components';
-import { EmailField, PasswordField, SubmitButton, useSchemaForm } from '@shared/forms';
+import { Button, ScreenFrame, ScrollBody } from '@shared/components';
+import { EmailField, SubmitButton, useSchemaForm } from '@shared/forms';
 import { useServices } from '@shared/libs/services.js';
+import { CurrentPasswordField } from '../../components/CredentialFields.jsx';
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const { auth } = useServices();
   const form = useSchemaForm({
@@ -12,6 +13,7 @@ export function SignInScreen() {
     defaultValues: { email: '', password: '' },
     onSubmit: auth.signIn,
   });
+  const opening = (route) => () => navigation.navigate(route, { email: form.getValues('email') });
   return (
     <ScreenFrame title={t('signIn')} footer={<SubmitButton form={form} label={t('signIn')} />}>
       <ScrollBody>
@@ -21,13 +23,14 @@ export function SignInScreen() {
           label={t('email')}
           onSubmitEditing={() => form.setFocus('password')}
         />
-        <PasswordField
-          form={form}
-          name="password"
-          label={t('password')}
-          autoComplete="current-password"
-          onSubmitEditing={form.submit}
+        <CurrentPasswordField form={form} />
+        <Button
+          kind="secondary"
+          icon="email-fast-outline"
+          label={t('byCode.title')}
+          onPress={opening('CodeSignIn')}
         />
+        <Button kind="quiet" label={t('reset.forgot')} onPress={opening('ResetPassword')} />
       </ScrollBody>
     </ScreenFrame>
   );

@@ -1,8 +1,9 @@
-import { PASSWORD_LENGTH, signUpSchema } from '@rinkday/domain';
+import { signUpSchema } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { Button, ScreenFrame, ScrollBody } from '@shared/components';
-import { EmailField, PasswordField, SubmitButton, useSchemaForm } from '@shared/forms';
+import { EmailField, SubmitButton, useSchemaForm } from '@shared/forms';
 import { useServices } from '@shared/libs/services.js';
+import { NewPasswordField } from '../../components/CredentialFields.jsx';
 import { StepHeading } from '../../components/StepHeading.jsx';
 
 export function SignUpScreen({ navigation }) {
@@ -16,21 +17,14 @@ export function SignUpScreen({ navigation }) {
   return (
     <ScreenFrame footer={<SubmitButton form={form} label={t('next')} />}>
       <ScrollBody>
-        <StepHeading step="account" />
+        <StepHeading step={1} title={t('yourAccount')} />
         <EmailField
           form={form}
           name="email"
           label={t('email')}
           onSubmitEditing={() => form.setFocus('password')}
         />
-        <PasswordField
-          form={form}
-          name="password"
-          label={t('password')}
-          hint={t('passwordHint', { count: PASSWORD_LENGTH })}
-          autoComplete="new-password"
-          onSubmitEditing={form.submit}
-        />
+        <NewPasswordField form={form} label={t('password')} />
         <Button kind="quiet" label={t('haveAccount')} onPress={() => navigation.replace('SignIn')} />
       </ScrollBody>
     </ScreenFrame>

@@ -1,1 +1,11 @@
-export const peopleFeature = { name: 'people', strings: {}, routes: [] };
+import strings from './locales/en.json';
+import { PlayerSearchScreen } from './screens/PlayerSearch/PlayerSearchScreen.jsx';
+
+export { ContactCard } from './components/ContactCard.jsx';
+export { SpotContacts } from './components/SpotContacts.jsx';
+
+export const peopleFeature = {
+  name: 'people',
+  strings,
+  routes: [{ name: 'PlayerSearch', path: 'players', component: PlayerSearchScreen }],
+};

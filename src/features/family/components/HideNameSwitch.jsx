@@ -1,0 +1,16 @@
+import { initialsOf } from '@rinkday/domain';
+import { useTranslation } from 'react-i18next';
+import { SwitchRow } from '@shared/components';
+import { usePrivacyChoice } from '../services/familyMutations.js';
+
+export function HideNameSwitch({ person }) {
+  const { t } = useTranslation('family');
+  return (
+    <SwitchRow
+      icon="eye-off-outline"
+      title={t('hideName')}
+      subtitle={t('hideNameHint', { initials: initialsOf(person.displayName) })}
+      {...usePrivacyChoice(person, 'hideName')}
+    />
+  );
+}

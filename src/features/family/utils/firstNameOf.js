@@ -1,0 +1,1 @@
+export const firstNameOf = (person) => person.displayName.split(' ')[0];

@@ -1,0 +1,42 @@
+import { formatPhone } from '@rinkday/domain';
+import { openURL } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { IconButton, ListRow, RowGroup, Section } from '@shared/components';
+import { copyText } from '@shared/feedback';
+import { useContact } from '../services/peopleQueries.js';
+
+const mailLink = (email) => `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
+
+function ContactRow({ icon, text, link }) {
+  const { t } = useTranslation('people');
+  const copy = () => copyText(text);
+  return (
+    <ListRow
+      role="link"
+      icon={icon}
+      title={text}
+      // A tablet may have no app that calls or mails.
+      onPress={() => openURL(link).catch(copy)}
+      actions={
+        <IconButton icon="content-copy" tone="muted" label={t('contact.copy', { text })} onPress={copy} />
+      }
+    />
+  );
+}
+
+/** A person's e-mail and phone, or nothing when they are not for this user to see. */
+export function ContactCard({ userId, title }) {
+  const { t } = useTranslation('people');
+  const { data: contact } = useContact(userId);
+  if (!contact?.email) return null;
+  return (
+    <Section title={title ?? t('contact.title')}>
+      <RowGroup>
+        <ContactRow icon="email-outline" text={contact.email} link={mailLink(contact.email)} />
+        {contact.phone && (
+          <ContactRow icon="phone-outline" text={formatPhone(contact.phone)} link={`tel:${contact.phone}`} />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

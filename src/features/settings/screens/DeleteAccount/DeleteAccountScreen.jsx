@@ -1,0 +1,68 @@
+import { currentPasswordSchema, dependsOnlyOn, inviteCodeSchema } from '@rinkday/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CurrentPasswordField, SentCodeField, useRequestCode } from '@features/auth';
+import { Button, ListRow, Notice, RowGroup, ScreenFrame, ScrollBody } from '@shared/components';
+import { askToConfirm, showToast } from '@shared/feedback';
+import { SubmitButton, useSchemaForm } from '@shared/forms';
+import { useServices } from '@shared/libs/services.js';
+import { useFamily, useSession } from '@shared/session';
+import { useDeleteAccount } from '../../services/settingsMutations.js';
+
+export function DeleteAccountScreen() {
+  const { t } = useTranslation('settings');
+  const { auth } = useServices();
+  const { user } = useSession();
+  const leavingChildren = useFamily().dependents.filter((child) => dependsOnlyOn(child, user.id));
+  const deleteAccount = useDeleteAccount();
+  const requestCode = useRequestCode();
+  const [usesCode, setUsesCode] = useState(false);
+  const request = { purpose: 'deletion', address: user.email };
+
+  const form = useSchemaForm({
+    schema: usesCode ? inviteCodeSchema : currentPasswordSchema,
+    defaultValues: { password: '', code: '' },
+    async onSubmit({ password, code }) {
+      if (password) await auth.signInAgain(password);
+      const question = t('deletion.question', { returnObjects: true });
+      return (await askToConfirm({ ...question, destructive: true })) && deleteAccount.run({ code });
+    },
+    // The session signs out by itself when it sees that the account is gone.
+    onDone: () => showToast(t('deletion.done')),
+  });
+
+  return (
+    <ScreenFrame
+      title={t('deletion.title')}
+      footer={<SubmitButton form={form} kind="danger" label={t('deletion.submit')} />}
+    >
+      <ScrollBody>
+        <RowGroup>
+          <ListRow icon="trash-can-outline" title={t('deletion.goes')} subtitle={t('deletion.goesText')} />
+          <ListRow icon="scoreboard-outline" title={t('deletion.stays')} subtitle={t('deletion.staysText')} />
+        </RowGroup>
+        {leavingChildren.length > 0 && (
+          <Notice
+            tone="warning"
+            text={t('deletion.children', {
+              names: leavingChildren.map((child) => child.displayName).join(', '),
+            })}
+          />
+        )}
+        {usesCode ? (
+          <SentCodeField form={form} request={request} />
+        ) : (
+          <>
+            <CurrentPasswordField form={form} hint={t('deletion.passwordHint')} />
+            <Button
+              kind="quiet"
+              label={t('deletion.useCode')}
+              busy={requestCode.isPending}
+              onPress={() => requestCode.attempt(request, () => setUsesCode(true))}
+            />
+          </>
+        )}
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}

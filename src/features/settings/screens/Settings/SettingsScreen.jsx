@@ -1,0 +1,77 @@
+import { THEMES } from '@rinkday/domain';
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  ListRow,
+  RowGroup,
+  ScreenFrame,
+  ScrollBody,
+  Section,
+  Segments,
+  Text,
+} from '@shared/components';
+import { useServices } from '@shared/libs/services.js';
+import { useSession } from '@shared/session';
+import { useSavePreference } from '../../services/settingsMutations.js';
+import { PhoneRow } from './components/PhoneRow.jsx';
+import { PrivacySection } from './components/PrivacySection.jsx';
+import { SignOutRow } from './components/SignOutRow.jsx';
+
+export function SettingsScreen({ navigation }) {
+  const { t } = useTranslation('settings');
+  const { user } = useSession();
+  const { serverSendsSms } = useServices();
+  const savePreference = useSavePreference();
+  const opening = (route, params) => () => navigation.navigate(route, params);
+
+  return (
+    <ScreenFrame title={t('title')}>
+      <ScrollBody>
+        <RowGroup>
+          <ListRow
+            leading={<Avatar name={user.displayName} size={52} />}
+            title={user.displayName}
+            subtitle={user.email}
+            onPress={opening('EditPerson', { userId: user.id })}
+          />
+          <ListRow icon="account-child-outline" title={t('family:title')} onPress={opening('Family')} />
+          <ListRow icon="bell-outline" title={t('alerts.title')} onPress={opening('AlertSettings')} />
+        </RowGroup>
+        <Section title={t('theme.title')}>
+          <Segments
+            label={t('theme.title')}
+            options={THEMES.map((value) => ({ value, label: t(`theme.${value}`) }))}
+            value={user.theme}
+            onChange={(theme) => savePreference({ theme })}
+          />
+        </Section>
+        <PrivacySection user={user} />
+        <Section title={t('account')}>
+          <RowGroup>
+            {serverSendsSms && <PhoneRow phone={user.phone} />}
+            <ListRow icon="lock-outline" title={t('password.title')} onPress={opening('ChangePassword')} />
+            <ListRow
+              icon="shield-lock-outline"
+              title={t('notice.title')}
+              onPress={opening('PrivacyNotice')}
+            />
+            <ListRow icon="file-document-outline" title={t('terms.title')} onPress={opening('Terms')} />
+          </RowGroup>
+        </Section>
+        <RowGroup>
+          <SignOutRow />
+          <ListRow
+            icon="trash-can-outline"
+            tone="danger"
+            title={t('deletion.title')}
+            onPress={opening('DeleteAccount')}
+          />
+        </RowGroup>
+        <Text variant="small" tone="muted" centered>
+          {t('version', { version: Constants.expoConfig.version })}
+        </Text>
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}

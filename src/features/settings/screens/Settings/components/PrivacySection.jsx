@@ -1,0 +1,37 @@
+import { CONTACT_VISIBILITIES, isMinor } from '@rinkday/domain';
+import { useTranslation } from 'react-i18next';
+import { HideNameSwitch, usePrivacyChoice } from '@features/family';
+import { RowGroup, Section, Segments, SwitchRow } from '@shared/components';
+import { FieldShell } from '@shared/forms';
+import { useNow } from '@shared/hooks';
+
+export function PrivacySection({ user }) {
+  const { t } = useTranslation('settings');
+  const isAdult = !isMinor(user, useNow());
+  const availability = usePrivacyChoice(user, 'availableForHire');
+  const visibility = usePrivacyChoice(user, 'contactVisibility');
+  const audiences = CONTACT_VISIBILITIES.filter((value) => isAdult || value !== 'everyone');
+
+  return (
+    <Section title={t('privacy.title')}>
+      <RowGroup>
+        <HideNameSwitch person={user} />
+        {isAdult && (
+          <SwitchRow
+            icon="account-search-outline"
+            title={t('privacy.available')}
+            subtitle={t('privacy.availableHint')}
+            {...availability}
+          />
+        )}
+      </RowGroup>
+      <FieldShell label={t('privacy.contacts')} hint={t(`privacy.audienceHint.${visibility.value}`)}>
+        <Segments
+          label={t('privacy.contacts')}
+          options={audiences.map((value) => ({ value, label: t(`privacy.audience.${value}`) }))}
+          {...visibility}
+        />
+      </FieldShell>
+    </Section>
+  );
+}

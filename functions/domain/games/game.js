@@ -42,6 +42,8 @@ export const newGame = (fields) => ({
   externalSpotIds: [],
   scorekeeperIds: [],
   locked: false,
+  // Set along with the statistics that include this game.
+  counted: false,
   ...UNPLAYED,
   ...fields,
 });

@@ -6,12 +6,10 @@ import { isCancelled, underWayAt } from './event.js';
 
 // `event.answers` maps a spot's id to { state, position, turn, updatedAt }. A spot with no entry is pending.
 
-export const ANSWER_STATES = ['in', 'waiting', 'out', 'pending'];
-
 export const answerSchema = z.object({
   eventId: idField,
   spotId: idField,
-  state: z.enum(ANSWER_STATES),
+  state: z.enum(['in', 'waiting', 'out']),
   note: optionalField(lineField(140)),
 });
 
@@ -73,9 +71,8 @@ export function withAnswer(event, { spotId, position, state }, now) {
   if (state === current || (state === 'waiting' && current === 'in')) return event;
   if (state === 'in' && openPlaces(event, position) === 0) throw new Refusal('events:refusal.full');
 
-  const { [spotId]: _replaced, ...answers } = event.answers;
   const turn = Math.max(0, ...Object.values(event.answers).map((answer) => answer.turn)) + 1;
-  if (state !== 'pending') answers[spotId] = { state, position, turn, updatedAt: now };
+  const answers = { ...event.answers, [spotId]: { state, position, turn, updatedAt: now } };
   return withWaitlistAdmitted({ ...event, answers }, now);
 }
 

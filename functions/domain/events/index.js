@@ -1,3 +1,4 @@
+export * from './agenda.js';
 export * from './attendance.js';
 export * from './event.js';
 export * from './eventForm.js';

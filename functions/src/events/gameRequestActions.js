@@ -1,20 +1,26 @@
-import { hasGame, idField, Refusal } from '@rinkday/domain';
+import { foldText, hasGame, idField, Refusal } from '@rinkday/domain';
+import { pick } from 'es-toolkit';
 import { z } from 'zod';
-import { hashedId, limitRate, readDoc, requireDoc, requirePermission } from '../core/index.js';
+import { hashedId, limitRate, readDoc, readQuery, requireDoc, requirePermission } from '../core/index.js';
 import { stageEvents } from './changeEvents.js';
 import { managesEvents, notifyOfEvent, notifyOfEvents } from './notifyOfEvents.js';
 
+const MOST_MATCHES = 8;
+const SHOWN_IN_SEARCH = ['id', 'name', 'abbr', 'colorPrimary', 'colorSecondary', 'logoKey', 'timeZone'];
+
 /** The fields by which an event invites the form's opponent. Until it accepts, that team is just a name. */
-export async function invitationFields(context, form, { teamId, opponentTeamId, invitedTeamId }) {
-  if (opponentTeamId || !hasGame(form) || form.opponentTeamId === invitedTeamId) return {};
-  if (!form.opponentTeamId) return { invitedTeamId: null };
+export async function invitationFields(context, form, event) {
+  const { teamId, opponentTeamId, invitedTeamId, opponentName } = event;
+  if (opponentTeamId || !hasGame(form)) return {};
+  if (form.opponentTeamId === invitedTeamId && form.opponentName === opponentName) return {};
+  if (!form.opponentTeamId) return { invitedTeamId: null, declined: false };
 
   const invited = await readDoc(context.db.doc(`teams/${form.opponentTeamId}`));
   if (!invited || invited.archived || invited.id === teamId) {
     throw new Refusal('events:refusal.noSuchOpponent', { field: 'opponentName' });
   }
   await limitRate(context, ['gameRequest', context.uid], { limit: 30, minutes: 60 });
-  return { invitedTeamId: invited.id, opponentName: invited.name };
+  return { invitedTeamId: invited.id, opponentName: invited.name, declined: false };
 }
 
 export async function notifyInvitedTeams(context, changes) {
@@ -37,6 +43,18 @@ async function planAcceptance({ db }, request, event) {
 }
 
 export const gameRequestActions = {
+  /** Teams whose abbreviation, name or a later part of it starts with the text. */
+  findOpponents: {
+    schema: z.object({ teamId: idField, text: z.string().max(60) }),
+    async run(context, { teamId, text }) {
+      requirePermission(context, teamId, 'manageEvents');
+      await limitRate(context, ['findOpponents', context.uid], { limit: 120, minutes: 10 });
+      const named = context.db.collection('teams').where('searchTerms', 'array-contains', foldText(text));
+      const teams = await readQuery(named.where('archived', '==', false).limit(MOST_MATCHES));
+      return teams.filter(({ id }) => id !== teamId).map((team) => pick(team, SHOWN_IN_SEARCH));
+    },
+  },
+
   answerRequest: {
     schema: z.object({ teamId: idField, requestId: idField, accept: z.boolean() }),
     async run(context, { teamId, requestId, accept }) {
@@ -52,7 +70,7 @@ export const gameRequestActions = {
           throw new Refusal('events:refusal.requestClosed');
         }
         // A declined game stays with its team, who can cancel it or find another opponent.
-        const declined = { edit: [{ event, invitedTeamId: null }] };
+        const declined = { edit: [{ event, invitedTeamId: null, declined: true }] };
         return stageEvents(
           context,
           transaction,

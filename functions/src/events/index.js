@@ -1,11 +1,31 @@
+import { calendarFeed, closeFeed, feedActions } from './calendarFeed.js';
+import { copyResult } from './copyResult.js';
+import { gameRequestActions } from './gameRequestActions.js';
+import { lineupActions } from './lineupActions.js';
+import { erasePerson, exportPerson, followSpot } from './peopleInEvents.js';
+import { reminderActions, sendDueReminders } from './reminders.js';
 import { scheduleActions } from './scheduleActions.js';
 import { signUpActions } from './signUpActions.js';
-import { lineupActions } from './lineupActions.js';
-import { gameRequestActions } from './gameRequestActions.js';
 
 export { changeEvents, stageEvents } from './changeEvents.js';
 export { notifyOfEvents } from './notifyOfEvents.js';
 
 export const events = {
-  actions: { ...scheduleActions, ...gameRequestActions, ...signUpActions, ...lineupActions },
+  actions: {
+    ...scheduleActions,
+    ...gameRequestActions,
+    ...signUpActions,
+    ...reminderActions,
+    ...lineupActions,
+    ...feedActions,
+  },
+  endpoints: { calendarFeed },
+  on: {
+    upkeep: sendDueReminders,
+    spotChanged: followSpot,
+    accountClaimed: (context, { user }) => closeFeed(context, user.id),
+    gameResultChanged: copyResult,
+    personDeleted: erasePerson,
+    personExported: exportPerson,
+  },
 };

@@ -26,6 +26,9 @@ export const t = createTexts({
   gameAccepted: '{{opponent}} accepted the game with {{team}} on {{when}}',
   gameDeclined: '{{opponent}} declined the game with {{team}} on {{when}}',
 
-  calendarEntry: '{{team}}: {{event}}',
-  cancelledEntry: 'Cancelled – {{team}}: {{event}}',
+  entry: {
+    scheduled: '{{team}}: {{event}}',
+    tbd: '{{team}}: {{event}} (time to be decided)',
+    cancelled: 'Cancelled – {{team}}: {{event}}',
+  },
 });

@@ -1,0 +1,21 @@
+import { controls, isPermitted } from './controls.js';
+
+const STORAGE_KEY = 'standIns/calendarEntries';
+
+controls.calendarEntries = JSON.parse(globalThis.localStorage?.getItem(STORAGE_KEY) ?? '{}');
+
+function keep(entryId, entry) {
+  controls.calendarEntries[entryId] = entry;
+  localStorage.setItem(STORAGE_KEY, JSON.stringify(controls.calendarEntries));
+  return entryId;
+}
+
+const hasAccess = async () => isPermitted('calendar');
+
+/** The phone's calendar, as `standIns.calendarEntries` by id. Like a real one, it outlasts a restart. */
+export const browserCalendar = {
+  requestAccess: hasAccess,
+  hasAccess,
+  add: async (entry) => keep(crypto.randomUUID(), entry),
+  update: async (entryId, entry) => entryId in controls.calendarEntries && Boolean(keep(entryId, entry)),
+};

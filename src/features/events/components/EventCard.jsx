@@ -1,0 +1,113 @@
+import { dayOf, eventName, hasGame, inZone, isCancelled, suggestAbbr, underWayAt } from '@rinkday/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTeam } from '@features/teams';
+import { Crest, Icon, TeamGradient, Text, Touchable } from '@shared/components';
+import { useNow } from '@shared/hooks';
+import { formatNearDay } from '@shared/libs/formatTime.js';
+import { joinFacts } from '@shared/libs/joinFacts.js';
+import { useSession } from '@shared/session';
+import { radius, space } from '@shared/theme';
+import { answerLabel, takesAnswers } from '../hooks/useAnswer.js';
+import { startTimeOf } from '../utils/eventTime.js';
+import { AnswerButtons } from './AnswerButtons.jsx';
+import { Headcount } from './Headcount.jsx';
+
+const EVENING_FROM_HOUR = 17;
+
+function whenOf(event, now, t) {
+  const { start, end, timeZone, timeTbd } = event;
+  if (underWayAt(event) <= now && now < end) return t('when.now');
+  const isToday = dayOf(start, timeZone) === dayOf(now, timeZone);
+  const isTonight = isToday && !timeTbd && inZone(start, timeZone).hour >= EVENING_FROM_HOUR;
+  return `${isTonight ? t('when.tonight') : formatNearDay(start, now, timeZone)} ${startTimeOf(event)}`;
+}
+
+function PlayerAnswer({ event, player, isNamed, now }) {
+  const { t } = useTranslation('events');
+  const { access } = useSession();
+  const name = player.firstName ?? t('person.you');
+
+  if (!takesAnswers(access, event, now)) {
+    return (
+      <View style={styles.fact}>
+        <Icon name="lock-outline" size={16} />
+        <Text variant="label">{joinFacts(name, answerLabel(event, player.id, t))}</Text>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.line}>
+      {isNamed && (
+        <Text variant="strong" numberOfLines={1} style={styles.name}>
+          {name}
+        </Text>
+      )}
+      <AnswerButtons event={event} spot={player} about={name} />
+    </View>
+  );
+}
+
+/** An event in its team's colours, with In and Out for each of the family's `players`. Home's opens the event. */
+export function EventCard({ event, team, players, onPress }) {
+  const { t } = useTranslation('events');
+  const now = useNow();
+  const { data: opponent } = useTeam(event.opponentTeamId ?? event.invitedTeamId);
+  const crest = event.opponentName ? (opponent ?? { abbr: suggestAbbr(event.opponentName) }) : team;
+  const kind = t(`${onPress && now < underWayAt(event) ? 'next' : 'type'}.${event.type}`);
+  const Summary = onPress ? Touchable : View;
+
+  return (
+    <TeamGradient color={isCancelled(event) ? null : team.colorPrimary} style={styles.card}>
+      <Summary onPress={onPress} style={styles.summary}>
+        <View style={styles.line}>
+          <Text variant="overline" className="uppercase" style={styles.fill}>
+            {joinFacts(kind, whenOf(event, now, t))}
+          </Text>
+          {hasGame(event) && (
+            <Text variant="caption">{t(event.isHome === false ? 'side.away' : 'side.home')}</Text>
+          )}
+        </View>
+        <View style={styles.line}>
+          <Crest team={crest} size={52} />
+          <View style={styles.fill}>
+            <Text variant="title" role="heading">
+              {eventName(event, t)}
+            </Text>
+            {event.rink && (
+              <View style={styles.fact}>
+                <Icon name="map-marker-outline" size={16} />
+                <Text variant="caption" numberOfLines={2} style={styles.fill}>
+                  {event.rink}
+                </Text>
+              </View>
+            )}
+          </View>
+        </View>
+        <View style={styles.line}>
+          <Headcount event={event} />
+          <Text variant="caption" numberOfLines={1} className="text-right" style={styles.fill}>
+            {team.name}
+          </Text>
+        </View>
+      </Summary>
+      {!isCancelled(event) &&
+        players.map((player) => (
+          <PlayerAnswer
+            key={player.id}
+            {...{ event, player, now }}
+            isNamed={players.some(({ firstName }) => firstName)}
+          />
+        ))}
+    </TeamGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md, padding: space.lg, borderRadius: radius.card },
+  summary: { gap: space.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  fill: { flex: 1 },
+  name: { width: '22%' },
+});

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { answerOf, daysOf, eventName, isCancelled, underWayAt } from '@rinkday/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ListRow, Tag, Text } from '@shared/components';
+import { formatAs } from '@shared/libs/formatTime.js';
+import { joinFacts } from '@shared/libs/joinFacts.js';
+import { useSession } from '@shared/session';
+import { takesAnswers } from '../hooks/useAnswer.js';
+import { startTimeOf } from '../utils/eventTime.js';
+import { AnswerPills, AnswerTag } from './AnswerPills.jsx';
+
+const RESULT_TONES = { won: 'good', tied: 'muted', lost: 'danger' };
+
+/** A row for each of the family's players in each entry of an agenda, or one for an event with none. */
+export const rowsOf = (entries) =>
+  entries.flatMap(({ players, ...entry }) =>
+    (players.length > 0 ? players : [null]).map((player) => ({
+      ...entry,
+      player,
+      id: `${entry.event.id}/${player?.id}`,
+    })),
+  );
+
+function DayBlock({ day }) {
+  return (
+    <View style={styles.day}>
+      <Text variant="small" tone="muted" className="uppercase" maxFontSizeMultiplier={1.3}>
+        {formatAs('ccc', day, 'utc')}
+      </Text>
+      <Text variant="number">{Number(day.slice(8))}</Text>
+    </View>
+  );
+}
+
+function standingOf(event, player, t) {
+  if (isCancelled(event)) return <Tag label={t('cancelled')} tone="danger" />;
+  if (event.result) {
+    const { goalsFor, goalsAgainst } = event.result;
+    const outcome = ['lost', 'tied', 'won'][Math.sign(goalsFor - goalsAgainst) + 1];
+    return <Tag label={t(`result.${outcome}`, event.result)} tone={RESULT_TONES[outcome]} />;
+  }
+  return player && event.answers[player.id] ? <AnswerTag event={event} spot={player} /> : undefined;
+}
+
+/** `Mark` is drawn beside a game that has begun, for what another feature knows of it. */
+export function EventRow({ row: { event, team, player, clashes }, now, Mark }) {
+  const { t } = useTranslation('events');
+  const { access } = useSession();
+  const navigation = useNavigation();
+  const days = daysOf(event);
+  const hasBegun = underWayAt(event) <= now;
+  const asks =
+    player && !hasBegun && takesAnswers(access, event, now) && answerOf(event, player.id) !== 'waiting';
+  const title = joinFacts(eventName(event, t), player?.firstName);
+  const mark = Mark && hasBegun && event.gameId && <Mark gameId={event.gameId} teamId={event.teamId} />;
+
+  return (
+    <ListRow
+      leading={<DayBlock day={days[0]} />}
+      title={title}
+      tone={isCancelled(event) ? 'muted' : 'ink'}
+      subtitle={
+        <>
+          {joinFacts(
+            startTimeOf(event),
+            days.length > 1 && t('when.days', { count: days.length }),
+            team.name,
+          )}
+          {clashes && !hasBegun && <Text variant="label" tone="warning">{`\n${t('clash')}`}</Text>}
+        </>
+      }
+      trailing={asks ? null : standingOf(event, player, t)}
+      actions={asks ? <AnswerPills event={event} spot={player} about={title} /> : mark}
+      onPress={() => navigation.navigate('Event', { eventId: event.id })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { minWidth: 32, alignItems: 'center' },
+});

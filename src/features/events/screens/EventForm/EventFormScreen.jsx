@@ -1,0 +1,123 @@
+import {
+  dayField,
+  dayOf,
+  editEventSchema,
+  formOfEvent,
+  inZone,
+  newEventSchema,
+  shiftDay,
+} from '@rinkday/domain';
+import { useTranslation } from 'react-i18next';
+import { useTeams } from '@features/teams';
+import { Notice, QueryScreen } from '@shared/components';
+import { showToast } from '@shared/feedback';
+import { ChoiceField, FormScreen, useSchemaForm } from '@shared/forms';
+import { useGoBack, useNewId, useNow } from '@shared/hooks';
+import { EventGate } from '../../components/EventGate.jsx';
+import { useManagedTeamIds } from '../../hooks/useAgenda.js';
+import { useCreateEvent, useUpdateEvent } from '../../services/eventMutations.js';
+import { askForScope } from '../../utils/askForScope.js';
+import { RepeatFields } from './components/RepeatFields.jsx';
+import { ScheduleFields } from './components/ScheduleFields.jsx';
+import { SignUpFields } from './components/SignUpFields.jsx';
+
+const BLANK = {
+  type: 'practice',
+  title: '',
+  startTime: '20:00',
+  endTime: '21:15',
+  endDay: null,
+  rink: '',
+  opponentName: '',
+  opponentTeamId: null,
+  isHome: true,
+  repeats: false,
+  until: null,
+  deadlineHours: null,
+  capacity: '',
+  goalieCapacity: '',
+  note: '',
+};
+
+function NewEventForm({ teams, params, navigation }) {
+  const { t } = useTranslation('events');
+  const now = useNow();
+  const team = teams.find(({ id }) => id === params.teamId) ?? teams[0];
+  const day = dayField.safeParse(params.day).data ?? shiftDay(dayOf(now, team.timeZone), { days: 1 });
+  const form = useSchemaForm({
+    schema: newEventSchema,
+    defaultValues: {
+      ...BLANK,
+      eventId: useNewId(),
+      teamId: team.id,
+      day,
+      weekdays: [inZone(day, 'utc').weekday],
+    },
+    onSubmit: useCreateEvent().run,
+    onDone({ eventIds }) {
+      showToast(t('form.created', { count: eventIds.length }));
+      if (navigation.isFocused()) navigation.replace('Event', { eventId: eventIds[0] });
+    },
+  });
+  const teamOptions = teams.map(({ id, name }) => ({ value: id, label: name }));
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('form.newTitle')}
+      submitLabel={t('form.create')}
+      glow={[team.colorPrimary]}
+    >
+      {teams.length > 1 && (
+        <ChoiceField form={form} name="teamId" label={t('form.team')} options={teamOptions} />
+      )}
+      <ScheduleFields form={form} />
+      <RepeatFields form={form} />
+      <SignUpFields form={form} />
+    </FormScreen>
+  );
+}
+
+export function NewEventScreen({ route: { params = {} }, navigation }) {
+  const { t } = useTranslation('events');
+  const teamIds = useManagedTeamIds();
+  return (
+    <QueryScreen title={t('form.newTitle')} query={useTeams(teamIds)} isAllowed={teamIds.length > 0}>
+      {(teams) => <NewEventForm {...{ teams, params, navigation }} />}
+    </QueryScreen>
+  );
+}
+
+function EditEventForm({ event, team }) {
+  const { t } = useTranslation('events');
+  const { run } = useUpdateEvent();
+  const form = useSchemaForm({
+    schema: editEventSchema,
+    defaultValues: formOfEvent(event),
+    async onSubmit(values) {
+      const question = { title: t('scope.editTitle'), text: t('scope.editText') };
+      const scope = event.recurrenceId ? await askForScope(question) : 'one';
+      return scope ? run({ ...values, scope }) : false;
+    },
+    onDone: useGoBack(),
+  });
+  return (
+    <FormScreen form={form} title={t('form.editTitle')} glow={[team.colorPrimary]}>
+      {event.seasonId ? (
+        <Notice text={t('refusal.leagueGame')} />
+      ) : (
+        <ScheduleFields form={form} event={event} />
+      )}
+      <SignUpFields form={form} />
+    </FormScreen>
+  );
+}
+
+export function EditEventScreen({ route: { params } }) {
+  const { t } = useTranslation('events');
+  return (
+    <EventGate eventId={params.eventId} permission="manageEvents" title={t('form.editTitle')}>
+      {(loaded) => <EditEventForm {...loaded} />}
+    </EventGate>
+  );
+}

@@ -1,0 +1,100 @@
+import { isMember, shiftInstant } from '@rinkday/domain';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useLiveQuery } from '@shared/data';
+import { useServices } from '@shared/libs/services.js';
+import { useSession } from '@shared/session';
+import { useSentAnswers, withSentAnswers } from '../store/sentAnswers.js';
+import * as api from './eventApi.js';
+import { eventKeys } from './eventKeys.js';
+
+// The time is read when the listener starts and is no part of the key, so the saved list is found the next day.
+const listOf =
+  (kind, listAt) =>
+  (teamIds, spareIds = []) => ({
+    queryKey: eventKeys.list(kind, teamIds, spareIds),
+    source: (db) => listAt(db, [teamIds, spareIds], new Date().toISOString()),
+    enabled: teamIds.length + spareIds.length > 0,
+  });
+
+// A day to spare at each end covers every time zone.
+const inMonth = (month) => (db, audience) =>
+  api.eventsBetween(
+    db,
+    audience,
+    shiftInstant(month, { days: -1 }),
+    shiftInstant(month, { months: 1, days: 1 }),
+  );
+
+/** The lists take the ids of teams that the user is a member of, and of their spots as an external player. */
+export const eventQueries = {
+  upcoming: listOf('upcoming', api.eventsFrom),
+  past: listOf('past', api.eventsEndedBy),
+  month: (month, ...audience) => listOf(month, inMonth(month))(...audience),
+  event: (eventId) => ({ queryKey: eventKeys.event(eventId), source: (db) => api.eventDoc(db, eventId) }),
+  ofGame: (teamId, gameId) => ({
+    queryKey: eventKeys.list('ofGame', teamId, gameId),
+    source: (db) => api.eventsOfGame(db, teamId, gameId),
+  }),
+};
+
+/** Starts from a list that holds the event, so it opens at once, and with no signal. */
+export function useEvent(eventId) {
+  const client = useQueryClient();
+  const sent = useSentAnswers();
+  const { data, error, refetch } = useLiveQuery({
+    ...eventQueries.event(eventId),
+    placeholderData: () =>
+      client
+        .getQueriesData({ queryKey: eventKeys.lists, type: 'active' })
+        .flatMap(([, events]) => events ?? [])
+        .find(({ id }) => id === eventId),
+  });
+  return { data: data && withSentAnswers(data, sent), error, refetch };
+}
+
+const notesBySpot = (notes) => Object.fromEntries(notes.map(({ spotId, note }) => [spotId, note]));
+
+/** By spot. An external player gets only their own. */
+export function useAnswerNotes({ id, teamId }) {
+  const { access } = useSession();
+  const ownSpotIds = Object.values(access.teams[teamId]?.spots ?? {});
+  const readers = isMember(access, teamId) ? ['teamId', [teamId]] : ['spotId', ownSpotIds];
+  return useLiveQuery({
+    queryKey: eventKeys.notes(id, readers),
+    source: (db) => api.answerNotes(db, id, readers),
+    select: notesBySpot,
+    enabled: ownSpotIds.length > 0,
+  });
+}
+
+export const useLineupDraft = (event) =>
+  useLiveQuery({ queryKey: eventKeys.lineupDraft(event.id), source: (db) => api.lineupDraftDoc(db, event) });
+
+export function useLastLineup({ id, teamId }) {
+  const { data: latest } = useLiveQuery({
+    queryKey: eventKeys.list('lastLineups', teamId),
+    source: (db) => api.lastLineups(db, teamId),
+  });
+  return latest?.find((event) => event.id !== id)?.lineup ?? null;
+}
+
+export const useGameRequests = (teamIds) =>
+  useLiveQuery({
+    queryKey: eventKeys.gameRequests(teamIds),
+    source: (db) => api.gameRequests(db, teamIds, new Date().toISOString()),
+    enabled: teamIds.length > 0,
+  });
+
+export function useOpponentSearch(teamId, text) {
+  const { callServer } = useServices();
+  return useQuery({
+    queryKey: eventKeys.opponents(teamId, text),
+    queryFn: () => (text.trim() ? callServer('events.findOpponents', { teamId, text }) : []),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useCalendarFeed() {
+  const { uid } = useSession();
+  return useLiveQuery({ queryKey: eventKeys.feed(uid), source: (db) => api.feedDoc(db, uid) });
+}

@@ -1,5 +1,5 @@
 import { isMinor } from '../people/index.js';
-import { notCountedIn, sumLines } from './totals.js';
+import { linesWithSpots, notCountedIn, sumLines } from './totals.js';
 
 // `careers/{spotId}` has a roster spot's `years`: for each hockey year, `{ players, goalies }` holds its two lines.
 
@@ -28,11 +28,20 @@ export function careerYears(careers, liveLines) {
   const rows = careers.flatMap((stored) => {
     const career = { ...NO_CAREER, ...stored };
     const years = { ...career.years };
-    for (const line of notCountedIn(career, liveLines).filter(({ spotIds }) => spotIds.includes(career.id))) {
+    for (const line of linesWithSpots(notCountedIn(career, liveLines), [career.id])) {
       const [key] = line.seasonKeys;
       years[key] = sumYears([years[key], linesOfSpot(line, career.id)]);
     }
     return Object.entries(years).map(([key, lines]) => ({ ...lines, key, teamId: career.teamId }));
   });
   return rows.sort((a, b) => b.key.localeCompare(a.key) || b.players.games - a.players.games);
+}
+
+/** The boards on which a spot's summed lines have something to show, the one they mostly play first. */
+export function boardsOfCareer({ players, goalies }) {
+  if (!goalies) return ['players'];
+  if (players.assists + players.pim + players.shots === 0) return ['goalies'];
+  // A backup dresses for many games and takes no shot in any.
+  const mostlySkates = players.shots > 0 && players.games > 2 * goalies.games;
+  return mostlySkates ? ['players', 'goalies'] : ['goalies', 'players'];
 }

@@ -21,19 +21,17 @@ export function hockeyYearKey({ start, timeZone }) {
   return String(month < FIRST_MONTH ? year - 1 : year);
 }
 
-const inPlayoffs = (game) => game.stageType === 'playoffs';
-
-/** Playoffs are counted apart, so that the teams that go furthest do not top every list. */
-export const leagueSeasonKey = (seasonId, playoffs) =>
-  playoffs ? `${seasonId}:playoffs` : `${seasonId}:regular`;
+/** `stage` is 'regular' or 'playoffs'. They are counted apart, or those who go furthest would top every list. */
+export const leagueSeasonKey = (seasonId, stage) => `${seasonId}:${stage}`;
 
 /** The seasons that a game counts in: its hockey year, then its league's season if it has one. */
 export function seasonsOfGame(game, { name = null, leagueName = null } = {}) {
   const { leagueId, seasonId } = game;
   const year = hockeyYear(hockeyYearKey(game));
   if (!seasonId) return [year];
-  const playoffs = inPlayoffs(game);
-  return [year, { key: leagueSeasonKey(seasonId, playoffs), name, leagueId, leagueName, seasonId, playoffs }];
+  const playoffs = game.stageType === 'playoffs';
+  const key = leagueSeasonKey(seasonId, playoffs ? 'playoffs' : 'regular');
+  return [year, { key, name, leagueId, leagueName, seasonId, playoffs }];
 }
 
 export const isHockeyYear = (season) => season.seasonId === null;

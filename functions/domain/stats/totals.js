@@ -1,4 +1,4 @@
-import { compact, sortBy } from 'es-toolkit/array';
+import { compact, groupBy, keyBy, sortBy, uniqBy } from 'es-toolkit/array';
 import { hockeyYear, isHockeyYear } from './statSeasons.js';
 
 /** Lines of the same kind as one, or null when there are none. */
@@ -40,6 +40,28 @@ export function addStatLines(totals, statLines) {
 
 export const linesInSeason = (statLines, key) =>
   statLines.filter(({ seasonKeys }) => seasonKeys.includes(key));
+
+export const linesWithSpots = (statLines, ids) =>
+  statLines.filter(({ spotIds }) => ids.some((id) => spotIds.includes(id)));
+
+/** The last `count` games, oldest first. Of two lines for one game, the first given counts. */
+export const latestLines = (statLines, count) =>
+  sortBy(
+    uniqBy(statLines, ({ gameId }) => gameId),
+    ['start'],
+  ).slice(-count);
+
+/** Each team's totals of the season `key`, with games in progress, which may be a team's first. */
+export function totalsByTeam(stored, liveLines, key) {
+  const totals = keyBy(
+    stored.filter((one) => one.key === key),
+    ({ teamId }) => teamId,
+  );
+  const live = groupBy(linesInSeason(liveLines, key), ({ teamId }) => teamId);
+  return Object.keys({ ...totals, ...live }).map((teamId) =>
+    addStatLines(totals[teamId] ?? { ...NO_TOTALS, teamId }, live[teamId] ?? []),
+  );
+}
 
 /** A team's all-time record. Every game is in exactly one hockey year. */
 export const recordOfSeasons = (seasons) =>

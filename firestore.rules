@@ -80,6 +80,10 @@ service cloud.firestore {
       );
     }
 
+    match /guardianInvites/{childId} {
+      allow get: if childId in access().dependentIds;
+    }
+
     // Teams
 
     match /teams/{teamId} {

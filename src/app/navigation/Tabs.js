@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { ProfileSwitcher } from '@features/family';
 import { NotificationBell } from '@features/notifications';
 import { TabHeaderContext } from '@shared/components';
 import { BottomBar } from './BottomBar.jsx';
@@ -6,7 +7,12 @@ import { tabs } from './routes.js';
 
 const Tab = createBottomTabNavigator();
 
-const headerActions = <NotificationBell />;
+const headerActions = (
+  <>
+    <NotificationBell />
+    <ProfileSwitcher />
+  </>
+);
 
 export function Tabs() {
   return (

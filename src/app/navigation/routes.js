@@ -1,6 +1,7 @@
 import { TeamsScreen } from '@features/teams';
 import { features } from '../features.js';
 import { HomeScreen } from '../screens/Home/HomeScreen.jsx';
+import { PersonScreen } from '../screens/Person/PersonScreen.jsx';
 import { PlayerScreen } from '../screens/Player/PlayerScreen.jsx';
 import { StartingScreen } from '../screens/Starting/StartingScreen.jsx';
 import { TeamScreen } from '../screens/Team/TeamScreen.jsx';
@@ -16,5 +17,6 @@ export const routes = [
   { name: 'Starting', path: 'starting', component: StartingScreen, stages: ['loading'] },
   { name: 'Team', path: 'teams/:teamId', component: TeamScreen },
   { name: 'Player', path: 'teams/:teamId/players/:spotId', component: PlayerScreen },
+  { name: 'Person', path: 'people/:userId', component: PersonScreen },
   ...features.flatMap((feature) => feature.routes),
 ].map((route) => ({ stages: ['ready'], ...route }));

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { SpotContacts } from '@features/people';
 import { SpotHero, SpotMenu, useRoster, useTeam } from '@features/teams';
 import { Missing, QueryView, ScreenFrame, ScrollBody } from '@shared/components';
 import { combineQueries } from '@shared/data';
@@ -20,6 +21,7 @@ export function PlayerScreen({ route: { params } }) {
           spot ? (
             <ScrollBody>
               <SpotHero team={team} spot={spot} />
+              <SpotContacts spot={spot} />
             </ScrollBody>
           ) : (
             <Missing />

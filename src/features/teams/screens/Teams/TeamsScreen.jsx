@@ -61,6 +61,12 @@ export function TeamsScreen({ navigation }) {
             onPress={() => navigation.navigate('EnterCode')}
           />,
         ]}
+        <ListRow
+          icon="account-search-outline"
+          title={t('people:search.title')}
+          subtitle={t('people:search.hint')}
+          onPress={() => navigation.navigate('PlayerSearch')}
+        />
       </RowGroup>
     </ScrollBody>
   );

@@ -1,10 +1,11 @@
 import { useLinkTo, useNavigation } from '@react-navigation/native';
-import { redeemInviteSchema } from '@rinkday/domain';
+import { ADULT_AGE, redeemInviteSchema } from '@rinkday/domain';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRedeemInvite } from '@features/teams/services/teamMutations.js';
-import { Crest, Notice, ScreenFrame, ScrollBody, Text } from '@shared/components';
+import { Button, Crest, Notice, ScreenFrame, ScrollBody, Text } from '@shared/components';
 import { showToast } from '@shared/feedback';
 import { ChoiceField, SubmitButton, SwitchField, useSchemaForm } from '@shared/forms';
 import { useFamily, useSession } from '@shared/session';
@@ -14,7 +15,7 @@ const STAFF_ROLES = ['admin', 'coach', 'treasurer'];
 
 export function JoinForm({ code, invite: { team, role, spot, needsApproval } }) {
   const { t } = useTranslation('teams');
-  const { uid } = useSession();
+  const { uid, user } = useSession();
   const { everyone, acting } = useFamily();
   const navigation = useNavigation();
   const linkTo = useLinkTo();
@@ -28,6 +29,9 @@ export function JoinForm({ code, invite: { team, role, spot, needsApproval } }) 
       linkTo('/teams');
     },
   });
+  // A child who was added from here comes back as the acting profile.
+  const { setValue } = form;
+  useEffect(() => setValue('forUserId', acting.id), [acting.id, setValue]);
   const isForSelf = useWatch({ control: form.control, name: 'forUserId' }) === uid;
   const people = everyone.map(({ id, displayName }) => ({
     value: id,
@@ -54,6 +58,14 @@ export function JoinForm({ code, invite: { team, role, spot, needsApproval } }) 
         </View>
         {spot && <Notice icon="account-outline" text={t('join.claims', { name: spot.name })} />}
         <ChoiceField form={form} name="forUserId" label={t('join.who')} options={people} />
+        {user.age >= ADULT_AGE && (
+          <Button
+            kind="secondary"
+            icon="plus"
+            label={t('family:add')}
+            onPress={() => navigation.navigate('NewChild')}
+          />
+        )}
         {isForSelf && STAFF_ROLES.includes(role) && (
           <SwitchField form={form} name="plays" label={t('join.plays')} hint={t('spot.playsHint')} />
         )}

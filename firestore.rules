@@ -114,6 +114,68 @@ service cloud.firestore {
 
     // Games
 
+    function gameById(gameId) {
+      return get(/databases/$(database)/documents/games/$(gameId)).data;
+    }
+    function follows(game) {
+      return isUser() && (
+        game.teamIds.hasAny(access().memberTeamIds)
+        || isInLeague(game.leagueId)
+        || game.externalSpotIds.hasAny(access().spotIds)
+      );
+    }
+
+    match /games/{gameId} {
+      allow read: if follows(resource.data);
+
+      match /events/{clientId} {
+        function scoresFor(game, teamId) {
+          return isMember(teamId)
+            && !access().teams[teamId].archived
+            && (hasRole(teamId, ['admin', 'coach']) || request.auth.uid in game.scorekeeperIds);
+        }
+        function mayScore(game) {
+          return !game.locked && game.state != 'cancelled'
+            && (organizes(game.leagueId) || scoresFor(game, game.homeTeamId) || scoresFor(game, game.awayTeamId));
+        }
+        function isId(value) {
+          return value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{19,63}');
+        }
+        function isShort(key) {
+          let value = request.resource.data.get(key, null);
+          return value == null || isText(value, 200);
+        }
+        // The server checks each kind's own fields, and counts an event for nothing if they are wrong.
+        function isGameEvent(event) {
+          return event.keys().hasOnly([
+              'clientId', 'sheetId', 'seq', 'recorderId', 'kind', 'replaces', 'targetId', 'fromSheetId', 'fromSeq',
+              'period', 'clock', 'runningSince', 'rules', 'teamId', 'playerId', 'playerIds', 'assist1Id', 'assist2Id',
+              'strength', 'emptyNet', 'penaltyShot', 'penaltyTypeCode', 'severity', 'minutes', 'scored',
+              'home', 'away', 'decidedIn', 'forfeit'
+            ])
+            && event.clientId == clientId && isId(clientId) && isId(event.sheetId)
+            && event.seq is int && event.seq >= 0 && event.seq < 2000
+            && isText(event.kind, 20)
+            && isShort('replaces') && isShort('targetId') && isShort('fromSheetId') && isShort('clock')
+            && isShort('runningSince') && isShort('teamId') && isShort('playerId') && isShort('assist1Id')
+            && isShort('assist2Id') && isShort('strength') && isShort('penaltyTypeCode') && isShort('severity')
+            && isShort('decidedIn')
+            && event.get('fromSeq', 0) + event.get('period', 0) + event.get('minutes', 0) + event.get('home', 0) + event.get('away', 0) is int
+            && [event.get('emptyNet', null), event.get('penaltyShot', null), event.get('scored', null), event.get('forfeit', null)].hasOnly([true, false, null])
+            && event.get('rules', {}).keys().size() <= 20
+            && event.get('playerIds', []).join('').size() <= 4000;
+        }
+        allow read: if follows(gameById(gameId));
+        allow create: if isSelf(request.resource.data.recorderId) && isGameEvent(request.resource.data) && mayScore(gameById(gameId));
+        // A phone that never heard the answer sends the same event again.
+        allow update: if isSelf(resource.data.recorderId) && request.resource.data == resource.data;
+      }
+    }
+
+    match /gameLogs/{gameId} {
+      allow get: if follows(gameById(gameId));
+    }
+
     // Statistics
 
     match /statLines/{lineId} {

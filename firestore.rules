@@ -112,6 +112,27 @@ service cloud.firestore {
 
     // Events
 
+    // An event holds its answers and its published lineup, by spot. Notes and drafts are kept apart from it.
+    match /events/{eventId} {
+      allow read: if isMember(resource.data.teamId) || (isUser() && resource.data.externalSpotIds.hasAny(access().spotIds));
+    }
+
+    match /answerNotes/{noteId} {
+      allow read: if isMember(resource.data.teamId) || holdsSpot(resource.data.spotId);
+    }
+
+    match /teams/{teamId}/lineupDrafts/{eventId} {
+      allow get: if hasRole(teamId, ['admin', 'coach', 'captain']);
+    }
+
+    match /gameRequests/{eventId} {
+      allow read: if hasRole(resource.data.teamId, ['admin', 'coach']);
+    }
+
+    match /calendarFeeds/{uid} {
+      allow get: if isSelf(uid);
+    }
+
     // Games
 
     function gameById(gameId) {

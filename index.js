@@ -24,6 +24,7 @@ const services = {
   push: createDeviceAlerts(),
   media: createFirestoreMediaStore({ ...deviceServices, db: firebase.db }),
   crashReporter: logCrashReporter,
+  functionsUrl: `https://us-central1-${projectId}.cloudfunctions.net`,
   serverSendsSms: false,
 };
 

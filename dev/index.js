@@ -35,6 +35,7 @@ const services = {
   push: silentPush,
   media: createLocalMediaStore({ ...device, shelf: inBrowser ? browserShelf : phoneShelf }),
   crashReporter: { report() {} },
+  functionsUrl: `http://${host}:${ports.functions}/${PROJECT_ID}/us-central1`,
   serverSendsSms: true,
 };
 

@@ -1,3 +1,4 @@
+import { browserCalendar } from './browserCalendar.js';
 import { controls, isPermitted } from './controls.js';
 
 const blobAt = async (uri) => (await fetch(uri)).blob();
@@ -16,6 +17,7 @@ async function shareFile(file) {
 
 /** What a browser lacks of a phone. Whatever is shared becomes a download. */
 export const browserServices = {
+  calendar: browserCalendar,
   files: {
     sizeOf: async (uri) => (await blobAt(uri)).size,
     readBytes: async (uri) => new Uint8Array(await (await blobAt(uri)).arrayBuffer()),

@@ -1,5 +1,7 @@
+import { uniq } from 'es-toolkit/array';
 import { z } from 'zod';
 import {
+  foldText,
   FORMAT_VERSION,
   idField,
   lineField,
@@ -51,6 +53,14 @@ export const teamSchema = z.object({
   adult: z.boolean().default(false),
 });
 
+/** What finds a team: the start of its abbreviation, or of its name from any word on. */
+function searchTermsOf({ name, abbr }) {
+  const words = foldText(name).split(' ');
+  const phrases = [foldText(abbr), ...words.map((_, index) => words.slice(index).join(' '))];
+  const startsOf = (letters) => letters.map((_, index) => letters.slice(0, index + 1).join(''));
+  return uniq(phrases.flatMap((phrase) => startsOf([...phrase]).slice(1)));
+}
+
 /** A `teams` document. `currencyLocked` is set with the team's first amount of money. */
 export const newTeam = (fields) => ({
   format: FORMAT_VERSION,
@@ -61,6 +71,7 @@ export const newTeam = (fields) => ({
   currencyLocked: false,
   leagueIds: [],
   ...fields,
+  searchTerms: searchTermsOf(fields),
 });
 
 /** "Ice Owls" → "OWL": teams go by their last word. */

@@ -33,7 +33,7 @@ export const teamActions = {
         if (team.currencyLocked && fields.currency !== team.currency) {
           throw new Refusal('teams:refusal.currencyLocked', { field: 'currency' });
         }
-        const after = { ...team, ...fields };
+        const after = newTeam({ ...team, ...fields });
         draft.set('teams', after);
         return { before: team, after };
       });

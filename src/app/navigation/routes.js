@@ -1,3 +1,4 @@
+import { CalendarScreen } from '@features/events';
 import { TeamsScreen } from '@features/teams';
 import { features } from '../features.js';
 import { HomeScreen } from '../screens/Home/HomeScreen.jsx';
@@ -9,6 +10,7 @@ import { TeamScreen } from '../screens/Team/TeamScreen.jsx';
 /** `useBadge` is a hook that gives the number to show on the tab. */
 export const tabs = [
   { name: 'Home', path: '', icon: 'home-variant-outline', component: HomeScreen },
+  { name: 'Calendar', path: 'calendar', icon: 'calendar-month-outline', component: CalendarScreen },
   { name: 'Teams', path: 'teams', icon: 'hockey-sticks', component: TeamsScreen },
 ];
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ComingUp, NextEvent } from '@features/events';
 import { NoTeams } from '@features/teams';
 import { ScreenFrame, ScrollBody, Wordmark } from '@shared/components';
 import { useSession } from '@shared/session';
@@ -11,6 +12,8 @@ export function HomeScreen() {
     <ScreenFrame title={<Wordmark />}>
       <ScrollBody>
         {!hasTeam && <NoTeams title={t('home.welcome', { name: user.displayName.split(' ')[0] })} />}
+        <NextEvent />
+        <ComingUp />
       </ScrollBody>
     </ScreenFrame>
   );

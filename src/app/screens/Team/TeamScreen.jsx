@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { EventsTab } from '@features/events';
 import { RosterTab, TeamMenu, TeamNotice, TeamTitle, useTeam } from '@features/teams';
 import { QueryView, ScreenFrame, UnderlineTabs } from '@shared/components';
 import { useSession } from '@shared/session';
 
-const TABS = [{ value: 'roster', Content: RosterTab, isFor: () => true }];
+const TABS = [
+  { value: 'roster', Content: RosterTab, isFor: () => true },
+  { value: 'events', Content: EventsTab, isFor: (access, teamId) => teamId in access.teams },
+];
 
 export function TeamScreen({ route: { params }, navigation }) {
   const { t } = useTranslation('app');

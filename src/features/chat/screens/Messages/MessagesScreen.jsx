@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { BlankSlate, Button, IconButton, LongList, QueryView, ScreenFrame } from '@shared/components';
+import { useNow } from '@shared/hooks';
+import { useSession } from '@shared/session';
+import { space } from '@shared/theme';
+import { useTeammates } from '../../hooks/useTeammates.js';
+import { useThreadList } from '../../hooks/useThreadList.js';
+import { useBlockedIds } from '../../services/chatQueries.js';
+import { ThreadRow } from './components/ThreadRow.jsx';
+
+export function MessagesScreen({ navigation }) {
+  const { t } = useTranslation('chat');
+  const pages = useThreadList();
+  const teammates = useTeammates(useSession().access.memberTeamIds);
+  const blockedIds = useBlockedIds();
+  const now = useNow();
+
+  const empty = (
+    <BlankSlate
+      icon="message-outline"
+      title={t('list.emptyTitle')}
+      text={t('list.emptyText')}
+      action={{ label: t('list.goToTeams'), onPress: () => navigation.navigate('Teams') }}
+    />
+  );
+  const blockedLink = (
+    <Button
+      compact
+      kind="quiet"
+      icon="account-cancel-outline"
+      label={t('block.title')}
+      style={styles.blocked}
+      onPress={() => navigation.navigate('Blocked')}
+    />
+  );
+
+  return (
+    <ScreenFrame
+      title={t('title')}
+      actions={
+        <IconButton
+          icon="square-edit-outline"
+          label={t('newMessage')}
+          onPress={() => navigation.navigate('NewMessage')}
+        />
+      }
+    >
+      <QueryView query={pages} empty={empty}>
+        {(threads) => (
+          <LongList
+            data={threads}
+            pages={pages}
+            renderRow={(thread) => (
+              <ThreadRow thread={thread} teammates={teammates} blockedIds={blockedIds} now={now} />
+            )}
+            {...(blockedIds.length > 0 && { ListFooterComponent: blockedLink })}
+          />
+        )}
+      </QueryView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  blocked: { marginTop: space.md },
+});

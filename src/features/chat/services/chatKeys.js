@@ -1,0 +1,9 @@
+export const chatKeys = {
+  thread: (threadId) => ['chat', 'thread', threadId],
+  directThreads: (personIds) => ['chat', 'directThreads', personIds],
+  opening: (userId) => ['chat', 'opening', userId],
+  messages: (threadId) => ['chat', 'messages', threadId],
+  readMarks: () => ['chat', 'readMarks'],
+  blocks: () => ['chat', 'blocks'],
+  reports: (teamId) => ['chat', 'reports', teamId],
+};

@@ -1,1 +1,14 @@
-export {};
+export * from './article.js';
+export * from './bracket.js';
+export * from './draftStage.js';
+export * from './fixtureEdits.js';
+export * from './iceTime.js';
+export * from './league.js';
+export * from './roundRobin.js';
+export * from './scheduleInput.js';
+export * from './season.js';
+export * from './seeding.js';
+export * from './settleSeason.js';
+export * from './standings.js';
+export * from './suggestSeason.js';
+export { POINT_SYSTEMS, systemHasTies } from './teamRecord.js';

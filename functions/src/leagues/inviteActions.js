@@ -1,0 +1,126 @@
+import {
+  acceptLeagueInviteSchema,
+  INVITE_DAYS,
+  inviteCodeSchema,
+  inviteHasExpired,
+  leagueInviteSchema,
+  newSpot,
+  Refusal,
+  shiftInstant,
+} from '@rinkday/domain';
+import { pick } from 'es-toolkit';
+import {
+  hashedId,
+  limitRate,
+  randomCode,
+  readDoc,
+  readQuery,
+  requirePermission,
+  requireThat,
+  reviseDoc,
+} from '../core/index.js';
+import { changePeople } from '../people/index.js';
+import { requireOrganizer } from './guards.js';
+import { notifyOfLeague } from './notifyOfLeague.js';
+import { admitTeam } from './teamActions.js';
+
+const CODE_TRIES = { limit: 30, minutes: 10 };
+
+const refuseCode = (why) => new Refusal(`leagues:refusal.invite.${why}`, { field: 'code' });
+
+async function findInvite(context, code) {
+  await limitRate(context, ['leagueCode', context.uid], CODE_TRIES);
+  const [invite] = await readQuery(context.db.collection('leagueInvites').where('code', '==', code).limit(1));
+  if (!invite) throw refuseCode('unknown');
+  return invite;
+}
+
+function requireUsable({ now }, invite, league) {
+  if (invite.usedBy) throw refuseCode('used');
+  if (inviteHasExpired(invite, now)) throw refuseCode('expired');
+  const isGone = invite.purpose === 'claim' && league.teams[invite.teamId]?.status !== 'unclaimed';
+  if (isGone || !league.organizerIds.includes(invite.createdBy)) throw refuseCode('withdrawn');
+}
+
+/** What accepting does, by the invite's purpose. Each resolves to the team that it concerns, if any. */
+const ACCEPT = {
+  async team(context, draft, league, { chosenTeamId }) {
+    if (!chosenTeamId) throw new Refusal('problem.required', { field: 'teamId' });
+    requirePermission(context, chosenTeamId, 'manageTeam');
+    const team = await draft.get('teams', chosenTeamId);
+    admitTeam(draft, league, team);
+    return team;
+  },
+
+  async claim({ uid }, draft, league, { teamId }) {
+    const [team, { position }] = await Promise.all([draft.get('teams', teamId), draft.get('users', uid)]);
+    admitTeam(draft, league, { ...team, createdBy: uid });
+    draft.set(
+      'memberships',
+      newSpot({ id: hashedId(teamId, uid), teamId, userId: uid, roles: ['admin'], position }),
+    );
+    return team;
+  },
+
+  organizer({ uid }, draft, league) {
+    if (league.organizerIds.includes(uid)) throw new Refusal('leagues:refusal.alreadyOrganizer');
+    draft.set('leagues', { ...league, organizerIds: [...league.organizerIds, uid] });
+  },
+};
+
+export const inviteActions = {
+  invite: {
+    schema: leagueInviteSchema,
+    async run(context, { inviteId, ...fields }) {
+      const { db, now, uid, linkTo } = context;
+      requireOrganizer(context, fields.leagueId);
+      const { after: invite } = await reviseDoc(db.doc(`leagueInvites/${inviteId}`), async (existing) => {
+        if (existing) return requireThat(existing.leagueId === fields.leagueId);
+        const { teams } = await readDoc(db.doc(`leagues/${fields.leagueId}`));
+        requireThat(fields.purpose !== 'claim' || teams[fields.teamId]?.status === 'unclaimed');
+        const expiresAt = shiftInstant(now, { days: INVITE_DAYS });
+        return { ...fields, code: randomCode(), createdBy: uid, usedBy: null, expiresAt };
+      });
+      return { code: invite.code, url: linkTo(`/league-invite/${invite.code}`) };
+    },
+  },
+
+  previewInvite: {
+    schema: inviteCodeSchema,
+    async run(context, { code }) {
+      const invite = await findInvite(context, code);
+      const league = await readDoc(context.db.doc(`leagues/${invite.leagueId}`));
+      requireUsable(context, invite, league);
+      const team = invite.purpose === 'claim' ? league.teams[invite.teamId] : null;
+      return { league: pick(league, ['id', 'name']), purpose: invite.purpose, team };
+    },
+  },
+
+  acceptInvite: {
+    schema: acceptLeagueInviteSchema,
+    async run(context, { code, teamId: chosenTeamId }) {
+      const { id, leagueId } = await findInvite(context, code);
+      const { league, team } = await changePeople(context, async (draft) => {
+        const [invite, stored] = await Promise.all([
+          draft.get('leagueInvites', id),
+          draft.get('leagues', leagueId),
+        ]);
+        if (invite.usedBy === context.uid && invite.chosenTeamId === chosenTeamId) return {};
+        requireUsable(context, invite, stored);
+        const used = { ...invite, usedBy: context.uid, chosenTeamId };
+        draft.set('leagueInvites', used);
+        return { league: stored, team: await ACCEPT[invite.purpose](context, draft, stored, used) };
+      });
+      if (league) {
+        await notifyOfLeague(context, league, {
+          kind: team ? 'teamJoinedLeague' : 'organizerJoined',
+          key: [id],
+          words: { team: team?.name },
+          userIds: league.organizerIds,
+          link: `/leagues/${leagueId}/teams`,
+        });
+      }
+      return { leagueId };
+    },
+  },
+};

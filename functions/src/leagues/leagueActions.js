@@ -1,0 +1,39 @@
+import { FORMAT_VERSION, idField, leagueSchema, Refusal } from '@rinkday/domain';
+import { without } from 'es-toolkit';
+import { z } from 'zod';
+import { requireThat } from '../core/index.js';
+import { changePeople } from '../people/index.js';
+import { requireOrganizer } from './guards.js';
+
+export const leagueActions = {
+  save: {
+    schema: leagueSchema,
+    run: (context, { leagueId, ...fields }) =>
+      changePeople(context, async (draft) => {
+        const league = (await draft.get('leagues', leagueId)) ?? {
+          id: leagueId,
+          format: FORMAT_VERSION,
+          organizerIds: [context.uid],
+          teams: {},
+          currentSeasonId: null,
+          createdAt: context.now,
+        };
+        requireThat(league.organizerIds.includes(context.uid));
+        draft.set('leagues', { ...league, ...fields });
+        return { leagueId };
+      }),
+  },
+
+  removeOrganizer: {
+    schema: z.object({ leagueId: idField, userId: idField }),
+    async run(context, { leagueId, userId }) {
+      requireOrganizer(context, leagueId);
+      await changePeople(context, async (draft) => {
+        const league = await draft.get('leagues', leagueId);
+        const organizerIds = without(league.organizerIds, userId);
+        if (organizerIds.length === 0) throw new Refusal('leagues:refusal.lastOrganizer');
+        draft.set('leagues', { ...league, organizerIds });
+      });
+    },
+  },
+};

@@ -3,7 +3,7 @@ import { isUndecided } from './words.js';
 
 const LONGEST_MOMENT = 80;
 const CLOCK =
-  /^(\d{1,2})(?: ?[:.h]? ?(\d\d))?(:\d\d(?:\.\d+)?)? ?(?:([ap])\.? ?(?:m\.?)?|(h|hrs|uhr|hod\.?))?$/;
+  /^(\d{1,2})(?:(?: ?[:.h] ?)?(\d\d))?(:\d\d(?:\.\d+)?)? ?(?:([ap])\.? ?(?:m\.?)?|(h|hrs|uhr|hod\.?))?$/;
 const TIME_START =
   /(?<=^|[\s,]|\dT)(\d{1,2}(:\d\d|h\d\d|(\.?\d\d)? ?([ap]\.?m\b|uhr))|noon|midnight|tb[dac]$)|(?<=\d{4},? )\d{1,2}\.\d\d/i;
 // A bare offset counts only after seconds or as "+", since "21:00-22:30" is a range.
@@ -45,13 +45,15 @@ const clocksIn = (text) =>
     .split(/ ?(?:[-–—]|\bto\b|\bbis\b) ?/)
     .map(readClock);
 
-export const looksLikeTime = (text) => /\D/.test(text) && clocksIn(text).every(Boolean);
+const areClocks = (clocks) => clocks.length <= 2 && clocks.every(Boolean);
+
+export const looksLikeTime = (text) => /\D/.test(text) && areClocks(clocksIn(text));
 
 /** The clocks in a cell: none when it is to be decided, one, or the two of "9:45 - 11 PM". */
 export function readClocks(text) {
   if (isUndecided(text) || /^all.?day$/i.test(text)) return [];
   const clocks = clocksIn(text);
-  if (clocks.length > 2 || !clocks.every(Boolean)) throw rowProblem('time', text);
+  if (!areClocks(clocks)) throw rowProblem('time', text);
   return clocks;
 }
 

@@ -1,5 +1,18 @@
 import { foldText } from '@rinkday/domain';
 
+// Longer than anything that is stored, so that a cut is still noticed.
+const LONGEST_CELL = 2000;
+
+/** Text without invisible characters, and with each letter in its usual form. */
+export const cleanText = (text) =>
+  text
+    .trim()
+    .slice(0, LONGEST_CELL)
+    .normalize()
+    .replace(/[\0\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g, '')
+    .replace(/[\u00A0\uFF01-\uFF5E]/g, (wide) => wide.normalize('NFKC'))
+    .trim();
+
 /** Text without case, accents or punctuation. */
 export const wordsOf = (text) => foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 
@@ -38,7 +51,7 @@ const TYPE_WORDS = {
   friendly:
     /\b(friendly|exhibition|scrimmage|freundschafts|testspiel|amical|pratel|treningskamp|traningsmatch)/,
   practice:
-    /\b(practi[cs]e|training|trening|trenink|traning|pratique|entrainement|harjoitu|skills|tryout|dryland|shinny)/,
+    /\b(practi[cs]e|training|trening|trenink|traning|pratique|entrainement|harjoitu|skills|tryout|dryland|shinny|skat(e\b|ing))/,
   game: /\b(game|match|playoffs?|regular|league|(liga|heim|auswarts|punkt|pokal)?spiel|partie|zapas|utkani|kamp|ottelu)\b/,
   tournament: /\b(tournament|tourney|turnier|tournoi|turnaj|turnering|turnaus)/,
   camp: /\b(camp|clinic|soustredeni|leiri?)\b/,

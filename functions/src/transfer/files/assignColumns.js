@@ -1,4 +1,4 @@
-import { IMPORT_FIELDS } from '@rinkday/domain';
+import { IMPORT_FIELDS, tidyText } from '@rinkday/domain';
 import { compact, range } from 'es-toolkit';
 import {
   isUndecided,
@@ -35,9 +35,8 @@ const BY_CONTENT = {
 
 const NEEDS_ONE_OF = { roster: ['name', 'firstName', 'lastName'], schedule: ['date'] };
 
-/** The fields of which the import still needs one. */
-export const missingFields = (kind, fields) =>
-  NEEDS_ONE_OF[kind].some((field) => fields.includes(field)) ? [] : NEEDS_ONE_OF[kind];
+/** Whether these fields are enough to import anything. */
+export const suffices = (kind, fields) => NEEDS_ONE_OF[kind].some((field) => fields.includes(field));
 
 const allAre = (sample, test) => sample.length > 0 && sample.every(test);
 
@@ -78,19 +77,18 @@ export function assignColumns(kind, { header, body }, interview) {
     IMPORT_FIELDS[kind].includes(field) ? field : null,
   );
   let fields = chosen?.slice(0, width) ?? fieldsByHeading(kind, headings, samples);
-  const missing = missingFields(kind, fields);
-  if (missing.length > 0) {
+  if (!suffices(kind, fields)) {
     if (!chosen) fields = addFieldsByContent(kind, fields, samples);
-    const isPlainList = width === 1 && missingFields(kind, fields).length === 0;
+    const isPlainList = width === 1 && suffices(kind, fields);
     if (!isPlainList)
       interview.questions.push({
         id: 'columns',
-        params: { needed: missing[0] },
+        params: { context: kind },
         choices: IMPORT_FIELDS[kind],
       });
   }
   return headings.map((heading, index) => ({
-    heading: heading.slice(0, 80),
+    heading: tidyText(heading).slice(0, 80),
     example: (samples[index][0] ?? '').slice(0, 80),
     field: fields[index] ?? null,
   }));

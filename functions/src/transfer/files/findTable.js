@@ -1,10 +1,10 @@
 import { IMPORT_ROW_LIMIT } from '@rinkday/domain';
 import { compact, isEqual, maxBy, median } from 'es-toolkit';
 import { looksLikeDay, looksLikeTime, positionIn, splitMoment } from '../cells/index.js';
-import { refuseFile } from '../preview/index.js';
-import { missingFields } from './assignColumns.js';
+import { refuseFile, remark } from '../preview/index.js';
+import { suffices } from './assignColumns.js';
 import { recogniseHeadings } from './headings.js';
-import { tooManyRows, TOP_ROWS } from './readSheets.js';
+import { LINE_LIMIT, tooManyRows, TOP_ROWS } from './readSheets.js';
 
 const filledCount = ({ cells }) => compact(cells).length;
 
@@ -17,7 +17,7 @@ function findKnownHeader(kind, lines) {
     const fields = compact(recogniseHeadings(kind, line.cells));
     // A row of data can hold a word such as "Home" too.
     const isData = fields.length < 3 && fields.length <= line.cells.filter(looksLikeData).length;
-    return { line, fields, score: isData && missingFields(kind, fields).length > 0 ? 0 : fields.length };
+    return { line, fields, score: isData && !suffices(kind, fields) ? 0 : fields.length };
   });
   const best = maxBy(scored, ({ score, line }) => score && score + filledCount(line) / 1000);
   return best.score > 0 ? best : null;
@@ -35,15 +35,15 @@ function splitUnknown(lines, interview) {
         params: { value: compact(first.cells).join(', ').slice(0, 80) },
       }));
   if (!firstRow) return null;
-  return firstRow === 'data' ? { header: null, body: lines } : { header: first, body: rest };
+  if (firstRow === 'headings') return { header: first, body: rest };
+  const body = lines.map((line) => (line.row < first.row ? { ...line, problem: remark('row.title') } : line));
+  return { header: null, body };
 }
 
 function chooseSheet(kind, sheets, interview) {
   const filled = sheets.filter(({ lines }) => lines.length > 0);
   if (filled.length === 0) throw refuseFile('empty');
-  const fitting = filled.filter(
-    ({ lines }) => missingFields(kind, findKnownHeader(kind, lines)?.fields ?? []).length === 0,
-  );
+  const fitting = filled.filter(({ lines }) => suffices(kind, findKnownHeader(kind, lines)?.fields ?? []));
   const offered = fitting.length > 0 ? fitting : filled;
   if (offered.length === 1) return offered[0];
   const name = interview.ask('sheet', () => ({ choices: offered.map((sheet) => sheet.name) }));
@@ -56,7 +56,7 @@ function chooseSheet(kind, sheets, interview) {
 export function findTable(kind, sheets, interview) {
   const { lines } = chooseSheet(kind, sheets, interview) ?? {};
   if (!lines) return null;
-  if (lines.length > IMPORT_ROW_LIMIT + TOP_ROWS) throw tooManyRows();
+  if (lines.length > LINE_LIMIT) throw tooManyRows();
 
   const header = findKnownHeader(kind, lines)?.line;
   // A printed list repeats its headings on every page.

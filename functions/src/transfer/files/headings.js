@@ -49,7 +49,7 @@ const HEADINGS = {
     title: 'title eventname summary subject matchup name event game match titel nazev',
     opponent:
       'opponent opponentname opponents opposition opp opposingteam vs versus against team2name adversaire gegner souper motstander motstandare vastustaja',
-    side: 'homeoraway homeaway ha ishome homegame team1ishome side heimspiel heimauswarts',
+    side: 'homeoraway homeaway ha homevisitor hv ishome homegame team1ishome side heimspiel heimauswarts',
     homeTeam: 'hometeam home host receveur local heim heimmannschaft domaci hjemmelag hemmalag koti',
     awayTeam:
       'awayteam away visitor visitors visitingteam visitorteam guest visiteur gast gastmannschaft hoste hostia bortelag bortalag vieras',

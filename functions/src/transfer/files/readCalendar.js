@@ -7,6 +7,8 @@ import { tooManyRows } from './readSheets.js';
 
 // Daily for fifty years: what it may take to reach today from an old series' start.
 const STEP_LIMIT = 20_000;
+const LONGEST_INTERVAL = 52;
+const PLAIN_RULES = /^((DAILY|WEEKLY|MONTHLY)( BYDAY)?|MONTHLY (BYMONTHDAY|BYDAY BYSETPOS))$/;
 
 /** ical.js knows only the zones that a file defines, and many files just name theirs. */
 class NamedZone extends ICAL.Timezone {
@@ -28,7 +30,7 @@ function parseEntries(text) {
     const parsed = ICAL.parse(
       text
         .trim()
-        .replace(/\r*\n|\r/g, '\n')
+        .replace(/\r\n?/g, '\n')
         .replace(/^((?:BEGIN|END):\w+)[ \t]+$/gim, '$1'),
     );
     const calendars = typeof parsed[0] === 'string' ? [parsed] : parsed;
@@ -64,10 +66,12 @@ function describe({ item, startDate, endDate }, id) {
 const rulesOf = (entry) => entry.getAllProperties('rrule').map((property) => property.getFirstValue());
 
 // ical.js searches without end for a rule that no day meets, such as daily on 30 February.
-const isPlainRule = ({ freq, parts }) =>
-  freq === 'MONTHLY' ||
-  (['DAILY', 'WEEKLY'].includes(freq) &&
-    Object.entries(parts).every(([part, days]) => part === 'BYDAY' && !/\d/.test(days.join())));
+function isPlainRule({ freq, interval, parts }) {
+  const shape = [freq, ...Object.keys(parts).sort()].join(' ');
+  if (shape === 'DAILY BYDAY' && interval > 1) return false;
+  if (freq !== 'MONTHLY' && /\d/.test(parts.BYDAY)) return false;
+  return PLAIN_RULES.test(shape) && interval <= LONGEST_INTERVAL;
+}
 
 /** Of a series with no end, the coming year counts. */
 function expand(event, { isEndless, today, budget }) {

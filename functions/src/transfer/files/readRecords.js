@@ -1,5 +1,6 @@
 import { IMPORT_FIELDS, requireImportSize, tidyText } from '@rinkday/domain';
 import { compact } from 'es-toolkit';
+import { cleanText } from '../cells/index.js';
 import { refuseFile, remark } from '../preview/index.js';
 import { assignColumns } from './assignColumns.js';
 import { findTable } from './findTable.js';
@@ -19,7 +20,7 @@ function decode(bytes) {
 
 /** Gives every field of the kind a value, which is blank where the file has none. Only a note keeps its lines. */
 function toRecord(kind, { row, cells, given, problem = null }) {
-  const valueOf = (field) => (field === 'note' ? (given.note ?? '').trim() : tidyText(given[field] ?? ''));
+  const valueOf = (field) => cleanText(field === 'note' ? (given.note ?? '') : tidyText(given[field] ?? ''));
   return {
     row,
     text: tidyText(compact(cells).join(' · ')).slice(0, 120),
@@ -32,12 +33,12 @@ function readTable(kind, sheets, interview) {
   const table = findTable(kind, sheets, interview);
   const columns = table ? assignColumns(kind, table, interview) : [];
   if (interview.questions.length > 0) return { columns, lines: [] };
-  const lines = table.body.map(({ row, cells }) => ({
+  const lines = table.body.map(({ row, cells, problem }) => ({
     row,
     cells,
     given: Object.fromEntries(cells.map((cell, index) => [columns[index].field, cell])),
     // An unquoted delimiter has pushed the cells under the wrong headings.
-    problem: cells.length > table.header?.span ? remark('row.extraCells') : null,
+    problem: cells.length > table.header?.span ? remark('row.extraCells') : problem,
   }));
   return { columns, lines };
 }

@@ -3,11 +3,13 @@ import { maxBy } from 'es-toolkit';
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
+import { cleanText } from '../cells/index.js';
 import { refuseFile } from '../preview/index.js';
 import { recogniseHeadings } from './headings.js';
 
 /** How far down the headings may stand. */
 export const TOP_ROWS = 30;
+export const LINE_LIMIT = IMPORT_ROW_LIMIT + TOP_ROWS;
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 20_000;
@@ -16,27 +18,23 @@ const UNPACKED_BYTE_LIMIT = 12 * 1024 * 1024;
 
 export const tooManyRows = () => refuseFile('tooManyRows', { limit: IMPORT_ROW_LIMIT });
 
-/** Drops invisible characters, and the apostrophe or `="…"` that keeps a spreadsheet from computing a cell. */
+/** Also drops the apostrophe or `="…"` that keeps a spreadsheet from computing a cell. */
 const cleanCell = (text) =>
-  text
-    .normalize()
-    .replace(/[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g, '')
-    .trim()
+  cleanText(text)
     .replace(/^'(?='*[=+\-@])/, '')
     .replace(/^="([^"]*)"$/, '$1');
 
-/** The rows that hold anything, as `{ row, cells }`, numbered as a spreadsheet shows them. */
+/** The rows that hold a letter or a digit, numbered as a spreadsheet shows them. It stops once there are too many. */
 function toLines(grid, toText = String) {
-  return grid.flatMap((values, index) => {
-    const width = values.findLastIndex((value) => value !== null && /[^\s\-=_:]/.test(value)) + 1;
+  const lines = [];
+  for (const [index, values] of grid.entries()) {
+    if (!values.some((value) => /[\p{L}\p{N}]/u.test(value ?? ''))) continue;
+    const width = values.findLastIndex((value) => /\S/.test(value ?? '')) + 1;
     if (width > IMPORT_COLUMN_LIMIT) throw refuseFile('tooManyColumns', { limit: IMPORT_COLUMN_LIMIT });
-    if (width === 0) return [];
-    return {
-      row: index + 1,
-      cells: values.slice(0, width).map((value) => cleanCell(toText(value))),
-      span: values.length,
-    };
-  });
+    const cells = values.slice(0, width).map((value) => cleanCell(toText(value)));
+    if (lines.push({ row: index + 1, cells, span: values.length }) > LINE_LIMIT) break;
+  }
+  return lines;
 }
 
 /** A title above the table misleads Papa's own guess, so take the delimiter that shows the most headings. */
@@ -56,8 +54,11 @@ function findDelimiter(kind, text) {
 }
 
 export function readDelimited(kind, fileText) {
-  const text = fileText.replace(/\r*\n|\r/g, '\n');
-  const { data, errors } = Papa.parse(text, { delimiter: findDelimiter(kind, text), newline: '\n' });
+  const text = fileText.replace(/\r\n?/g, '\n');
+  const delimiter = findDelimiter(kind, text);
+  // Papa takes a quote after a space for part of the cell.
+  const quotedCell = new RegExp(`(?<=^|[${delimiter}]) *("[^"]*(?:""[^"]*)*") *(?=[${delimiter}]|$)`, 'gm');
+  const { data, errors } = Papa.parse(text.replace(quotedCell, '$1'), { delimiter, newline: '\n' });
   if (errors.length > 0) throw refuseFile('quotes', { row: errors[0].row + 1 });
   return [{ name: '', lines: toLines(data) }];
 }

@@ -50,7 +50,7 @@ function matchPlayers(players, spots) {
 
 /** A blank cell erases nothing, and a member's own details are theirs. */
 function changesOf(player, spot) {
-  const keepsName = player.nameAsTyped === spot.name || nameKey(player) === nameKey(spot);
+  const keepsName = nameKey(player) === nameKey(spot);
   const fields = spot.userId
     ? SPOT_FIELDS
     : [...(keepsName ? [] : ['name']), ...SPOT_FIELDS, ...DETAIL_FIELDS];
@@ -61,7 +61,7 @@ function changesOf(player, spot) {
 }
 
 function planRow(player, spot, { isAdmin }) {
-  const shown = omit(player, ['id', 'text', 'nameAsTyped', 'roleRemarks']);
+  const shown = omit(player, ['id', 'text', 'roleRemarks']);
   if (!spot) {
     const remarks = [...player.remarks, ...player.roleRemarks];
     return {

@@ -5,6 +5,7 @@ import { remark, rowProblem, tryReading } from '../preview/index.js';
 
 const NUMBER_BEFORE = /^#?\s?(\d\d?)(?: ?[-–:])? (?=\p{L})/u;
 const NUMBER_AFTER = / (?:#\s?(\d\d?)|\(#?(\d\d?)\))$/;
+const CAPTAIN_MARK = / \([CA]\)$/;
 const LIST_MARK = /^(\d+[.)]|[-•*]) /;
 const SURNAME_FIRST = /^([^,]+), ?(?!\s|(?:jr|sr|ii|iii|iv)\.?$)([^,]+)$/i;
 const SUBHEADING =
@@ -26,7 +27,10 @@ function joinName({ name, firstName, lastName }) {
 }
 
 function readNameAndNumber(values) {
-  const typed = joinName(values);
+  // A row of our own export holds the name and nothing else.
+  if (values.id && values.name && !isGarbled(values.name))
+    return { name: parseCell(personNameField, values.name, 'longName') };
+  const typed = joinName(values).replace(CAPTAIN_MARK, '');
   const number = compact((NUMBER_BEFORE.exec(typed) ?? NUMBER_AFTER.exec(typed) ?? []).slice(1))[0];
   const name = typed.replace(NUMBER_BEFORE, '').replace(NUMBER_AFTER, '');
   if (/^(tb[da]|n\/a|[-–—?]*)$/i.test(name)) throw rowProblem('noName');
@@ -101,7 +105,7 @@ function readPlayer(values, { readDay, today }) {
   const roleRemarks = /admin|coach|manager|captain|treasurer|external|spare|\bsub/i.test(values.role)
     ? [remark('row.role', { value: values.role.slice(0, 60) })]
     : [];
-  return { ...player, nameAsTyped: values.name, remarks, roleRemarks };
+  return { ...player, remarks, roleRemarks };
 }
 
 /** Returns `read(values)`, which gives the player in one of the `records` or throws why there is none. */

@@ -8,6 +8,7 @@ const VERSUS = /(?:^| )(?:vs?\.?|versus|gegen|contre) /i;
 const AT = /(?:^| )(?:@ ?|at )/i;
 const DASH = / [-–—] /;
 const SIDE_MARK = /[([](home|away|h|a)[)\]]/i;
+const PLACE = /\b(arena|rink|centre|center|pad|iceplex|complex|home)\b/i;
 const NOT_ON_ICE = /\b(party|meeting|photos?|social|dinner|banquet|bbq|fundraiser|drinks)\b/i;
 
 const OTHER_SIDE = { home: 'away', away: 'home' };
@@ -31,6 +32,7 @@ function matchupInTitle({ title, type }) {
   const lead = typeIn(first);
   // "Practice at Larch Arena" names a place, and "Game vs Rusty Blades" only one team.
   if (mark !== VERSUS && lead && lead !== 'game' && lead !== 'friendly') return null;
+  if (mark === AT && PLACE.test(second)) return null;
   const isLabel = lead && /^\S+( (game|match))?( #?\d+)?$/i.test(first);
   return {
     first: isLabel ? '' : first,
@@ -71,7 +73,8 @@ function describeChoice(matchups) {
   return { choices: byFrequency.slice(0, TEAMS_OFFERED).map(([name]) => name.slice(0, LONGEST_TITLE)) };
 }
 
-function readSide(values) {
+function readSide(values, spellsHomeAsH) {
+  if (spellsHomeAsH && plainKey(values.side) === 'v') return 'away';
   const side = sideIn(values.side) ?? sideIn(SIDE_MARK.exec(values.title)?.[1] ?? '');
   if (!side && !isUndecided(values.side) && !/^neutral/i.test(values.side))
     throw rowProblem('side', values.side);
@@ -86,11 +89,12 @@ export function createMatchupReader(allValues, { interview, team }) {
   const matchups = compact(allValues.map(matchupOf)).filter(({ first }) => first);
   const ourKeys = compact([team.name, interview.answers.ourTeam]).map(plainKey);
   const isOurs = (name) => Boolean(name) && ourKeys.includes(plainKey(name));
+  const spellsHomeAsH = allValues.some(({ side }) => plainKey(side) === 'h');
   const isNamed = matchups.flatMap(namesIn).some(isOurs);
 
   return (values) => {
     const matchup = matchupOf(values);
-    const statedSide = readSide(values);
+    const statedSide = readSide(values, spellsHomeAsH);
     if (!matchup || (matchup.isLoose && (!namesIn(matchup).some(isOurs) || namesIn(matchup).some(typeIn))))
       return { side: statedSide, opponent: '', inTitle: false };
 

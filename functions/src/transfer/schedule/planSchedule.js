@@ -2,10 +2,10 @@ import { dayOf, hasGame, instantAt, isCancelled, shiftInstant, timeOf } from '@r
 import { pick, pickBy } from 'es-toolkit';
 import { plainKey } from '../cells/index.js';
 import { countedRemark, findRepeats, remark, skippedRow } from '../preview/index.js';
-import { t } from '../texts.js';
 import { eventKey, matchEvents } from './matchEvents.js';
 
 const USUAL_LENGTH = { hours: 1 };
+const UNDECIDED_OPPONENT = 'TBD';
 const TEXT_FIELDS = ['title', 'opponentName', 'rink', 'note'];
 const SHOWN_FIELDS = ['type', 'start', 'end', 'timeTbd', 'isHome', ...TEXT_FIELDS, 'status'];
 
@@ -60,7 +60,7 @@ function planRow(entry, event, team) {
   if (!event) {
     if (isCancelled(entry)) return skippedRow(entry, remark('row.cancelled'));
     const game = hasGame(entry) && {
-      opponentName: entry.opponentName ?? t('undecided'),
+      opponentName: entry.opponentName ?? UNDECIDED_OPPONENT,
       isHome: entry.isHome ?? true,
     };
     return {

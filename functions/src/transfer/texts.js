@@ -1,5 +1,0 @@
-import { createTexts } from '../core/index.js';
-
-export const t = createTexts({
-  undecided: 'TBD',
-});

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idField, lineField, optionalField, Refusal, shiftDay } from '../common/index.js';
 import { ageOn, CONTACT_VISIBILITIES, onboardingSchema } from '../people/index.js';
-import { cityKeyOf, OLDEST_AGE } from './playerSearch.js';
+import { OLDEST_AGE } from './playerSearch.js';
 
 export const profileSchema = onboardingSchema
   .omit({ birthDate: true })
@@ -22,12 +22,11 @@ export function requireRealAge(birthDate, now) {
   return age;
 }
 
-/** The user with the fields that the server queries by. They hold until `nextBirthday`. */
-export function withLookups(user, now) {
-  const age = ageOn(user.birthDate, now);
-  const anniversary = shiftDay(user.birthDate, { years: age + 1 });
+/** A user's stored age, and the day on which it runs out. */
+export function agingOf(birthDate, now) {
+  const age = ageOn(birthDate, now);
+  const anniversary = shiftDay(birthDate, { years: age + 1 });
   // In most years, 29 February is reached on 1 March.
-  const nextBirthday =
-    ageOn(user.birthDate, anniversary) > age ? anniversary : shiftDay(anniversary, { days: 1 });
-  return { ...user, age, nextBirthday, cityKey: user.city && cityKeyOf(user.city) };
+  const nextBirthday = ageOn(birthDate, anniversary) > age ? anniversary : shiftDay(anniversary, { days: 1 });
+  return { age, nextBirthday };
 }

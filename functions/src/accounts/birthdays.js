@@ -1,4 +1,4 @@
-import { hasAccount, isMinor, mayBeHandedOver } from '@rinkday/domain';
+import { agingOf, hasAccount, isMinor, mayBeHandedOver } from '@rinkday/domain';
 import { readQuery } from '../core/index.js';
 import { notify } from '../notifications/index.js';
 import { t } from './texts.js';
@@ -23,11 +23,14 @@ async function markBirthday(context, person) {
   const outgrowsGuardians = hasAccount(person) && !isMinor(person, now) && person.guardianIds.length > 0;
   if (outgrowsGuardians) await tell('guardianshipEnded', person.guardianIds, '/family');
 
-  const user = await reviseUser(context, person.id, () => (outgrowsGuardians ? { guardianIds: [] } : {}));
+  const user = await reviseUser(context, person.id, () => ({
+    ...agingOf(person.birthDate, now),
+    ...(outgrowsGuardians && { guardianIds: [] }),
+  }));
   if (outgrowsGuardians) await context.announce('guardiansChanged', { user });
 }
 
-/** Writing a person again renews their age, and at 18 lifts a minor's limits from their name and contacts. */
+/** Renews stored ages. At 18, that write also lifts a minor's limits from their name and contacts. */
 export async function markBirthdays(context) {
   const due = context.db.collection('users').where('nextBirthday', '<=', context.now.slice(0, 10));
   for (const person of await readQuery(due.limit(BIRTHDAYS_PER_RUN))) await markBirthday(context, person);

@@ -3,11 +3,10 @@ import {
   ADULT_AGE,
   childSchema,
   handOverSchema,
+  isMinor,
   mayBeHandedOver,
-  newUser,
   Refusal,
   requireRealAge,
-  withLookups,
 } from '@rinkday/domain';
 import { readDoc, requireActsFor, requireThat } from '../core/index.js';
 import { queueMail } from '../notifications/index.js';
@@ -15,12 +14,16 @@ import { changePeople } from '../people/index.js';
 import { requireFitGuardian } from './guardianActions.js';
 import { checkCode } from './oneTimeCodes.js';
 import { t } from './texts.js';
-import { accountOrNull, requireKeeper, reviseUser } from './users.js';
+import { accountOrNull, addUser, requireKeeper, reviseUser } from './users.js';
 
-/** An earlier try may have made the account already. */
-async function openAccount({ auth }, uid, email) {
+async function openAccount({ auth, db }, uid, email) {
   const holder = await accountOrNull(auth.getUserByEmail(email));
-  if (holder && holder.uid !== uid) throw new Refusal('family:refusal.addressTaken');
+  if (holder && holder.uid !== uid) {
+    if (await readDoc(db.doc(`users/${holder.uid}`))) throw new Refusal('family:refusal.addressTaken');
+    // A sign-up that was never finished gives way.
+    await auth.deleteUser(holder.uid);
+  }
+  // An earlier try may have made the account already.
   const fields = { email, emailVerified: true };
   if (!(await accountOrNull(auth.updateUser(uid, fields)))) await auth.createUser({ uid, ...fields });
 }
@@ -40,8 +43,7 @@ export const childActions = {
         // The id of someone who is signing up, or was deleted, must not become anyone's dependent.
         requireThat(!account && !(await draft.get('access', userId)));
         await requireFitGuardian(context, draft);
-        const child = newUser({ ...fields, id: userId, parentId: uid, guardianIds: [uid], createdAt: now });
-        draft.set('users', withLookups(child, now));
+        addUser(context, draft, { ...fields, id: userId, parentId: uid, guardianIds: [uid] });
       });
       return { userId };
     },
@@ -60,11 +62,13 @@ export const childActions = {
 
       const spend = await checkCode(context, { purpose: 'handOver', address, code });
       await openAccount(context, childId, address);
-      await reviseUser(context, childId, (_child, draft) => {
+      const user = await reviseUser(context, childId, (_child, draft) => {
         draft.delete('guardianInvites', childId);
-        return { parentId: null, email: address, provenEmail: address };
+        const account = { parentId: null, email: address, provenEmail: address };
+        return isMinor(child, context.now) ? account : { ...account, guardianIds: [] };
       });
       await spend();
+      await context.announce('guardiansChanged', { user });
       await queueMail(context, ['handedOver', childId], {
         to: address,
         subject: t('handedOverSubject'),

@@ -22,13 +22,13 @@ export async function erasePerson(context, draft, user) {
     draft.find('memberships', 'userId', '==', user.id),
     draft.find('users', 'guardianIds', 'array-contains', user.id),
   ]);
-  const namelessSpots = [];
-  for (const spot of spots) namelessSpots.push(await retireSpot(context, draft, { ...spot, userId: null }));
-  await leaveLeagues(draft, user.id);
-
   const [leaving, staying] = partition(children, (child) => dependsOnlyOn(child, user.id));
   for (const child of leaving) await erasePerson(context, draft, child);
   staying.forEach((child) => draft.set('users', withoutGuardian(child, user.id)));
+
+  const namelessSpots = [];
+  for (const spot of spots) namelessSpots.push(await retireSpot(context, draft, { ...spot, userId: null }));
+  await leaveLeagues(draft, user.id);
 
   draft.delete('users', user.id);
   draft.delete('guardianInvites', user.id);

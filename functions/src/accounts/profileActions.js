@@ -1,18 +1,16 @@
 import {
   ACCOUNT_AGE,
   mayBeListed,
-  newUser,
   onboardingSchema,
   privacySchema,
   profileSchema,
   Refusal,
   requireRealAge,
   tokenCounts,
-  withLookups,
 } from '@rinkday/domain';
 import { requireActsFor } from '../core/index.js';
 import { changePeople } from '../people/index.js';
-import { accountOrNull, requireKeeper, reviseUser } from './users.js';
+import { accountOrNull, addUser, requireKeeper, reviseUser } from './users.js';
 
 async function editPerson(context, { userId, ...fields }) {
   requireActsFor(context, userId);
@@ -40,9 +38,9 @@ export const profileActions = {
         await auth.deleteUsers([uid]);
         return { tooYoung: true };
       }
-      const user = newUser({ ...fields, id: uid, email: account.email, provenEmail, createdAt: now });
       await changePeople(context, async (draft) => {
-        if (!(await draft.get('users', uid))) draft.set('users', withLookups(user, now));
+        if (await draft.get('users', uid)) return;
+        addUser(context, draft, { ...fields, id: uid, email: account.email, provenEmail });
       });
     },
   },

@@ -15,18 +15,18 @@ async function findAccount({ auth, db }, email) {
   const account = await accountOrNull(auth.getUserByEmail(email));
   if (!account) return null;
   const user = await readDoc(db.doc(`users/${account.uid}`));
-  return { uid: account.uid, user, isProven: account.emailVerified && (!user || user.provenEmail === email) };
+  return { uid: account.uid, isProven: account.emailVerified && (!user || user.provenEmail === email) };
 }
 
 /**
  * Sets the password of whoever has just proved the address. Anyone could have registered it before the first
  * proof, so that also shuts every other way in: open sessions, the phone number and guardian invites.
  */
-async function claimAccount(context, { uid, user, isProven }, { address, password }) {
+async function claimAccount(context, { uid, isProven }, { address, password }) {
   await context.auth.updateUser(uid, { password, emailVerified: true });
   await context.auth.revokeRefreshTokens(uid);
-  if (isProven || !user) return;
-  await reviseUser(context, uid, async (_user, draft) => {
+  if (isProven || !(await readDoc(context.db.doc(`users/${uid}`)))) return;
+  const user = await reviseUser(context, uid, async (_user, draft) => {
     const invites = await draft.find('guardianInvites', 'invitedBy', '==', uid);
     invites.forEach(({ id }) => draft.delete('guardianInvites', id));
     return { email: address, provenEmail: address, phone: null };

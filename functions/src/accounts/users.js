@@ -1,4 +1,4 @@
-import { keepsProfile, withLookups } from '@rinkday/domain';
+import { agingOf, cityKeyOf, keepsProfile, newUser } from '@rinkday/domain';
 import { requireFound, requireThat } from '../core/index.js';
 import { changePeople } from '../people/index.js';
 
@@ -8,11 +8,17 @@ export const accountOrNull = (lookingUp) =>
 
 export const requireKeeper = ({ uid }, person) => requireThat(person && keepsProfile(uid, person));
 
+function saveUser(draft, user) {
+  draft.set('users', { ...user, cityKey: user.city && cityKeyOf(user.city) });
+  return user;
+}
+
+export const addUser = ({ now }, draft, fields) =>
+  saveUser(draft, newUser({ ...fields, ...agingOf(fields.birthDate, now), createdAt: now }));
+
 /** Changes the fields that `decide(user, draft)` returns, and resolves to the changed user. */
 export const reviseUser = (context, userId, decide) =>
   changePeople(context, async (draft) => {
     const user = requireFound(await draft.get('users', userId));
-    const changed = withLookups({ ...user, ...(await decide(user, draft)) }, context.now);
-    draft.set('users', changed);
-    return changed;
+    return saveUser(draft, { ...user, ...(await decide(user, draft)) });
   });

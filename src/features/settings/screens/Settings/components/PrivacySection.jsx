@@ -13,18 +13,20 @@ export function PrivacySection({ user }) {
   const audiences = CONTACT_VISIBILITIES.filter((value) => isAdult || value !== 'everyone');
 
   return (
-    <Section title={t('privacy.title')}>
-      <RowGroup>
-        <HideNameSwitch person={user} />
-        {isAdult && (
-          <SwitchRow
-            icon="account-search-outline"
-            title={t('privacy.available')}
-            subtitle={t('privacy.availableHint')}
-            {...availability}
-          />
-        )}
-      </RowGroup>
+    <>
+      <Section title={t('privacy.title')}>
+        <RowGroup>
+          <HideNameSwitch person={user} />
+          {isAdult && (
+            <SwitchRow
+              icon="account-search-outline"
+              title={t('privacy.available')}
+              subtitle={t('privacy.availableHint')}
+              {...availability}
+            />
+          )}
+        </RowGroup>
+      </Section>
       <FieldShell label={t('privacy.contacts')} hint={t(`privacy.audienceHint.${visibility.value}`)}>
         <Segments
           label={t('privacy.contacts')}
@@ -32,6 +34,6 @@ export function PrivacySection({ user }) {
           {...visibility}
         />
       </FieldShell>
-    </Section>
+    </>
   );
 }

@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { addChild } from '../../dev/builders/family.js';
 import { joinTeam } from '../../dev/builders/teams.js';
+import { signInByCode } from '../functions/support/codes.js';
 import { castTeam } from '../support/cast.js';
 import { readEverything } from '../support/readEverything.js';
 import { startRulesServer } from './support/rulesTable.js';
@@ -88,4 +89,13 @@ test('even the team’s admin can read neither a hidden name nor a birth date', 
 
 test('nothing of a deleted person is stored anywhere', () => {
   expect(findSecrets(secretsOf(LEAVER), stored)).toEqual([]);
+});
+
+test('a deleted account’s token reads nothing but its tombstone', async () => {
+  expect(Object.keys(await readAs(world.leaver))).toEqual([`access/${world.leaver.id}`]);
+});
+
+test('a token from before the address was proved reads nothing', async () => {
+  await signInByCode(server, world.hidden.email);
+  expect(Object.keys(await readAs(world.hidden))).toEqual([]);
 });

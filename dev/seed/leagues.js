@@ -10,7 +10,7 @@ import {
   publishStage,
   seriesFixtures,
 } from '../builders/leagues.js';
-import { scoreInFull } from './leagueGames.js';
+import { playLikelyGame } from '../builders/likelyGame.js';
 
 const OTHER_TEAMS = ['Harbour Yetis', 'Pond Herons', 'Mill Moose', 'Arctic Foxes'];
 const RESULTS = '4-2 1-3 3-2-OT 5-1 2-4 2-3-SO 3-0 2-5 4-3 1-2 6-2 4-3-OT 0-2 3-1 2-1'.split(' ');
@@ -37,6 +37,12 @@ const ARTICLES = [
 function enterCannedResult(season, fixture, index) {
   const [home, away, decidedIn = 'regulation'] = RESULTS[index % RESULTS.length].split('-');
   return enterScore(season, fixture, Number(home), Number(away), { decidedIn });
+}
+
+function scoreOwlsGame(server, league, { gameId, homeTeamId, matchday }, owlsId) {
+  const result = OWLS_RESULTS[matchday - 1];
+  const [home, away] = homeTeamId === owlsId ? result : result.toReversed();
+  return playLikelyGame(server, { id: gameId }, league.organizer, { score: { home, away }, seed: matchday });
 }
 
 async function playLastSeason(server, league, teams, today) {
@@ -68,11 +74,7 @@ async function playHalfASeason(server, league, teams, today) {
   const [{ id: owlsId }] = teams;
   const played = (await publishStage(season)).filter(({ day }) => day < today);
   for (const [index, fixture] of played.entries()) {
-    const [owls, others] = OWLS_RESULTS[fixture.matchday - 1];
-    if (fixture.homeTeamId === owlsId)
-      await scoreInFull(server, league, fixture, { home: owls, away: others });
-    else if (fixture.awayTeamId === owlsId)
-      await scoreInFull(server, league, fixture, { home: others, away: owls });
+    if (teamsOfFixture(fixture).includes(owlsId)) await scoreOwlsGame(server, league, fixture, owlsId);
     else await enterCannedResult(season, fixture, index);
   }
   return season;

@@ -39,13 +39,13 @@ function leastUsedColor(league) {
 function startNamedTeam({ now }, draft, league, fields) {
   for (const collection of ['rosters', 'publicRosters']) draft.set(collection, { id: fields.id, spots: {} });
   const { timeZone } = league;
-  return newTeam({
+  return {
     ...fields,
     colorPrimary: leastUsedColor(league),
     timeZone,
     createdBy: null,
     createdAt: now,
-  });
+  };
 }
 
 /** Reads the team afresh, so that edits that overtake each other leave the latest. */
@@ -79,7 +79,7 @@ export const teamActions = {
         )
           throw new Refusal('leagues:refusal.nameTaken', { field: 'name' });
         const team = existing ?? startNamedTeam(context, draft, league, { id: teamId, currency });
-        admitTeam(draft, league, { ...team, name, abbr: suggestAbbr(name) }, 'unclaimed');
+        admitTeam(draft, league, newTeam({ ...team, name, abbr: suggestAbbr(name) }), 'unclaimed');
       });
     },
   },

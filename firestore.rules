@@ -256,6 +256,99 @@ service cloud.firestore {
 
     // Chat and clips
 
+    function isCount(value, limit) {
+      return value is int && value >= 0 && value <= limit;
+    }
+    function isUuid(id) {
+      return id.matches('[0-9a-f]{8}-[0-9a-f-]{27}');
+    }
+
+    // A thread's id is team~{teamId} or direct~{userId}~{userId}, so who is in it follows from access alone.
+    match /threads/{threadId} {
+      function idPart(index) {
+        return threadId.split('~')[index];
+      }
+      function family() {
+        return access().dependentIds.concat([request.auth.uid]);
+      }
+      function takesPart() {
+        return isUser() && (idPart(0) == 'team' ? isOnTeam(idPart(1)) : family().hasAny([idPart(1), idPart(2)]));
+      }
+      function isOpenToCaller(thread) {
+        return !thread.closed && (thread.lastSentAt != null || request.auth.uid in thread.openerIds);
+      }
+      function mayPost() {
+        return takesPart() && (threadId == 'team~' + idPart(1)
+          ? !access().teams[idPart(1)].archived
+          : isOpenToCaller(get(/databases/$(database)/documents/threads/$(threadId)).data));
+      }
+      allow get: if takesPart();
+      allow list: if isUser() && resource.data.personIds.hasAny(family());
+
+      match /messages/{messageId} {
+        function isAttachment(file) {
+          return hasExactly(file, ['storageKey', 'name', 'mimeType', 'size', 'width', 'height', 'durationSec'])
+            && isText(file.storageKey, 300) && file.storageKey != ''
+            && isText(file.name, 255) && file.name != ''
+            && isText(file.mimeType, 100)
+            && isCount(file.size, 200 * 1024 * 1024)
+            && isCount(file.width, 10000) && isCount(file.height, 10000) && isCount(file.durationSec, 86400);
+        }
+        function isMessage(message) {
+          return hasExactly(message, ['authorId', 'text', 'attachment', 'sentAt'])
+            && message.authorId == request.auth.uid
+            && message.sentAt == request.time
+            && isText(message.text, 4000)
+            && (message.attachment == null ? message.text.trim() != '' : isAttachment(message.attachment));
+        }
+        allow read: if takesPart();
+        allow create: if mayPost() && isUuid(messageId) && isMessage(request.resource.data);
+      }
+    }
+
+    match /readMarks/{uid} {
+      function areMarks(readAt, mutedIds) {
+        return readAt is map && mutedIds is list
+          && readAt.values().join('').size() == 24 * readAt.size()
+          && readAt.keys().concat(mutedIds).join(' ').size() <= 300000;
+      }
+      allow get: if isSelf(uid);
+      allow create, update: if isSelf(uid)
+        && request.resource.data.keys().hasOnly(['readAt', 'mutedIds'])
+        && areMarks(request.resource.data.get('readAt', {}), request.resource.data.get('mutedIds', []));
+    }
+
+    match /blocks/{uid} {
+      allow get: if isSelf(uid);
+    }
+
+    match /messageReports/{reportId} {
+      allow read: if hasRole(resource.data.teamId, ['admin']);
+    }
+
+    // A clip's audience starts as team~{teamId}. Only the server widens it, to league~{leagueId}.
+    match /clips/{clipId} {
+      function isAmong(audience) {
+        return audience[0] == 'team' ? isMember(audience[1]) : isInLeague(audience[1]);
+      }
+      function isClip(clip) {
+        return hasExactly(clip, ['gameId', 'teamIds', 'teamId', 'audience', 'playerIds', 'minute', 'storageKey', 'durationSec', 'uploaderId', 'createdAt'])
+          && clip.uploaderId == request.auth.uid
+          && clip.createdAt == request.time
+          && clip.audience == 'team~' + clip.teamId
+          && clip.teamId in clip.teamIds
+          && clip.teamIds == get(/databases/$(database)/documents/games/$(clip.gameId)).data.teamIds
+          && clip.playerIds is list && clip.playerIds.size() <= 10 && clip.playerIds.join('').size() <= 2000
+          && clip.minute.matches('[0-9]{1,3}(:[0-5][0-9])?')
+          && isText(clip.storageKey, 300) && clip.storageKey != ''
+          && isCount(clip.durationSec, 60);
+      }
+      allow read: if isAmong(resource.data.audience.split('~'));
+      // An upload looks first whether an earlier try got through.
+      allow get: if isUser() && (resource == null || resource.data.uploaderId == request.auth.uid);
+      allow create: if isMember(request.resource.data.teamId) && isUuid(clipId) && isClip(request.resource.data);
+    }
+
     // Notifications and media
 
     match /notifications/{notificationId} {
@@ -273,7 +366,7 @@ service cloud.firestore {
       }
       allow get: if isUser();
       allow create: if isSelf(request.resource.data.ownerId) && storageKey.size() >= 20 && isSmallFile(request.resource.data);
-      allow delete: if isSelf(resource.data.ownerId);
+      allow delete: if isUser() && (resource == null || isSelf(resource.data.ownerId));
     }
   }
 }

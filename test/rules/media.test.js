@@ -15,16 +15,16 @@ const upload =
       ...extra,
     });
 
-rulesTable(
-  ({ player }, server) => server.db.doc(PATH).set({ ...about(player), bytes: Buffer.alloc(10) }),
-  [
-    ["media: upload in the player's name", ['player'], upload()],
-    ['media: upload over 900 KB', [], upload({ size: 900 * 1024 + 1 })],
-    ['media: upload under a key that can be guessed', [], upload({ key: 'logo' })],
-    ['media: upload with other fields', [], upload({ note: 'extra' })],
-    ['media: get by key', USERS, (db) => db.doc(PATH).get()],
-    ['media: list', [], (db, { player }) => db.collection('media').where('ownerId', '==', player.id).get()],
-    ['media: update', [], (db) => db.doc(PATH).update({ mimeType: 'text/html' })],
-    ['media: delete', ['player'], (db) => db.doc(PATH).delete()],
-  ],
-);
+const store = ({ player }, server) => server.db.doc(PATH).set({ ...about(player), bytes: Buffer.alloc(10) });
+
+rulesTable(store, [
+  ["media: upload in the player's name", ['player'], upload()],
+  ['media: upload over 900 KB', [], upload({ size: 900 * 1024 + 1 })],
+  ['media: upload under a key that can be guessed', [], upload({ key: 'logo' })],
+  ['media: upload with other fields', [], upload({ note: 'extra' })],
+  ['media: get by key', USERS, (db) => db.doc(PATH).get()],
+  ['media: list', [], (db, { player }) => db.collection('media').where('ownerId', '==', player.id).get()],
+  ['media: update', [], (db) => db.doc(PATH).update({ mimeType: 'text/html' })],
+  ['media: delete', ['player'], (db, world) => store(world, world.server).then(() => db.doc(PATH).delete())],
+  ['media: delete one that is gone', USERS, (db) => db.doc(`media/${randomUUID()}`).delete()],
+]);

@@ -1,3 +1,5 @@
+import { MessagesScreen, useUnreadCount } from '@features/chat';
+import { ClipsButton } from '@features/clips';
 import { CalendarScreen } from '@features/events';
 import { TeamsScreen } from '@features/teams';
 import { features } from '../features.js';
@@ -7,11 +9,20 @@ import { PlayerScreen } from '../screens/Player/PlayerScreen.jsx';
 import { StartingScreen } from '../screens/Starting/StartingScreen.jsx';
 import { TeamScreen } from '../screens/Team/TeamScreen.jsx';
 
+const Calendar = (props) => <CalendarScreen Mark={ClipsButton} {...props} />;
+
 /** `useBadge` is a hook that gives the number to show on the tab. */
 export const tabs = [
   { name: 'Home', path: '', icon: 'home-variant-outline', component: HomeScreen },
-  { name: 'Calendar', path: 'calendar', icon: 'calendar-month-outline', component: CalendarScreen },
+  { name: 'Calendar', path: 'calendar', icon: 'calendar-month-outline', component: Calendar },
   { name: 'Teams', path: 'teams', icon: 'hockey-sticks', component: TeamsScreen },
+  {
+    name: 'Messages',
+    path: 'messages',
+    icon: 'message-outline',
+    component: MessagesScreen,
+    useBadge: useUnreadCount,
+  },
 ];
 
 /** A route exists only in its session `stages`. A stage starts on its first route. */

@@ -7,6 +7,9 @@ import { requireAccepted, unlessCancelled } from '../libs/media.js';
 const accepts = { kinds: ['image', 'document'], maxBytes: 900 * 1024 };
 const UPLOAD_TIMEOUT_MS = 60_000;
 
+// A key comes from another user's message, and may look like a path.
+const fileDoc = (db, key) => doc(db, 'media', encodeURIComponent(key));
+
 /** The MediaStore without a vendor: each small file is one Firestore document under a random key. */
 export const createFirestoreMediaStore = ({ db, files, newId }) => ({
   accepts,
@@ -14,7 +17,7 @@ export const createFirestoreMediaStore = ({ db, files, newId }) => ({
   async upload({ uri, mimeType, ownerId, personal = true }, onProgress, signal) {
     requireAccepted(accepts, { mimeType, size: await files.sizeOf(uri) });
     const bytes = Bytes.fromUint8Array(await files.readBytes(uri));
-    const ref = doc(db, 'media', newId());
+    const ref = fileDoc(db, newId());
     onProgress?.(0);
     try {
       const write = setDoc(ref, { ownerId, personal, mimeType, bytes });
@@ -29,9 +32,9 @@ export const createFirestoreMediaStore = ({ db, files, newId }) => ({
   },
 
   async urlFor(key) {
-    const file = (await getDoc(doc(db, 'media', key))).data();
+    const file = (await getDoc(fileDoc(db, key))).data();
     return file ? `data:${file.mimeType};base64,${file.bytes.toBase64()}` : null;
   },
 
-  remove: (key) => confirmed(deleteDoc(doc(db, 'media', key))),
+  remove: (key) => confirmed(deleteDoc(fileDoc(db, key))),
 });

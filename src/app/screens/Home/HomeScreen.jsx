@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { UnreadTile } from '@features/chat';
 import { ComingUp, NextEvent } from '@features/events';
 import { NoTeams } from '@features/teams';
-import { ScreenFrame, ScrollBody, Wordmark } from '@shared/components';
+import { ButtonRow, ScreenFrame, ScrollBody, Wordmark } from '@shared/components';
 import { useSession } from '@shared/session';
 
 export function HomeScreen() {
@@ -13,6 +14,11 @@ export function HomeScreen() {
       <ScrollBody>
         {!hasTeam && <NoTeams title={t('home.welcome', { name: user.displayName.split(' ')[0] })} />}
         <NextEvent />
+        {hasTeam && (
+          <ButtonRow>
+            <UnreadTile />
+          </ButtonRow>
+        )}
         <ComingUp />
       </ScrollBody>
     </ScreenFrame>

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { MessageButton } from '@features/chat';
+import { PlayerClips } from '@features/clips';
 import { SpotContacts } from '@features/people';
 import { SpotHero, SpotMenu, useRoster, useTeam } from '@features/teams';
 import { Missing, QueryView, ScreenFrame, ScrollBody } from '@shared/components';
@@ -21,7 +23,9 @@ export function PlayerScreen({ route: { params } }) {
           spot ? (
             <ScrollBody>
               <SpotHero team={team} spot={spot} />
+              <MessageButton userId={spot.userId} />
               <SpotContacts spot={spot} />
+              <PlayerClips spotId={spot.id} />
             </ScrollBody>
           ) : (
             <Missing />

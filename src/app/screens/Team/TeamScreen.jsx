@@ -1,12 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { ChatTab, MessageIconButton } from '@features/chat';
+import { ClipsButton } from '@features/clips';
 import { EventsTab } from '@features/events';
 import { RosterTab, TeamMenu, TeamNotice, TeamTitle, useTeam } from '@features/teams';
 import { QueryView, ScreenFrame, UnderlineTabs } from '@shared/components';
 import { useSession } from '@shared/session';
 
+const Roster = ({ team }) => <RosterTab team={team} SpotAction={MessageIconButton} />;
+const Events = ({ team }) => <EventsTab team={team} Mark={ClipsButton} />;
+
 const TABS = [
-  { value: 'roster', Content: RosterTab, isFor: () => true },
-  { value: 'events', Content: EventsTab, isFor: (access, teamId) => teamId in access.teams },
+  { value: 'roster', Content: Roster, isFor: () => true },
+  { value: 'events', Content: Events, isFor: (access, teamId) => teamId in access.teams },
+  { value: 'chat', Content: ChatTab, isFor: (access, teamId) => teamId in access.teams },
 ];
 
 export function TeamScreen({ route: { params }, navigation }) {
@@ -20,6 +26,7 @@ export function TeamScreen({ route: { params }, navigation }) {
   return (
     <ScreenFrame
       title={team && <TeamTitle team={team} />}
+      syncsOffline={value === 'chat'}
       glow={[team?.colorPrimary]}
       actions={team && <TeamMenu team={team} />}
     >

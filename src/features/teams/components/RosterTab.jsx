@@ -18,7 +18,8 @@ function groupOf(spot) {
   return isGoalie(spot) ? 'G' : spot.position;
 }
 
-export function RosterTab({ team }) {
+/** `SpotAction` is drawn beside each player, with their `userId` and `name`. */
+export function RosterTab({ team, SpotAction }) {
   const { t } = useTranslation('teams');
   const navigation = useNavigation();
   const teamId = team.id;
@@ -61,7 +62,13 @@ export function RosterTab({ team }) {
       <SectionedList
         sections={sections}
         header={isAdmin ? adminTools : null}
-        renderRow={(spot) => <SpotRow spot={spot} subtitle={factsOf(spot)} />}
+        renderRow={(spot) => (
+          <SpotRow
+            spot={spot}
+            subtitle={factsOf(spot)}
+            actions={<SpotAction userId={spot.userId} name={spot.name} />}
+          />
+        )}
       />
     );
   }

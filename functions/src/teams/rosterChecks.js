@@ -1,4 +1,5 @@
 import { hasAccount, isActive, Refusal, ROSTER_LIMIT } from '@rinkday/domain';
+import { unionBy } from 'es-toolkit';
 import { requireFound } from '../core/index.js';
 import { readRoster } from '../people/index.js';
 
@@ -17,7 +18,10 @@ export async function requireRoom(context, draft, teamId, newcomers = 1) {
 /** Who remains without this spot: whether any person does, and whether one of them can sign in as admin. */
 export async function whoRemains(context, draft, spot) {
   const roster = await readRoster(context, spot.teamId, draft.transaction);
-  const others = roster.filter((other) => other.id !== spot.id && other.userId && isActive(other));
+  // An admin's child may be leaving in the same commit.
+  const drafted = (await draft.changesTo('memberships')).map(({ after }) => after);
+  const spots = unionBy(drafted, roster, ({ id }) => id);
+  const others = spots.filter((other) => other.id !== spot.id && other.userId && isActive(other));
   const admins = await Promise.all(
     others.filter((other) => other.roles.includes('admin')).map((other) => draft.get('users', other.userId)),
   );

@@ -223,6 +223,28 @@ service cloud.firestore {
 
     // Leagues
 
+    match /leagues/{leagueId} {
+      allow get: if isInLeague(leagueId);
+    }
+
+    match /seasons/{seasonId} {
+      allow read: if organizes(resource.data.leagueId)
+        || (isInLeague(resource.data.leagueId) && resource.data.state in ['active', 'finished']);
+    }
+
+    match /schedules/{seasonId} {
+      allow get: if organizes(resource.data.leagueId);
+    }
+
+    match /standings/{seasonId} {
+      allow get: if isInLeague(resource.data.leagueId);
+    }
+
+    match /articles/{articleId} {
+      allow read: if organizes(resource.data.leagueId)
+        || (isInLeague(resource.data.leagueId) && resource.data.published == true);
+    }
+
     // Finances
 
     function keepsKitty(teamId) {

@@ -1,14 +1,13 @@
-import { CURRENCY_DECIMALS, TEAM_COLORS } from '@rinkday/domain';
-import { getLocales } from 'expo-localization';
+import { TEAM_COLORS } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { useGoBack, useNewId } from '@shared/hooks';
+import { deviceCurrency } from '@shared/libs/deviceCurrency.js';
 import { deviceTimeZone } from '@shared/libs/formatTime.js';
 import { TeamGate } from '../../components/TeamGate.jsx';
 import { useCreateTeam, useUpdateTeam } from '../../services/teamMutations.js';
 import { TeamForm } from './components/TeamForm.jsx';
 
 function blankTeam(id) {
-  const [{ currencyCode }] = getLocales();
   return {
     id,
     name: '',
@@ -16,7 +15,7 @@ function blankTeam(id) {
     colorPrimary: TEAM_COLORS.blue,
     colorSecondary: null,
     logoKey: null,
-    currency: currencyCode in CURRENCY_DECIMALS ? currencyCode : 'USD',
+    currency: deviceCurrency(),
     timeZone: deviceTimeZone(),
     adult: false,
   };

@@ -1,0 +1,12 @@
+import { Button, IconButton, ListRow } from '@shared/components';
+
+/** Something that a treasurer settles with one tap. `accept` is a Button's props, and `reject` an IconButton's. */
+export function DecisionRow({ accept, reject, ...row }) {
+  const actions = (
+    <>
+      <Button compact {...accept} />
+      <IconButton icon="close" tone="muted" {...reject} />
+    </>
+  );
+  return <ListRow actions={actions} {...row} />;
+}

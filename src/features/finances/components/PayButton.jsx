@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { chargesToPay, sumAmounts } from '@rinkday/domain';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@shared/components';
+import { useSession } from '@shared/session';
+import { showAmount } from '../utils/showAmount.js';
+
+/** Leads to paying what is unpaid among one spot's `charges`. */
+export function PayButton({ charges }) {
+  const { t } = useTranslation('finances');
+  const navigation = useNavigation();
+  const { access } = useSession();
+  const unpaid = chargesToPay(charges);
+  const [{ teamId, currency }] = charges;
+  if (unpaid.length === 0 || access.teams[teamId].archived) return null;
+
+  return (
+    <Button
+      icon="qrcode"
+      label={t('pay.action', { amount: showAmount(sumAmounts(unpaid), currency) })}
+      onPress={() => navigation.navigate('Pay', { teamId, chargeIds: unpaid.map(({ id }) => id).join(',') })}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { CHARGES_PER_PAYMENT, sumAmounts } from '@rinkday/domain';
+import { chunk, groupBy } from 'es-toolkit/array';
+import { useTranslation } from 'react-i18next';
+import { RowGroup, Section } from '@shared/components';
+import { askToConfirm, showToast } from '@shared/feedback';
+import { joinFacts } from '@shared/libs/joinFacts.js';
+import { useDeclineReport, useRecordPayment } from '../services/financeMutations.js';
+import { useReportedCharges } from '../services/financeQueries.js';
+import { refsTo } from '../utils/refsTo.js';
+import { showAmount } from '../utils/showAmount.js';
+import { DecisionRow } from './DecisionRow.jsx';
+
+function ReportRow({ charges, name }) {
+  const { t } = useTranslation('finances');
+  const record = useRecordPayment();
+  const decline = useDeclineReport();
+  const [{ title, currency, reportedMethod: method }] = charges;
+  const amount = showAmount(sumAmounts(charges), currency);
+
+  async function askAndDecline() {
+    const question = { title: t('report.declineTitle', { amount }), text: t('report.declineText', { name }) };
+    if (await askToConfirm({ ...question, confirmLabel: t('report.decline') }))
+      decline.attempt(refsTo(charges));
+  }
+
+  return (
+    <DecisionRow
+      title={name}
+      subtitle={`${joinFacts(amount, t(`method.${method}`))}\n${t('charges.some', { title, count: charges.length })}`}
+      accept={{
+        label: t('report.confirm'),
+        'aria-label': t('report.confirmFrom', { name, amount }),
+        busy: record.isPending,
+        onPress: () =>
+          record.attempt({ ...refsTo(charges), method }, () => showToast(t('record.done', { amount }))),
+      }}
+      reject={{
+        label: t('report.declineFrom', { name }),
+        disabled: decline.isPending,
+        onPress: askAndDecline,
+      }}
+    />
+  );
+}
+
+/** What members say they have paid: a row for each member and method. */
+export function ReportedPayments({ team, roster }) {
+  const { t } = useTranslation('finances');
+  const { data: reported } = useReportedCharges(team.id);
+  if (!reported?.length) return null;
+
+  const payments = Object.values(groupBy(reported, (charge) => charge.spotId + charge.reportedMethod));
+  return (
+    <Section title={t('report.title')}>
+      <RowGroup>
+        {payments
+          .flatMap((charges) => chunk(charges, CHARGES_PER_PAYMENT))
+          .map((charges) => (
+            <ReportRow key={charges[0].id} charges={charges} name={roster.byId[charges[0].spotId]?.name} />
+          ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { SpotRow, useRoster, useTeam } from '@features/teams';
+import { ListRow, QueryView, RowGroup, ScreenFrame, ScrollBody, Text } from '@shared/components';
+import { combineQueries } from '@shared/data';
+import { useNow } from '@shared/hooks';
+import { formatDate } from '@shared/libs/formatTime.js';
+import { useSession } from '@shared/session';
+import { AmountHero } from '../../components/AmountHero.jsx';
+import { ChargeTag } from '../../components/ChargeRow.jsx';
+import { useCanKeepKitty } from '../../hooks/useCanKeepKitty.js';
+import { useCharge } from '../../services/financeQueries.js';
+import { PayerActions } from './components/PayerActions.jsx';
+import { TreasurerActions } from './components/TreasurerActions.jsx';
+
+function ChargeFacts({ charge, spot }) {
+  const { t } = useTranslation('finances');
+  const now = useNow();
+  const method = charge.method ?? charge.reportedMethod;
+  const facts = [
+    [t('charge.number'), charge.number],
+    [t('charge.chargedOn'), formatDate(charge.createdAt)],
+    [t('charge.dueDate'), formatDate(charge.dueDate)],
+    [t('charge.paidOn'), charge.paidAt && formatDate(charge.paidAt)],
+    [t('charge.method'), method && t(`method.${method}`)],
+  ].filter(([, value]) => value);
+  return (
+    <RowGroup>
+      {spot && <SpotRow spot={spot} trailing={<ChargeTag charge={charge} now={now} />} onPress={null} />}
+      {facts.map(([title, value]) => (
+        <ListRow key={title} title={title} trailing={<Text tone="muted">{value}</Text>} />
+      ))}
+    </RowGroup>
+  );
+}
+
+export function ChargeScreen({ route: { params } }) {
+  const { t } = useTranslation('finances');
+  const { access } = useSession();
+  const chargeQuery = useCharge(params.chargeId);
+  const teamId = chargeQuery.data?.teamId;
+  const teamQuery = useTeam(teamId);
+  const query = combineQueries([chargeQuery, teamQuery, useRoster(teamId)]);
+  const canChange = useCanKeepKitty(teamId);
+
+  return (
+    <ScreenFrame title={t('charge.title')} glow={[teamQuery.data?.colorPrimary]}>
+      <QueryView query={query}>
+        {([charge, team, roster]) => (
+          <ScrollBody>
+            <AmountHero
+              team={team}
+              label={team.name}
+              amountMinor={charge.amountMinor}
+              caption={charge.title}
+            />
+            {access.spotIds.includes(charge.spotId) && !team.archived && <PayerActions charge={charge} />}
+            <ChargeFacts charge={charge} spot={roster.byId[charge.spotId]} />
+            {canChange && <TreasurerActions charge={charge} />}
+          </ScrollBody>
+        )}
+      </QueryView>
+    </ScreenFrame>
+  );
+}

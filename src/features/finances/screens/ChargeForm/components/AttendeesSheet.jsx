@@ -1,0 +1,39 @@
+import { attendeeIds, isCancelled } from '@rinkday/domain';
+import { useTranslation } from 'react-i18next';
+import { eventQueries, useEventName } from '@features/events';
+import { Button, ListRow, QueryView, RowGroup, Sheet, Text } from '@shared/components';
+import { useLivePages } from '@shared/data';
+import { formatDay } from '@shared/libs/formatTime.js';
+import { joinFacts } from '@shared/libs/joinFacts.js';
+
+const EVENTS_SHOWN = 8;
+
+/** The team's latest events. `onPick(spotIds, title)` gets those who were in, and a title for their charge. */
+export function AttendeesSheet({ team, onPick, onClose }) {
+  const { t } = useTranslation('finances');
+  const nameOf = useEventName();
+  const pages = useLivePages({ ...eventQueries.past([team.id]), pageSize: EVENTS_SHOWN });
+  const attended = pages.data?.filter((event) => !isCancelled(event) && attendeeIds(event).length > 0);
+
+  function renderRow(event) {
+    const spotIds = attendeeIds(event);
+    const day = formatDay(event.start, event.timeZone);
+    return (
+      <ListRow
+        key={event.id}
+        title={nameOf(event)}
+        subtitle={joinFacts(day, t('bill.attended', { count: spotIds.length }))}
+        onPress={() => onPick(spotIds, t('bill.eventTitle', { event: nameOf(event), day }))}
+      />
+    );
+  }
+
+  return (
+    <Sheet title={t('bill.whichEvent')} onClose={onClose}>
+      <QueryView query={{ ...pages, data: attended }} empty={<Text tone="muted">{t('bill.noEvents')}</Text>}>
+        {(events) => <RowGroup>{events.map(renderRow)}</RowGroup>}
+      </QueryView>
+      {pages.hasMore && <Button kind="quiet" label={t('action.showMore')} onPress={pages.loadMore} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,28 @@
+import { plainAmount } from '@rinkday/domain';
+import { useTranslation } from 'react-i18next';
+import { Icon, ListRow, RowGroup } from '@shared/components';
+import { copyText } from '@shared/feedback';
+
+const inFours = (iban) => iban.match(/.{1,4}/g).join(' ');
+
+/** Those of the payment's `fields` that it has. A tap copies one, in the form that a banking app takes. */
+export function CopyRows({ request, fields }) {
+  const { t } = useTranslation('finances');
+  const values = { ...request, amount: plainAmount(request.amountMinor, request.currency) };
+  return (
+    <RowGroup>
+      {fields
+        .filter((field) => values[field])
+        .map((field) => (
+          <ListRow
+            key={field}
+            aria-label={t('pay.copy', { label: t(`field.${field}`), value: values[field] })}
+            title={field === 'iban' ? inFours(values.iban) : values[field]}
+            subtitle={t(`field.${field}`)}
+            trailing={<Icon name="content-copy" size={20} tone="muted" />}
+            onPress={() => copyText(values[field])}
+          />
+        ))}
+    </RowGroup>
+  );
+}

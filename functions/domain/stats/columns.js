@@ -26,7 +26,7 @@ const SUMS = {
 };
 
 function percentage(of) {
-  return { of, decimals: 1, write: (digits) => `${digits}%` };
+  return { of, decimals: 0, write: (digits) => `${digits}%` };
 }
 
 export const isRateStat = (column) => column in RATES;
@@ -38,7 +38,7 @@ export function statValue(column, line) {
   return whole > 0 ? part / whole : null;
 }
 
-/** The figure as a box score prints it: "12", ".900", "2.50", "25.0%" or "—". */
+/** The figure as a box score prints it: "12", ".900", "2.50", "25%" or "—". */
 export function formatStat(column, line) {
   const value = statValue(column, line);
   if (value === null) return NO_VALUE;

@@ -1,0 +1,146 @@
+import { formatStat } from '@rinkday/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, Touchable } from '@shared/components';
+import { size, space } from '@shared/theme';
+import { useSpokenFigures } from '../hooks/useSpokenFigures.js';
+
+// The columns keep their width, so their text can grow only this far.
+const TEXT_GROWTH = 1.15;
+const ROOMY_LENGTH = '.900'.length;
+
+function ColumnHeading({ column, sort, onSort }) {
+  const { t } = useTranslation('stats');
+  const isSorted = sort?.column === column;
+  const short = (
+    <Text variant="overline" tone={isSorted ? 'ink' : 'muted'} maxFontSizeMultiplier={TEXT_GROWTH}>
+      {t(`column.${column}.short`)}
+    </Text>
+  );
+  if (!onSort) {
+    return (
+      <View aria-hidden style={styles.heading}>
+        {short}
+      </View>
+    );
+  }
+  const order = sort.reversed ? 'reversedBy' : 'sortedBy';
+  return (
+    <Touchable
+      aria-label={t(`table.${isSorted ? order : 'sortBy'}`, { column: t(`column.${column}.long`) })}
+      onPress={() => onSort({ column, reversed: isSorted && !sort.reversed })}
+      style={styles.heading}
+    >
+      {short}
+      {isSorted && (
+        <View style={styles.arrow}>
+          <Icon name={sort.reversed ? 'menu-up' : 'menu-down'} size={16} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+/** A table's first row. `page` is from useColumnPage. With `onSort`, each heading sorts by its column. */
+export function StatHeadings({ page, sort, onSort }) {
+  const { t } = useTranslation('stats');
+  return (
+    <View className="border-line" style={[styles.row, styles.headings]}>
+      <Touchable onPress={page.turn} style={styles.turn}>
+        <Icon name="swap-horizontal" size={18} tone="accent" />
+        <Text variant="label" tone="accent" maxFontSizeMultiplier={TEXT_GROWTH}>
+          {t(page.isMain ? 'table.more' : 'table.main')}
+        </Text>
+      </Touchable>
+      {page.columns.map((column) => (
+        <ColumnHeading key={column} column={column} sort={sort} onSort={onSort} />
+      ))}
+    </View>
+  );
+}
+
+const Figure = ({ text, isStressed }) => (
+  <Text
+    variant="number"
+    tone={isStressed ? 'ink' : 'muted'}
+    centered
+    numberOfLines={1}
+    adjustsFontSizeToFit
+    maxFontSizeMultiplier={TEXT_GROWTH}
+    style={[styles.figure, text.length > ROOMY_LENGTH && styles.longFigure]}
+  >
+    {text}
+  </Text>
+);
+
+/** `children` say whose `line` it is, as `label` does to a screen reader. The `stressed` column stands out. */
+export function StatRow({ label, columns, line, stressed, className = 'bg-clear', onPress, children }) {
+  const spoken = useSpokenFigures();
+  const Row = onPress ? Touchable : View;
+  return (
+    <Row
+      accessible
+      role={onPress ? 'button' : 'group'}
+      aria-label={`${label}, ${spoken(columns, line)}`}
+      onPress={onPress}
+      className={className}
+      style={styles.row}
+    >
+      <View style={styles.subject}>{children}</View>
+      {columns.map((column, place) => (
+        <Figure key={place} text={formatStat(column, line)} isStressed={column === stressed} />
+      ))}
+    </Row>
+  );
+}
+
+/** A name above a detail, for the left of a StatRow. */
+export const StatSubject = ({ title, detail }) => (
+  <View style={styles.words}>
+    <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+      {title}
+    </Text>
+    {Boolean(detail) && (
+      <Text variant="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        {detail}
+      </Text>
+    )}
+  </View>
+);
+
+/** Spells out the headings in view. */
+export function StatLegend({ columns, note }) {
+  const { t } = useTranslation('stats');
+  const meanings = columns.map((column) =>
+    t('table.meaning', { short: t(`column.${column}.short`), long: t(`column.${column}.long`) }),
+  );
+  return (
+    <View style={styles.legend}>
+      {[meanings.join(' · '), note].filter(Boolean).map((text) => (
+        <Text key={text} variant="small" tone="muted">
+          {text}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md, paddingRight: space.xs },
+  headings: { borderBottomWidth: 1 },
+  turn: { flex: 1, minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  heading: { width: size.target, minHeight: size.target, alignItems: 'center', justifyContent: 'center' },
+  arrow: { position: 'absolute', bottom: 0 },
+  subject: {
+    flex: 1,
+    minHeight: size.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.xs,
+  },
+  words: { flex: 1 },
+  figure: { width: size.target },
+  longFigure: { fontSize: 17 },
+  legend: { gap: space.xs, paddingHorizontal: space.md, paddingTop: space.md },
+});

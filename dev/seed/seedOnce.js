@@ -2,12 +2,13 @@ import { createLocalServer } from '../backend/localServer.js';
 import { seedChat } from './chat.js';
 import { seedEvents } from './events.js';
 import { seedFamily } from './family.js';
+import { seedFinances } from './finances.js';
 import { seedLeagues } from './leagues.js';
 import { seedPeople } from './people.js';
 import { seedTeams } from './teams.js';
 
 // Each step acts through the server's own actions, and adds what it made to the club for the next.
-const STEPS = [seedPeople, seedTeams, seedFamily, seedEvents, seedChat, seedLeagues];
+const STEPS = [seedPeople, seedTeams, seedFamily, seedFinances, seedEvents, seedChat, seedLeagues];
 
 export async function seedClub(server) {
   const club = {};

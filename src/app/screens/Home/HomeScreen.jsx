@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { UnreadTile } from '@features/chat';
 import { ComingUp, NextEvent } from '@features/events';
+import { OpenChargesTile } from '@features/finances';
 import { NoTeams } from '@features/teams';
 import { ButtonRow, ScreenFrame, ScrollBody, Wordmark } from '@shared/components';
 import { useSession } from '@shared/session';
@@ -16,6 +17,7 @@ export function HomeScreen() {
         <NextEvent />
         {hasTeam && (
           <ButtonRow>
+            <OpenChargesTile />
             <UnreadTile />
           </ButtonRow>
         )}

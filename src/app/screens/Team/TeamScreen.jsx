@@ -1,7 +1,9 @@
+import { isMember } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { ChatTab, MessageIconButton } from '@features/chat';
 import { ClipsButton } from '@features/clips';
 import { EventsTab } from '@features/events';
+import { FinancesTab } from '@features/finances';
 import { RosterTab, TeamMenu, TeamNotice, TeamTitle, useTeam } from '@features/teams';
 import { QueryView, ScreenFrame, UnderlineTabs } from '@shared/components';
 import { useSession } from '@shared/session';
@@ -12,6 +14,7 @@ const Events = ({ team }) => <EventsTab team={team} Mark={ClipsButton} />;
 const TABS = [
   { value: 'roster', Content: Roster, isFor: () => true },
   { value: 'events', Content: Events, isFor: (access, teamId) => teamId in access.teams },
+  { value: 'finances', Content: FinancesTab, isFor: isMember },
   { value: 'chat', Content: ChatTab, isFor: (access, teamId) => teamId in access.teams },
 ];
 

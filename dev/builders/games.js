@@ -6,10 +6,12 @@ import {
   secondsToClock,
   sheetOpening,
   SIDES,
-  teamIdOn,
 } from '@rinkday/domain';
 import { readDoc } from '../../functions/src/core/index.js';
 import { announceResult, readLog } from '../../functions/src/games/gameLog.js';
+import { eventsOf, play } from './gameScript.js';
+
+export { play };
 
 /** A game with no calendar event behind it. Without an `away` team, the opponent is just a name. */
 export async function addGame(server, { home, away, ...fields }) {
@@ -26,45 +28,9 @@ export async function addGame(server, { home, away, ...fields }) {
   return { ...game, id };
 }
 
-/** "2 07:12" is 7:12 into the second period. */
-function momentOf(time) {
-  const [period, clock] = time.split(' ');
-  return { period: Number(period), clock: clock.padStart(5, '0') };
-}
-
-const timed = (kind, side, time, playerId = null) => ({ kind, side, ...momentOf(time), playerId });
-
-/** The lines of a script. A `side` is 'home' or 'away', and players are spot ids. */
-export const play = {
-  goal: (side, time, playerId, assist1Id = null, assist2Id = null) => ({
-    ...timed('goal', side, time, playerId),
-    assist1Id,
-    assist2Id,
-  }),
-  shots: (side, time, count, playerId) =>
-    Array.from({ length: count }, () => timed('shot', side, time, playerId)),
-  penalty: (side, time, playerId, penaltyTypeCode = 'tripping') => ({
-    ...timed('penalty', side, time, playerId),
-    penaltyTypeCode,
-  }),
-  goalie: (side, time, playerId) => timed('goalieChange', side, time, playerId),
-  attempt: (side, scored, playerId = null) => ({ kind: 'shootoutAttempt', side, playerId, scored }),
-  clock: (time, runningSince = null) => ({ kind: 'clock', ...momentOf(time), runningSince }),
-  periodEnd: (time) => ({ kind: 'periodEnd', ...momentOf(time) }),
-  gameEnd: (time) => ({ kind: 'gameEnd', ...momentOf(time) }),
-  undo: ({ clientId }) => ({ kind: 'undo', targetId: clientId }),
-};
-
 /** Writes events as a phone would, on a new sheet or `after` an earlier event. No trigger is run. */
-export async function writeEvents(server, game, scorer, lines, after = { sheetId: randomUUID(), seq: -1 }) {
-  const events = lines.flat().map(({ side, ...fields }, index) => ({
-    ...fields,
-    ...(side && { teamId: teamIdOn(game, side) }),
-    clientId: randomUUID(),
-    sheetId: after.sheetId,
-    seq: after.seq + 1 + index,
-    recorderId: scorer.id,
-  }));
+export async function writeEvents(server, game, scorer, lines, after = { sheetId: randomUUID() }) {
+  const events = eventsOf(game, lines, { ...after, recorderId: scorer.id });
   const batch = server.db.batch();
   for (const event of events) batch.create(server.db.doc(`games/${game.id}/events/${event.clientId}`), event);
   await batch.commit();

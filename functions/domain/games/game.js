@@ -61,6 +61,12 @@ export const isScorer = (access, userId, game) =>
       can(access, teamId, 'scoreGames') || (game.scorekeeperIds.includes(userId) && isMember(access, teamId)),
   );
 
+export const coachedTeamIds = (access, game) =>
+  game.teamIds.filter((teamId) => can(access, teamId, 'scoreGames'));
+
+/** A league's games have their season's settings. */
+export const setsGameRules = (access, game) => !game.leagueId && coachedTeamIds(access, game).length > 0;
+
 export const isOpenForScoring = (game) => !game.locked && game.state !== 'cancelled';
 
 /** Between rival sheets the organizer chooses; in a friendly, the home team's coaches. */

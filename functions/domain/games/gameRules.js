@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { problem } from '../common/index.js';
+import { idField, problem } from '../common/index.js';
 
 /** The lowest and highest that each length may be, in seconds. */
 export const RULE_LIMITS = {
@@ -35,6 +35,8 @@ export const gameRulesSchema = z
     (rules) => rules.tiesAllowed || rules.overtimeSeconds > 0 || rules.shootoutRounds > 0,
     problem('games:problem.noDecider'),
   );
+
+export const gameSettingsSchema = z.object({ gameId: idField, rules: gameRulesSchema });
 
 const STANDARD = {
   periodSeconds: [1200, 1200, 1200],

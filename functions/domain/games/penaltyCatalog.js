@@ -18,19 +18,20 @@ const typesOf = (severity, codes) =>
     .split(/\s+/)
     .map((code) => ({ code, severity, defaultMinutes: SEVERITY_MINUTES[severity] }));
 
-export const COMMON_PENALTY_TYPES = [
-  ...typesOf('minor', 'tripping hooking slashing interference roughing holding highSticking crossChecking'),
-  ...typesOf('benchMinor', 'tooManyPlayers'),
-];
+export const COMMON_PENALTY_TYPES = typesOf(
+  'minor',
+  'tripping hooking slashing interference roughing holding highSticking',
+);
 
 /** The infractions of the IIHF rule book, each in the lightest class that it allows, the common ones first. */
 export const PENALTY_TYPES = [
   ...COMMON_PENALTY_TYPES,
+  ...typesOf('benchMinor', 'tooManyPlayers'),
   ...typesOf(
     'minor',
-    `bodyChecking boarding charging elbowing unsportsmanlike delayOfGame headContact kneeing clipping
-     holdingStick goalieInterference instigator diving puckOutOfPlay closingHand hidingPuck handAtFaceOff
-     throwingEquipment brokenStick illegalStick illegalEquipment leavingBox goalieLeavingCrease
+    `crossChecking bodyChecking boarding charging elbowing unsportsmanlike delayOfGame headContact kneeing
+     clipping holdingStick goalieInterference instigator diving puckOutOfPlay closingHand hidingPuck
+     handAtFaceOff throwingEquipment brokenStick illegalStick illegalEquipment leavingBox goalieLeavingCrease
      goaliePastCentre goalieRestrictedArea goalieFreezingPuck goalieThrowingPuck`,
   ),
   ...typesOf(

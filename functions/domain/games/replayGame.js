@@ -22,9 +22,10 @@ function powerPlaysOf(goals, chances) {
  * Folds a game's events into all that is shown of it. The scorer's phone, spectators and the server call
  * this alike. The events may come twice, in any order, and with malformed ones among them.
  */
-export function replayGame({ events, activeSheetId, ...game }) {
+export function replayGame({ events, ...game }) {
   const sheets = sheetsOf(events);
-  const entries = standingEntries(eventsThrough(sheets, activeSheetId ?? [...sheets.keys()][0]));
+  const { activeSheetId = [...sheets.keys()][0] } = game;
+  const entries = standingEntries(eventsThrough(sheets, activeSheetId));
   const marks = [...entries.values()].filter(({ teamId }) => !teamId);
   const start = marks.findLast(({ kind }) => kind === 'gameStart');
   // A friendly's settings can be agreed at the rink. A league's cannot.

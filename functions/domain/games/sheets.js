@@ -40,6 +40,9 @@ export function eventsThrough(sheets, sheetId) {
   return [...parts.values()].reverse().flat();
 }
 
+export const countedEvents = ({ events, activeSheetId }) =>
+  eventsThrough(sheetsOf(Object.values(events)), activeSheetId);
+
 const BOOKKEEPING = ['takeOver', 'clock', 'unreadable'];
 
 /** The sheets with entries that do not count: a rival's, or an old scorer's after the hand-over. */

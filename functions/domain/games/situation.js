@@ -50,9 +50,7 @@ export function nextSteps({ rules, period, score, shootout, needsWinner }) {
   if (score.home !== score.away || shootout?.winner) return ['finish'];
   if (shootout) return [];
   const repeatsOvertime = rules.shootoutRounds === 0 && !rules.tiesAllowed;
-  return [
-    rules.overtimeSeconds > 0 && (repeatsOvertime || !isOvertime(rules, period)) && 'overtime',
-    rules.shootoutRounds > 0 && 'shootout',
-    !needsWinner && 'finish',
-  ].filter(Boolean);
+  const overtimeIsNext = rules.overtimeSeconds > 0 && (repeatsOvertime || !isOvertime(rules, period));
+  const decider = overtimeIsNext ? 'overtime' : rules.shootoutRounds > 0 && 'shootout';
+  return [decider, !needsWinner && 'finish'].filter(Boolean);
 }

@@ -1,15 +1,16 @@
 import {
-  can,
   choosesSheet,
+  coachedTeamIds,
   extendLog,
   gameNeedsWinner,
   gameResultSchema,
-  gameRulesSchema,
+  gameSettingsSchema,
   idField,
   isOpenForScoring,
   lastOnSheet,
   organizesGame,
   Refusal,
+  setsGameRules,
   sheetOpening,
 } from '@rinkday/domain';
 import { FieldValue } from 'firebase-admin/firestore';
@@ -20,8 +21,6 @@ import { notifyOfGame } from './notifyOfGame.js';
 
 const ofGame = (fields) => z.object({ gameId: idField, ...fields });
 const gameRef = ({ db }, gameId) => db.doc(`games/${gameId}`);
-const coachedTeamIds = ({ access }, game) =>
-  game.teamIds.filter((teamId) => can(access, teamId, 'scoreGames'));
 
 function requireOpen(game) {
   if (!isOpenForScoring(game)) throw new Refusal(`games:refusal.${game.locked ? 'locked' : 'cancelled'}`);
@@ -69,10 +68,10 @@ export const gameActions = {
   },
 
   setRules: {
-    schema: ofGame({ rules: gameRulesSchema }),
+    schema: gameSettingsSchema,
     async run(context, { gameId, rules }) {
       await reviseDoc(gameRef(context, gameId), (game) => {
-        requireThat(coachedTeamIds(context, requireFound(game)).length > 0 && !game.leagueId);
+        requireThat(setsGameRules(context.access, requireFound(game)));
         if (game.state !== 'scheduled') throw new Refusal('games:refusal.begun');
         return { rules };
       });
@@ -83,7 +82,7 @@ export const gameActions = {
     schema: ofGame({ userId: idField, keepsScore: z.boolean() }),
     async run(context, { gameId, userId, keepsScore }) {
       const game = await requireDoc(gameRef(context, gameId));
-      const teamIds = coachedTeamIds(context, game);
+      const teamIds = coachedTeamIds(context.access, game);
       requireThat(teamIds.length > 0);
       const theirTeamIds = (await readDoc(context.db.doc(`access/${userId}`)))?.memberTeamIds ?? [];
       if (!teamIds.some((teamId) => theirTeamIds.includes(teamId)))

@@ -1,0 +1,39 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Crest, Text } from '@shared/components';
+import { space } from '@shared/theme';
+
+const TeamBadge = memo(function TeamBadge({ team }) {
+  return (
+    <View style={styles.team}>
+      <Crest team={team} size={52} />
+      <Text variant="label" centered numberOfLines={2}>
+        {team.name}
+      </Text>
+    </View>
+  );
+});
+
+/** Both teams, with the score between them, or else `children`. */
+export function Scoreboard({ benches, score, children }) {
+  return (
+    <View style={styles.board}>
+      <TeamBadge team={benches.home.team} />
+      {score ? (
+        <Text variant="score" aria-live="polite">{`${score.home} – ${score.away}`}</Text>
+      ) : (
+        <View style={styles.middle}>{children}</View>
+      )}
+      <TeamBadge team={benches.away.team} />
+    </View>
+  );
+}
+
+export const glowOf = (benches) =>
+  benches && [benches.home.team.colorPrimary, benches.away.team.colorPrimary];
+
+const styles = StyleSheet.create({
+  board: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  team: { flex: 1, alignItems: 'center', gap: space.xs },
+  middle: { alignItems: 'center' },
+});

@@ -1,0 +1,140 @@
+import { numberedPlayerId, wholeNumberField } from '@rinkday/domain';
+import { selectionAsync } from 'expo-haptics';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import { Dialog, Icon, Text, Touchable } from '@shared/components';
+import { SubmitButton, TextField, useSchemaForm } from '@shared/forms';
+import { radius, space } from '@shared/theme';
+import { playerLabel, playersOf } from '../../utils/players.js';
+
+const MOST_IN_FOUR_COLUMNS = 12;
+const numberSchema = z.object({ jersey: wholeNumberField(0, 99) });
+
+function NumberDialog({ bench, onPick, onDismiss }) {
+  const { t } = useTranslation('games');
+  const form = useSchemaForm({
+    schema: numberSchema,
+    defaultValues: { jersey: '' },
+    onSubmit: ({ jersey }) =>
+      onPick(
+        bench.roster?.active.find((spot) => spot.jersey === jersey)?.id ??
+          numberedPlayerId(bench.side, jersey),
+      ),
+    onDone: onDismiss,
+  });
+  return (
+    <Dialog title={t('jersey.addTitle')} onDismiss={onDismiss}>
+      <TextField
+        form={form}
+        name="jersey"
+        label={t('jersey.label')}
+        inputMode="numeric"
+        autoFocus
+        onSubmitEditing={form.submit}
+      />
+      <SubmitButton form={form} label={t('jersey.add')} />
+    </Dialog>
+  );
+}
+
+function Tile({ width, figure, icon, caption, mark, onPress, ...props }) {
+  const tone = mark ? 'onSelected' : 'ink';
+  return (
+    <View style={[styles.cell, { width }]}>
+      <Touchable
+        className={mark ? 'border-selected bg-selected' : 'border-line bg-wash'}
+        style={styles.tile}
+        onPress={() => {
+          selectionAsync();
+          onPress();
+        }}
+        {...props}
+      >
+        {icon ? (
+          <Icon name={icon} size={28} tone={tone} />
+        ) : (
+          <Text variant="figure" tone={tone}>
+            {figure}
+          </Text>
+        )}
+        {Boolean(caption) && (
+          <Text variant="small" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            {caption}
+          </Text>
+        )}
+        {typeof mark === 'string' && (
+          <Text variant="overline" tone={tone} maxFontSizeMultiplier={1} style={styles.mark}>
+            {mark}
+          </Text>
+        )}
+      </Touchable>
+    </View>
+  );
+}
+
+// Initials are kept whole.
+const surnameOf = (name) => (name?.endsWith('.') ? name : name?.split(' ').at(-1));
+
+/**
+ * A team's jerseys to tap, and a tile for any other number. `markOf(playerId)` is falsy, true, or a letter or
+ * two for the corner. With `nobody` (`{ label, icon }`) there is a tile that picks null.
+ */
+export function JerseyGrid({ bench, playerIds, markOf, nobody, onPick }) {
+  const { t } = useTranslation('games');
+  const [isAdding, setAdding] = useState(false);
+  const players = playersOf(bench, playerIds);
+  const width = players.length + (nobody ? 2 : 1) > MOST_IN_FOUR_COLUMNS ? '20%' : '25%';
+  const choice = (id, label) => ({
+    width,
+    role: 'checkbox',
+    'aria-label': label,
+    'aria-checked': Boolean(markOf(id)),
+    mark: markOf(id),
+    onPress: () => onPick(id),
+  });
+
+  return (
+    <View style={styles.grid}>
+      {players.map((player) => (
+        <Tile
+          key={player.id}
+          figure={player.jersey ?? '–'}
+          caption={surnameOf(player.name)}
+          {...choice(player.id, playerLabel(player))}
+        />
+      ))}
+      {nobody && <Tile icon={nobody.icon} caption={nobody.label} {...choice(null, nobody.label)} />}
+      <Tile
+        width={width}
+        icon="plus"
+        caption={t('jersey.other')}
+        aria-label={t('jersey.addTitle')}
+        onPress={() => setAdding(true)}
+      />
+      {isAdding && (
+        <NumberDialog
+          bench={bench}
+          onPick={(id) => void (markOf(id) || onPick(id))}
+          onDismiss={() => setAdding(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
+  cell: { padding: 3 },
+  tile: {
+    flexGrow: 1,
+    minHeight: 62,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
+  mark: { position: 'absolute', top: 1, right: space.xs },
+});

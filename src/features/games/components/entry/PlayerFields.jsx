@@ -1,0 +1,60 @@
+import { numberedPlayerId } from '@rinkday/domain';
+import { useTranslation } from 'react-i18next';
+import { Segments } from '@shared/components';
+import { idsOnTeam, playerOf } from '../../utils/players.js';
+import { JerseyGrid } from './JerseyGrid.jsx';
+
+export function ShooterFields({ bench, playerIds, draft, onChange }) {
+  return (
+    <JerseyGrid
+      bench={bench}
+      playerIds={[...playerIds, draft.playerId]}
+      markOf={(id) => id === draft.playerId}
+      onPick={(id) => onChange({ playerId: id === draft.playerId ? null : id })}
+    />
+  );
+}
+
+export function AttemptFields(props) {
+  const { t } = useTranslation('games');
+  const options = [
+    { value: true, label: t('kind.goal') },
+    { value: false, label: t('shootout.miss') },
+  ];
+  return (
+    <>
+      <ShooterFields {...props} />
+      <Segments
+        label={t('kind.shootoutAttempt')}
+        options={options}
+        value={props.draft.scored}
+        onChange={(scored) => props.onChange({ scored })}
+      />
+    </>
+  );
+}
+
+/** Those who dressed as goalies or have been in the net. A team with none gets one without a number. */
+export function goalieIdsOf(summary, bench) {
+  const known = [
+    ...summary.plays
+      .filter(({ kind, side, playerId }) => kind === 'goalieChange' && side === bench.side && playerId)
+      .map(({ playerId }) => playerId)
+      .reverse(),
+    ...idsOnTeam(summary.players, bench).filter((id) => playerOf(bench, id).isGoalie),
+  ];
+  return known.length > 0 ? known : [numberedPlayerId(bench.side)];
+}
+
+export function GoalieFields({ match, bench, draft, onChange }) {
+  const { t } = useTranslation('games');
+  return (
+    <JerseyGrid
+      bench={bench}
+      playerIds={[...goalieIdsOf(match.summary, bench), draft.playerId]}
+      markOf={(id) => id === draft.playerId}
+      nobody={{ label: t('goal.emptyNet'), icon: 'account-off-outline' }}
+      onPick={(playerId) => onChange({ playerId })}
+    />
+  );
+}

@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import { DRESSED_LIMIT, forBothSides, SIDES } from '@rinkday/domain';
+import { compact, union } from 'es-toolkit/array';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { JerseyGrid } from '@features/games/components/entry/JerseyGrid.jsx';
+import { describeRules } from '@features/games/components/rules/GameRulesField.jsx';
+import { glowOf } from '@features/games/components/Scoreboard.jsx';
+import { SyncNotices } from '@features/games/components/SyncNotices.jsx';
+import { useExpectedPlayers } from '@features/games/hooks/useExpectedPlayers.js';
+import { useRecorder } from '@features/games/hooks/useRecorder.js';
+import { playerLabel, playerOf } from '@features/games/utils/players.js';
+import {
+  Button,
+  Crest,
+  ListRow,
+  Notice,
+  RowGroup,
+  ScreenFrame,
+  ScrollBody,
+  Section,
+  Segments,
+  Sheet,
+  Text,
+} from '@shared/components';
+import { DressedGrid } from './DressedGrid.jsx';
+import { RulesSheet } from './SetUpSheets.jsx';
+
+const setUpEntries = ({ teamId }, { playerIds, goalieId }) =>
+  compact([
+    { kind: 'dressed', teamId, playerIds },
+    goalieId && { kind: 'goalieChange', teamId, playerId: goalieId, period: 1, clock: '00:00' },
+  ]);
+
+export function BeforeGame({ match }) {
+  const { t } = useTranslation('games');
+  const { game, benches } = match;
+  const navigation = useNavigation();
+  const record = useRecorder(game.id);
+  const expected = {
+    home: useExpectedPlayers(game.id, benches.home),
+    away: useExpectedPlayers(game.id, benches.away),
+  };
+  const [chosen, setChosen] = useState({});
+  const [agreedRules, setAgreedRules] = useState(null);
+  const [side, setSide] = useState('home');
+  const [openSheet, setOpenSheet] = useState(null);
+  const teams = forBothSides((each) => ({ ...expected[each], ...chosen[each] }));
+  const rules = agreedRules ?? game.rules;
+  const overfull = SIDES.find((each) => teams[each].playerIds.length > DRESSED_LIMIT);
+  const close = () => setOpenSheet(null);
+
+  function dress(playerIds) {
+    const { goalieId } = teams[side];
+    setChosen({ ...chosen, [side]: { playerIds, goalieId: playerIds.includes(goalieId) ? goalieId : null } });
+  }
+
+  function putInNet(goalieId) {
+    setChosen({
+      ...chosen,
+      [openSheet]: { goalieId, playerIds: union(teams[openSheet].playerIds, [goalieId]) },
+    });
+    close();
+  }
+
+  const start = () =>
+    record([
+      ...SIDES.flatMap((each) => setUpEntries(benches[each], teams[each])),
+      { kind: 'gameStart', rules },
+    ]);
+
+  const footer = overfull ? (
+    <Notice
+      tone="danger"
+      text={t('problem.tooManyDressed', { team: benches[overfull].team.name, limit: DRESSED_LIMIT })}
+    />
+  ) : (
+    <Button label={t('setUp.start')} onPress={start} />
+  );
+
+  return (
+    <ScreenFrame title={t('setUp.title')} glow={glowOf(benches)} footer={footer} syncsOffline>
+      <ScrollBody>
+        <SyncNotices match={match} />
+        <Section title={t('setUp.dressed')}>
+          <Segments
+            label={t('setUp.team')}
+            options={SIDES.map((value) => ({ value, label: benches[value].team.name }))}
+            value={side}
+            onChange={setSide}
+          />
+          <Text variant="caption" tone="muted">
+            {t(`setUp.source.${teams[side].source}`, { count: teams[side].playerIds.length })}
+          </Text>
+          <DressedGrid bench={benches[side]} playerIds={teams[side].playerIds} onChange={dress} />
+        </Section>
+        <Section title={t('setUp.goalies')}>
+          <RowGroup>
+            {SIDES.map((each) => (
+              <ListRow
+                key={each}
+                leading={<Crest team={benches[each].team} />}
+                title={
+                  teams[each].goalieId
+                    ? playerLabel(playerOf(benches[each], teams[each].goalieId))
+                    : t('setUp.chooseGoalie')
+                }
+                subtitle={benches[each].team.name}
+                onPress={() => setOpenSheet(each)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+        <RowGroup>
+          <ListRow
+            icon="timer-outline"
+            title={t('rules.title')}
+            subtitle={describeRules(rules)}
+            onPress={game.leagueId ? undefined : () => setOpenSheet('rules')}
+          />
+          <ListRow
+            icon="scoreboard-outline"
+            title={t('result.only')}
+            onPress={() => navigation.navigate('GameResult', { gameId: game.id })}
+          />
+        </RowGroup>
+      </ScrollBody>
+      {openSheet === 'rules' && <RulesSheet rules={rules} onSave={setAgreedRules} onClose={close} />}
+      {SIDES.includes(openSheet) && (
+        <Sheet title={t('setUp.goalieFor', { team: benches[openSheet].team.name })} onClose={close}>
+          <JerseyGrid
+            bench={benches[openSheet]}
+            playerIds={teams[openSheet].playerIds}
+            markOf={(id) => id === teams[openSheet].goalieId}
+            onPick={putInNet}
+          />
+        </Sheet>
+      )}
+    </ScreenFrame>
+  );
+}

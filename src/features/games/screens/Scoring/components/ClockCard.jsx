@@ -1,0 +1,77 @@
+import { periodLength, secondsInto } from '@rinkday/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { TimeDialog } from '@features/games/components/entry/TimeDialog.jsx';
+import { PenaltyClocks } from '@features/games/components/PenaltyClocks.jsx';
+import { useClockFace } from '@features/games/hooks/useClockFace.js';
+import { clockEntry, momentNow, useGameClock } from '@features/games/hooks/useGameClock.js';
+import { periodName } from '@features/games/utils/wording.js';
+import { Card, Icon, Text, Touchable } from '@shared/components';
+import { radius, space } from '@shared/theme';
+
+export function ClockCard({ match, record }) {
+  const { t } = useTranslation('games');
+  const { summary } = match;
+  const { rules, period } = summary;
+  const [isSetting, setSetting] = useState(false);
+  const moment = { period, clock: useGameClock(summary, ({ clock }) => clock) };
+  const time = useClockFace(rules).face(moment);
+  const hasRunOut = secondsInto(rules, moment) === periodLength(rules, period);
+  const isRunning = Boolean(summary.runningSince) && !hasRunOut;
+
+  return (
+    <Card flush style={styles.card}>
+      <Touchable
+        aria-label={t('clock.setFrom', { time })}
+        onPress={() => setSetting(true)}
+        style={styles.time}
+      >
+        <Text variant="caption" tone="muted">
+          {periodName(rules, period)}
+        </Text>
+        <Text variant="clock" role="timer">
+          {time}
+        </Text>
+      </Touchable>
+      <PenaltyClocks match={match} moment={moment} style={styles.penalties} />
+      <Touchable
+        aria-label={t(isRunning ? 'clock.stop' : 'clock.start')}
+        disabled={hasRunOut}
+        onPress={() => record([clockEntry(momentNow(summary), !isRunning)])}
+        className="bg-selected"
+        style={styles.toggle}
+      >
+        <Icon name={isRunning ? 'pause' : 'play'} size={34} tone="onSelected" />
+      </Touchable>
+      {isSetting && (
+        <TimeDialog
+          title={t('clock.setTitle')}
+          rules={rules}
+          moment={moment}
+          onPick={(picked) => record([clockEntry(picked, isRunning)])}
+          onDismiss={() => setSetting(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+  },
+  time: { minWidth: 100 },
+  penalties: { flex: 1, alignItems: 'flex-end' },
+  toggle: {
+    width: 64,
+    height: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+});

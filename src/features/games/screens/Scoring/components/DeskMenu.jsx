@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { countedEvents, SIDES, standingEntries } from '@rinkday/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { momentNow, stoppingClock } from '@features/games/hooks/useGameClock.js';
+import { useClockDirection } from '@features/games/store/useClockDirection.js';
+import { idsOnTeam } from '@features/games/utils/players.js';
+import { OptionsMenu } from '@shared/components';
+import { askToConfirm, showToast } from '@shared/feedback';
+import { DressedSheet, RulesSheet } from './SetUpSheets.jsx';
+
+export function DeskMenu({ match: { game, log, summary, benches }, record }) {
+  const { t } = useTranslation('games');
+  const navigation = useNavigation();
+  const { countsDown } = useClockDirection();
+  const [openSheet, setOpenSheet] = useState(null);
+  const dressing = benches[openSheet];
+  const close = () => setOpenSheet(null);
+  const opens = (screen) => () => navigation.navigate(screen, { gameId: game.id });
+
+  function changeRules(rules) {
+    const [startId = null] =
+      [...standingEntries(countedEvents(log))].findLast(([, { kind }]) => kind === 'gameStart') ?? [];
+    record([{ kind: 'gameStart', rules, replaces: startId }]);
+  }
+
+  async function finishNow() {
+    if (summary.needsWinner && summary.score.home === summary.score.away)
+      return showToast(t('problem.needsWinner'));
+    const question = {
+      title: t('step.finishNowTitle'),
+      text: t('step.finishNowText'),
+      confirmLabel: t('step.finish'),
+    };
+    if (await askToConfirm(question))
+      record([...stoppingClock(summary), { kind: 'gameEnd', ...momentNow(summary) }]);
+  }
+
+  return (
+    <>
+      <OptionsMenu
+        title={t('scoring.title')}
+        options={[
+          { label: t('entries.open'), icon: 'playlist-edit', onPress: opens('GameEntries') },
+          ...SIDES.map((side) => ({
+            label: t('setUp.dressedFor', { team: benches[side].team.name }),
+            icon: 'tshirt-crew-outline',
+            onPress: () => setOpenSheet(side),
+          })),
+          {
+            label: t(countsDown ? 'clock.countUp' : 'clock.countDown'),
+            icon: 'swap-vertical',
+            onPress: () => useClockDirection.setState({ countsDown: !countsDown }),
+          },
+          !game.leagueId && {
+            label: t('rules.title'),
+            icon: 'timer-outline',
+            onPress: () => setOpenSheet('rules'),
+          },
+          { label: t('result.only'), icon: 'scoreboard-outline', onPress: opens('GameResult') },
+          !summary.shootout?.winner && {
+            label: t('step.finishNow'),
+            icon: 'flag-checkered',
+            onPress: finishNow,
+          },
+        ]}
+      />
+      {openSheet === 'rules' && <RulesSheet rules={summary.rules} onSave={changeRules} onClose={close} />}
+      {dressing && (
+        <DressedSheet
+          bench={dressing}
+          playerIds={idsOnTeam(summary.players, dressing)}
+          onSave={(playerIds) => record([{ kind: 'dressed', teamId: dressing.teamId, playerIds }])}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

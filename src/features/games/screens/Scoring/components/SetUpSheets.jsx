@@ -1,0 +1,50 @@
+import { DRESSED_LIMIT } from '@rinkday/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RulesEditor } from '@features/games/components/rules/GameRulesField.jsx';
+import { Button, Notice, Sheet } from '@shared/components';
+import { DressedGrid } from './DressedGrid.jsx';
+
+function SavingSheet({ problem, onSave, children, ...sheet }) {
+  const { t } = useTranslation();
+
+  function save() {
+    sheet.onClose();
+    onSave();
+  }
+
+  return (
+    <Sheet {...sheet}>
+      {children}
+      {problem ? <Notice tone="danger" text={problem} /> : <Button label={t('action.save')} onPress={save} />}
+    </Sheet>
+  );
+}
+
+export function RulesSheet({ rules: current, onSave, onClose }) {
+  const { t } = useTranslation('games');
+  const [rules, setRules] = useState(current);
+  return (
+    <SavingSheet title={t('rules.title')} onSave={() => onSave(rules)} onClose={onClose}>
+      <RulesEditor rules={rules} onChange={setRules} />
+    </SavingSheet>
+  );
+}
+
+export function DressedSheet({ bench, playerIds: current, onSave, onClose }) {
+  const { t } = useTranslation('games');
+  const [playerIds, setPlayerIds] = useState(current);
+  const team = bench.team.name;
+  return (
+    <SavingSheet
+      title={t('setUp.dressedFor', { team })}
+      problem={
+        playerIds.length > DRESSED_LIMIT && t('problem.tooManyDressed', { team, limit: DRESSED_LIMIT })
+      }
+      onSave={() => onSave(playerIds)}
+      onClose={onClose}
+    >
+      <DressedGrid bench={bench} playerIds={playerIds} onChange={setPlayerIds} />
+    </SavingSheet>
+  );
+}

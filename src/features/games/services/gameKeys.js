@@ -1,0 +1,6 @@
+export const gameKeys = {
+  game: (gameId) => ['games', 'game', gameId],
+  log: (gameId) => ['games', 'log', gameId],
+  weeks: ['games', 'week'],
+  week: (teamId) => [...gameKeys.weeks, teamId],
+};

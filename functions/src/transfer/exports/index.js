@@ -1,4 +1,4 @@
-import { isGranted, isMember, teamExportSchema } from '@rinkday/domain';
+import { isGranted, isMember, seasonExportSchema, teamExportSchema } from '@rinkday/domain';
 import { z } from 'zod';
 import { requireDoc, requireThat } from '../../core/index.js';
 import { csvFile } from './csvFile.js';
@@ -6,6 +6,8 @@ import { ledgerTable } from './ledgerTable.js';
 import { exportMyData } from './myData.js';
 import { rosterTable } from './rosterTable.js';
 import { scheduleTable } from './scheduleTable.js';
+import { exportStandings } from './standings.js';
+import { statsTable } from './statsTable.js';
 import { t } from './texts.js';
 
 const teamExport = (name, tableOf, mayRead = isMember) => ({
@@ -20,8 +22,10 @@ const teamExport = (name, tableOf, mayRead = isMember) => ({
 export const exportActions = {
   exportRoster: teamExport('roster', rosterTable),
   exportSchedule: teamExport('schedule', scheduleTable),
+  exportStats: teamExport('stats', statsTable),
   exportLedger: teamExport('ledger', ledgerTable, (access, teamId) =>
     isGranted(access, teamId, 'manageFinances'),
   ),
+  exportStandings: { schema: seasonExportSchema, run: exportStandings },
   exportMyData: { schema: z.object({}), run: exportMyData },
 };

@@ -18,6 +18,13 @@ export const t = createTexts({
     goalsFor: 'Goals for', goalsConceded: 'Goals against',
 
     category: 'Category', amount: 'Amount', balance: 'Balance', currency: 'Currency', payer: 'Paid by', method: 'Method',
+
+    season: 'Season', competition: 'Competition', games: 'GP', goals: 'G', assists: 'A', points: 'PTS', pim: 'PIM',
+    shots: 'SOG', ppg: 'PPG', shg: 'SHG', gamesInNet: 'GP in net', minutes: 'MIN', shotsAgainst: 'SA', saves: 'SV',
+    goalsAgainst: 'GA', savePercentage: 'SV%', goalsAgainstAverage: 'GAA', shutouts: 'SO',
+
+    stage: 'Stage', group: 'Group', rank: 'Rank', team: 'Team', gp: 'GP', w: 'W', otw: 'OTW', t: 'T', otl: 'OTL', l: 'L',
+    gf: 'GF', ga: 'GA', difference: 'Diff',
   },
   position: { F: 'Forward', D: 'Defence', G: 'Goalie', staff: 'Staff' },
   role: { admin: 'Admin', coach: 'Coach', captain: 'Captain', treasurer: 'Treasurer', goalie: 'Goalie', external: 'External' },
@@ -32,6 +39,9 @@ export const t = createTexts({
     openingBalance: 'Opening balance', other: 'Other',
   },
   method: { qr: 'QR code', card: 'Card', cash: 'Cash' },
+  stage: { regular: 'Regular season', groups: 'Groups', playoffs: 'Playoffs' },
+  allGames: 'All games',
+  allSeasons: 'All seasons',
   home: 'Home',
   away: 'Away',
   undecided: 'TBD',

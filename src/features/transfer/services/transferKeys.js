@@ -1,0 +1,3 @@
+export const transferKeys = {
+  details: (teamId) => ['transfer', 'details', teamId],
+};

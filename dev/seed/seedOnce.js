@@ -4,11 +4,12 @@ import { seedEvents } from './events.js';
 import { seedFamily } from './family.js';
 import { seedFinances } from './finances.js';
 import { seedLeagues } from './leagues.js';
+import { seedGames } from './games.js';
 import { seedPeople } from './people.js';
 import { seedTeams } from './teams.js';
 
 // Each step acts through the server's own actions, and adds what it made to the club for the next.
-const STEPS = [seedPeople, seedTeams, seedFamily, seedFinances, seedEvents, seedChat, seedLeagues];
+const STEPS = [seedPeople, seedTeams, seedFamily, seedFinances, seedEvents, seedGames, seedChat, seedLeagues];
 
 export async function seedClub(server) {
   const club = {};

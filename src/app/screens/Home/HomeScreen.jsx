@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { UnreadTile } from '@features/chat';
 import { ComingUp, NextEvent } from '@features/events';
 import { OpenChargesTile } from '@features/finances';
+import { LiveGames } from '@features/games';
 import { NoTeams } from '@features/teams';
 import { ButtonRow, ScreenFrame, ScrollBody, Wordmark } from '@shared/components';
 import { useSession } from '@shared/session';
@@ -15,6 +16,7 @@ export function HomeScreen() {
       <ScrollBody>
         {!hasTeam && <NoTeams title={t('home.welcome', { name: user.displayName.split(' ')[0] })} />}
         <NextEvent />
+        <LiveGames />
         {hasTeam && (
           <ButtonRow>
             <OpenChargesTile />

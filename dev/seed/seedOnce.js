@@ -7,9 +7,20 @@ import { seedLeagues } from './leagues.js';
 import { seedGames } from './games.js';
 import { seedPeople } from './people.js';
 import { seedTeams } from './teams.js';
+import { seedTransfer } from './transfer.js';
 
 // Each step acts through the server's own actions, and adds what it made to the club for the next.
-const STEPS = [seedPeople, seedTeams, seedFamily, seedFinances, seedEvents, seedGames, seedChat, seedLeagues];
+const STEPS = [
+  seedPeople,
+  seedTeams,
+  seedFamily,
+  seedFinances,
+  seedEvents,
+  seedGames,
+  seedChat,
+  seedLeagues,
+  seedTransfer,
+];
 
 export async function seedClub(server) {
   const club = {};

@@ -3,6 +3,7 @@ import { MessageButton } from '@features/chat';
 import { PlayerClips } from '@features/clips';
 import { SpotContacts } from '@features/people';
 import { SpotHero, SpotMenu, useRoster, useTeam } from '@features/teams';
+import { ImportedDetails } from '@features/transfer';
 import { Missing, QueryView, ScreenFrame, ScrollBody } from '@shared/components';
 import { combineQueries } from '@shared/data';
 
@@ -25,6 +26,7 @@ export function PlayerScreen({ route: { params } }) {
               <SpotHero team={team} spot={spot} />
               <MessageButton userId={spot.userId} />
               <SpotContacts spot={spot} />
+              <ImportedDetails spot={spot} />
               <PlayerClips spotId={spot.id} />
             </ScrollBody>
           ) : (

@@ -5,6 +5,7 @@ import { ClipsButton } from '@features/clips';
 import { EventsTab } from '@features/events';
 import { FinancesTab } from '@features/finances';
 import { RosterTab, TeamMenu, TeamNotice, TeamTitle, useTeam } from '@features/teams';
+import { useTransferOptions } from '@features/transfer';
 import { QueryView, ScreenFrame, UnderlineTabs } from '@shared/components';
 import { useSession } from '@shared/session';
 
@@ -23,6 +24,7 @@ export function TeamScreen({ route: { params }, navigation }) {
   const { access } = useSession();
   const teamQuery = useTeam(params.teamId);
   const team = teamQuery.data;
+  const transferOptions = useTransferOptions(params.teamId);
   const offered = TABS.filter(({ isFor }) => isFor(access, params.teamId));
   const { value, Content } = offered.find((tab) => tab.value === params.tab) ?? offered[0];
 
@@ -31,7 +33,7 @@ export function TeamScreen({ route: { params }, navigation }) {
       title={team && <TeamTitle team={team} />}
       syncsOffline={value === 'chat'}
       glow={[team?.colorPrimary]}
-      actions={team && <TeamMenu team={team} />}
+      actions={team && <TeamMenu team={team} moreOptions={transferOptions} />}
     >
       <QueryView query={teamQuery}>
         {() => (

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { can, isExternal, isGoalie } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BlankSlate, Button, ButtonRow, QueryView, SectionedList } from '@shared/components';
+import { BlankSlate, Button, ButtonRow, Notice, QueryView, SectionedList } from '@shared/components';
 import { joinFacts } from '@shared/libs/joinFacts.js';
 import { useSession } from '@shared/session';
 import { space } from '@shared/theme';
@@ -24,6 +24,7 @@ export function RosterTab({ team, SpotAction }) {
   const navigation = useNavigation();
   const teamId = team.id;
   const isAdmin = can(useSession().access, teamId, 'manageTeam');
+  const roster = useRoster(teamId);
   const factsOf = (spot) =>
     joinFacts(
       ...spot.roles.map((role) => t(`role.${role}`)),
@@ -48,6 +49,16 @@ export function RosterTab({ team, SpotAction }) {
           onPress={() => navigation.navigate('AddSpot', { teamId })}
         />
       </ButtonRow>
+      {roster.data?.active.length === 1 && (
+        <Notice
+          icon="file-table-outline"
+          text={t('roster.importHint')}
+          action={{
+            label: t('roster.import'),
+            onPress: () => navigation.navigate('ImportRoster', { teamId }),
+          }}
+        />
+      )}
       <JoinRequests teamId={teamId} />
     </View>
   );
@@ -74,7 +85,7 @@ export function RosterTab({ team, SpotAction }) {
   }
 
   return (
-    <QueryView query={useRoster(teamId)} empty={empty}>
+    <QueryView query={roster} empty={empty}>
       {renderRoster}
     </QueryView>
   );

@@ -4,7 +4,7 @@ import { openDirect, postMessage } from '../builders/chat.js';
 // Each line is the minutes ago, the author and the text.
 const OWLS = [
   [1570, 'coach', 'Good skate last night. Next time we work on the breakout.'],
-  [1545, 'goalie', 'And on clearing the front of the net, please 🙏'],
+  [1545, 'goalie', 'And on clearing the front of the net, please!'],
   [1500, 'admin', 'The new jerseys have arrived. I will bring them to the next game.'],
   [95, 'player', 'Can anyone give me a lift from the station?'],
   [88, 'captain', 'I pass it on the way.'],
@@ -24,10 +24,13 @@ const COACH_AND_CHILD = [[130, 'coach', 'Great backchecking on Saturday. Keep it
 export async function seedChat(server, { people, children, teams }) {
   const { now } = server.contextFor();
   async function converse(threadId, lines) {
-    for (const [minutesAgo, author, text] of lines)
-      await postMessage(server, threadId, people[author], text, {
-        sentAt: shiftInstant(now, { minutes: -minutesAgo }),
-      });
+    for (const [minutesAgo, author, text] of lines) {
+      const sentAt = shiftInstant(now, { minutes: -minutesAgo });
+      await postMessage(server, threadId, people[author], text, { sentAt });
+      await server.db
+        .doc(`readMarks/${people[author].id}`)
+        .set({ readAt: { [threadId]: sentAt } }, { merge: true });
+    }
   }
   await Promise.all([
     converse(teamThreadId(teams.owls.id), OWLS),

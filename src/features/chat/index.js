@@ -9,7 +9,7 @@ import { ViewerScreen } from './screens/Viewer/ViewerScreen.jsx';
 export { ChatTab } from './components/ChatTab.jsx';
 export { MessageButton, MessageIconButton } from './components/MessageButton.jsx';
 export { UnreadTile } from './components/UnreadTile.jsx';
-export { useOpenDirect } from './hooks/useOpenDirect.js';
+export { useHasUnsentMessages } from './hooks/useOutbox.js';
 export { useUnreadCount } from './hooks/useThreadList.js';
 export { MessagesScreen } from './screens/Messages/MessagesScreen.jsx';
 

@@ -19,7 +19,7 @@ function Playback({ url, onEnd }) {
 
   // Only once: the player is ready anew after each seek, also a paused one.
   useEffect(() => {
-    if (status !== 'readyToPlay' || hasStarted.current) return;
+    if (player.status !== 'readyToPlay' || hasStarted.current) return;
     hasStarted.current = true;
     player.play();
   }, [status, player]);

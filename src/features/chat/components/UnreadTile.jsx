@@ -10,7 +10,7 @@ export function UnreadTile() {
   return (
     <FigureTile
       label={t('unreadTile')}
-      figure={isCapped ? `${count}+` : String(count)}
+      figure={isCapped ? `${count}+` : String(count ?? '–')}
       onPress={() => linkTo('/messages')}
     />
   );

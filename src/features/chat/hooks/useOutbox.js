@@ -31,4 +31,7 @@ export const useOutgoing = (threadId) =>
     useShallow(({ entries }) => entries.filter((entry) => entry.threadId === threadId)),
   );
 
+export const useHasUnsentMessages = () =>
+  useStore(useOutbox().store, ({ entries }) => entries.some(({ status }) => status !== 'sent'));
+
 export const useDraft = (threadId) => useStore(useOutbox().store, ({ drafts }) => drafts[threadId] ?? '');

@@ -30,12 +30,12 @@ export function useThreadList() {
   return { ...pages, data: orderBy(threads, [({ lastSentAt }) => lastSentAt ?? ''], ['desc']) };
 }
 
-/** Unread messages outside muted threads. With `isCapped`, there may be more than `count`. */
+/** Unread messages outside muted threads, once known. With `isCapped`, there may be more than `count`. */
 export function useUnread() {
-  const heard = useThreadList().data?.filter(({ isMuted }) => !isMuted) ?? [];
+  const heard = useThreadList().data?.filter(({ isMuted }) => !isMuted);
   return {
-    count: sumBy(heard, ({ unread }) => unread),
-    isCapped: heard.some(({ unread }) => unread === UNREAD_LIMIT),
+    count: heard && sumBy(heard, ({ unread }) => unread),
+    isCapped: heard?.some(({ unread }) => unread === UNREAD_LIMIT),
   };
 }
 

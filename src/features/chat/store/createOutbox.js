@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Refusal } from '@rinkday/domain';
 import { noop } from 'es-toolkit/function';
 import { pickBy } from 'es-toolkit/object';
 import { Mutex } from 'es-toolkit/promise';
@@ -7,6 +6,7 @@ import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { accountKey } from '@shared/libs/deviceStorage.js';
 import { describeError, isUnexpected, isUnreachable } from '@shared/libs/errors.js';
+import { uploadPicked } from '@shared/libs/uploadPicked.js';
 
 // A sent message stays in view for this long, so that it does not blink out before its listener has it.
 const HANDOVER_MS = 5000;
@@ -23,7 +23,7 @@ const storedPart = ({ entries, drafts }) => ({
  * An entry is a message with a `status`: sending, unsent or sent. An unsent one has a `failure`
  * unless all that it lacks is a connection. `post(entry)` must be safe to repeat.
  */
-export function createOutbox({ uid, post, media, newId, crashReporter }) {
+export function createOutbox({ uid, post, media, files, newId, crashReporter }) {
   const store = createStore(
     persist(() => ({ entries: [], drafts: {} }), {
       name: accountKey(uid, 'outbox'),
@@ -49,9 +49,12 @@ export function createOutbox({ uid, post, media, newId, crashReporter }) {
 
   async function upload({ id, localUri, attachment }, signal) {
     const file = { uri: localUri, mimeType: attachment.mimeType, ownerId: uid };
-    const storageKey = await media
-      .upload(file, (progress) => change(id, { progress }), signal)
-      .catch((error) => Promise.reject(isUnexpected(error) ? new Refusal('refusal.uploadFailed') : error));
+    const storageKey = await uploadPicked(
+      { media, files },
+      file,
+      (progress) => change(id, { progress }),
+      signal,
+    );
     change(id, { attachment: { ...attachment, storageKey }, progress: null });
   }
 

@@ -1,9 +1,8 @@
-import { Refusal } from '@rinkday/domain';
 import { useEffect, useRef, useState } from 'react';
 import { useAction } from '@shared/data';
 import { useNewId } from '@shared/hooks';
-import { isUnexpected } from '@shared/libs/errors.js';
 import { useServices } from '@shared/libs/services.js';
+import { uploadPicked } from '@shared/libs/uploadPicked.js';
 import { useSession } from '@shared/session';
 import { createClip } from './clipApi.js';
 
@@ -14,7 +13,7 @@ export const useRemoveClip = () => useAction('clips.remove');
  * skips an upload that succeeded, and leaving the screen cancels. `progress` is null between uploads.
  */
 export function useClipUpload(game) {
-  const { db, media } = useServices();
+  const services = useServices();
   const { uid } = useSession();
   const clipId = useNewId();
   const [progress, setProgress] = useState(null);
@@ -25,11 +24,12 @@ export function useClipUpload(game) {
   async function save({ video: { uri, mimeType, durationSec }, ...fields }) {
     controller.current = new AbortController();
     const { signal } = controller.current;
+    const file = { uri, mimeType, ownerId: uid };
     try {
       if (!uploaded.current.has(uri))
-        uploaded.current.set(uri, await media.upload({ uri, mimeType, ownerId: uid }, setProgress, signal));
+        uploaded.current.set(uri, await uploadPicked(services, file, setProgress, signal));
     } catch (error) {
-      if (!signal.aborted) throw isUnexpected(error) ? new Refusal('refusal.uploadFailed') : error;
+      if (!signal.aborted) throw error;
     } finally {
       setProgress(null);
     }
@@ -37,7 +37,14 @@ export function useClipUpload(game) {
 
     const storageKey = uploaded.current.get(uri);
     const { id: gameId, teamIds } = game;
-    return createClip(db, clipId, { ...fields, gameId, teamIds, storageKey, durationSec, uploaderId: uid });
+    return createClip(services.db, clipId, {
+      ...fields,
+      gameId,
+      teamIds,
+      storageKey,
+      durationSec,
+      uploaderId: uid,
+    });
   }
 
   return { save, progress, cancel: () => controller.current.abort() };

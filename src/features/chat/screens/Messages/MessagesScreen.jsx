@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { BlankSlate, Button, IconButton, LongList, QueryView, ScreenFrame } from '@shared/components';
+import { BlankSlate, Button, LongList, QueryView, ScreenFrame } from '@shared/components';
 import { useNow } from '@shared/hooks';
 import { useSession } from '@shared/session';
 import { space } from '@shared/theme';
@@ -24,6 +24,14 @@ export function MessagesScreen({ navigation }) {
       action={{ label: t('list.goToTeams'), onPress: () => navigation.navigate('Teams') }}
     />
   );
+  const newMessage = (
+    <Button
+      compact
+      icon="square-edit-outline"
+      label={t('newMessage')}
+      onPress={() => navigation.navigate('NewMessage')}
+    />
+  );
   const blockedLink = (
     <Button
       compact
@@ -36,21 +44,13 @@ export function MessagesScreen({ navigation }) {
   );
 
   return (
-    <ScreenFrame
-      title={t('title')}
-      actions={
-        <IconButton
-          icon="square-edit-outline"
-          label={t('newMessage')}
-          onPress={() => navigation.navigate('NewMessage')}
-        />
-      }
-    >
+    <ScreenFrame title={t('title')}>
       <QueryView query={pages} empty={empty}>
         {(threads) => (
           <LongList
             data={threads}
             pages={pages}
+            header={newMessage}
             renderRow={(thread) => (
               <ThreadRow thread={thread} teammates={teammates} blockedIds={blockedIds} now={now} />
             )}

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { teamAudience } from '@rinkday/domain';
+import { range } from 'es-toolkit';
+import { writeAll } from '../../functions/src/core/index.js';
 
 export const attachmentOf = (fields) => ({
   storageKey: randomUUID(),
@@ -28,6 +30,19 @@ export async function postMessage(server, threadId, author, text, { sentAt, atta
   await server.db.doc(`threads/${threadId}/messages/${params.messageId}`).create(message);
   await server.runTrigger('deliverMessage', { params });
   return params;
+}
+
+/** A history of "Message 1" to "Message <length>", a minute apart and all in the past. It is not delivered. */
+export function fillThread({ db, contextFor }, threadId, author, length) {
+  const start = Date.parse(contextFor().now) - (length + 1) * 60_000;
+  return writeAll(db, range(1, length + 1), (batch, number) =>
+    batch.create(db.doc(`threads/${threadId}/messages/${randomUUID()}`), {
+      authorId: author.id,
+      text: `Message ${number}`,
+      attachment: null,
+      sentAt: new Date(start + number * 60_000),
+    }),
+  );
 }
 
 /** A clip as its uploader's app writes it, but for `createdAt`. */

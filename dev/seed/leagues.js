@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { dayOf, shiftDay, teamsOfFixture } from '@rinkday/domain';
+import { dayOf, inZone, shiftDay, teamsOfFixture } from '@rinkday/domain';
 import {
   enterLeague,
   enterScore,
@@ -30,9 +30,15 @@ const ARTICLES = [
   },
   {
     title: 'Halfway there: the race for the top four',
-    body: 'Everyone has now met once, and the second round starts on Thursday with home and away turned round.\n\nThe top four go to the playoffs. Semi-finals and the final are best of three, on our usual Thursday ice at Larch Arena.',
+    body: 'Everyone has now met once, and the second round starts this week with home and away turned round.\n\nThe top four go to the playoffs. Semi-finals and the final are best of three, on our usual ice at Larch Arena.',
   },
 ];
+
+/** League night is three days from today, clear of tonight's friendly. */
+function slotsFrom(today) {
+  const { weekday } = inZone(shiftDay(today, { days: 3 }), 'utc');
+  return ['18:30', '20:15', '22:00'].map((time) => ({ weekday, time, rink: 'Larch Arena' }));
+}
 
 function enterCannedResult(season, fixture, index) {
   const [home, away, decidedIn = 'regulation'] = RESULTS[index % RESULTS.length].split('-');
@@ -50,6 +56,7 @@ async function playLastSeason(server, league, teams, today) {
     name: 'Founders Cup',
     firstDay: shiftDay(today, { weeks: -32 }),
     lastDay: shiftDay(today, { weeks: -20 }),
+    slots: slotsFrom(today),
     stages: [{ type: 'groups', groupCount: 2 }, PLAYOFFS],
   });
   for (const [index, fixture] of (await publishStage(season)).entries())
@@ -69,6 +76,7 @@ async function playHalfASeason(server, league, teams, today) {
   const season = await planSeason(server, league, teams, {
     name: 'Season 2',
     firstDay: shiftDay(today, { weeks: -5 }),
+    slots: slotsFrom(today),
     stages: [{ type: 'regular', rounds: 2 }, PLAYOFFS],
   });
   const [{ id: owlsId }] = teams;

@@ -146,6 +146,7 @@ test("the league shows a team's new name", async () => {
 
 test('the last organizer hands over before stepping down, and their invites go with them', async () => {
   const league = await newLeague();
+  await enterLeague(league, cast.otherTeam);
   const stepDown = () =>
     league.organizer.call('leagues.removeOrganizer', { leagueId: league.id, userId: league.organizer.id });
   expect(await outcomeOf(stepDown())).toBe('leagues:refusal.lastOrganizer');
@@ -159,6 +160,16 @@ test('the last organizer hands over before stepping down, and their invites go w
   expect(await outcomeOf(league.organizer.call('leagues.acceptInvite', wayBack))).toBe(
     'leagues:refusal.invite.withdrawn',
   );
+});
+
+test('a league that no managed team is in closes when its last organizer steps down', async () => {
+  const league = await newLeague();
+  await nameTeams(league, ['Yetis']);
+  await league.organizer.call('leagues.removeOrganizer', {
+    leagueId: league.id,
+    userId: league.organizer.id,
+  });
+  expect((await accessOf(league.organizer)).leagueIds).toEqual([]);
 });
 
 test('an expired or mistyped code says which', async () => {

@@ -1,4 +1,4 @@
-import { FORMAT_VERSION, idField, leagueSchema, Refusal } from '@rinkday/domain';
+import { FORMAT_VERSION, idField, leagueSchema, Refusal, teamsOfLeague } from '@rinkday/domain';
 import { without } from 'es-toolkit';
 import { z } from 'zod';
 import { requireThat } from '../core/index.js';
@@ -24,6 +24,7 @@ export const leagueActions = {
       }),
   },
 
+  /** The last organizer can go only when no managed team is left, and that closes the league. */
   removeOrganizer: {
     schema: z.object({ leagueId: idField, userId: idField }),
     async run(context, { leagueId, userId }) {
@@ -31,7 +32,8 @@ export const leagueActions = {
       await changePeople(context, async (draft) => {
         const league = await draft.get('leagues', leagueId);
         const organizerIds = without(league.organizerIds, userId);
-        if (organizerIds.length === 0) throw new Refusal('leagues:refusal.lastOrganizer');
+        const hasMembers = teamsOfLeague(league).some(({ status }) => status === 'joined');
+        if (organizerIds.length === 0 && hasMembers) throw new Refusal('leagues:refusal.lastOrganizer');
         draft.set('leagues', { ...league, organizerIds });
       });
     },

@@ -74,12 +74,12 @@ function editSeason({ league, season }, fields) {
   };
 }
 
-async function seedNextStage({ db }, season, stageIndex, order) {
-  if (stageIndex !== season.publishedStages || season.state === 'finished' || !season.stages[stageIndex])
+async function seedNextStage({ db }, { season, schedule: { stages, ended } }, stageIndex, order) {
+  if (ended || stageIndex !== stages.length || !season.stages[stageIndex])
     throw new Refusal('leagues:refusal.noStageToDraft');
-  const previous = (await readDoc(db.doc(`standings/${season.id}`))).stages.at(-1);
-  if (previous && !previous.isComplete) throw new Refusal('leagues:refusal.stageNotOver');
-  return seedStage(season, stageIndex, previous?.tables, order);
+  if (stageIndex > 0 && !stages.at(-1).isComplete) throw new Refusal('leagues:refusal.stageNotOver');
+  const standings = await readDoc(db.doc(`standings/${season.id}`));
+  return seedStage(season, stageIndex, standings.stages[stageIndex - 1]?.tables, order);
 }
 
 async function publishDraft(context, stageIndex, { league, season, schedule }, batch) {
@@ -87,7 +87,7 @@ async function publishDraft(context, stageIndex, { league, season, schedule }, b
   if (stageIndex < stages.length) return null;
   if (!draft) throw new Refusal('leagues:refusal.draftStale');
   const [seeds, otherIce] = await Promise.all([
-    seedNextStage(context, season, stageIndex, draft.order),
+    seedNextStage(context, { season, schedule }, stageIndex, draft.order),
     readOtherIce(context, season),
   ]);
   if (
@@ -137,7 +137,7 @@ export const seasonActions = {
       await manageSeason(context, seasonId, async ({ season, schedule }) => {
         if (fromDay < season.firstDay)
           throw new Refusal('leagues:refusal.beforeWindow', { field: 'fromDay' });
-        const seeds = await seedNextStage(context, season, stageIndex, order);
+        const seeds = await seedNextStage(context, { season, schedule }, stageIndex, order);
         const fixtures = draftStage(season, stageIndex, seeds, {
           fromDay,
           // An earlier day is asked for on purpose, to enter games that have been played.

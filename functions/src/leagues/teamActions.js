@@ -21,6 +21,19 @@ import { requireOrganizer } from './guards.js';
 import { notifyOfLeague } from './notifyOfLeague.js';
 import { reviseSeason } from './reviseSeason.js';
 
+const COLORS_BY_CONTRAST = [
+  'green',
+  'purple',
+  'gold',
+  'berry',
+  'blue',
+  'orange',
+  'teal',
+  'red',
+  'sky',
+  'navy',
+].map((name) => TEAM_COLORS[name]);
+
 const teamRefSchema = z.object({ leagueId: idField, teamId: idField });
 
 /** The caller has the consent of the team's admin, or the team has none yet. */
@@ -33,7 +46,7 @@ export function admitTeam(draft, league, team, status = 'joined') {
 
 function leastUsedColor(league) {
   const worn = teamsOfLeague(league).map(({ colorPrimary }) => colorPrimary);
-  return minBy(Object.values(TEAM_COLORS), (color) => worn.filter((other) => other === color).length);
+  return minBy(COLORS_BY_CONTRAST, (color) => worn.filter((other) => other === color).length);
 }
 
 function startNamedTeam({ now }, draft, league, fields) {
@@ -66,7 +79,7 @@ export const teamActions = {
     schema: namedTeamSchema,
     async run(context, { leagueId, teamId, name, currency }) {
       requireOrganizer(context, leagueId);
-      await changePeople(context, async (draft) => {
+      const change = await changePeople(context, async (draft) => {
         const [league, existing] = await Promise.all([
           draft.get('leagues', leagueId),
           draft.get('teams', teamId),
@@ -79,8 +92,11 @@ export const teamActions = {
         )
           throw new Refusal('leagues:refusal.nameTaken', { field: 'name' });
         const team = existing ?? startNamedTeam(context, draft, league, { id: teamId, currency });
-        admitTeam(draft, league, newTeam({ ...team, name, abbr: suggestAbbr(name) }), 'unclaimed');
+        const after = newTeam({ ...team, name, abbr: suggestAbbr(name) });
+        admitTeam(draft, league, after, 'unclaimed');
+        return { before: existing, after };
       });
+      if (change.before) await context.announce('teamChanged', change);
     },
   },
 

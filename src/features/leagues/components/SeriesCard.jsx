@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, Crest, Text } from '@shared/components';
+import { formatAs } from '@shared/libs/formatTime.js';
+import { joinFacts } from '@shared/libs/joinFacts.js';
+import { radius, space } from '@shared/theme';
+
+const CREST = 28;
+
+function statusOf({ ruling, winnerId, nextStart }, season, t) {
+  if (ruling) return t(`series.${ruling}`);
+  if (winnerId) return t('series.over');
+  return nextStart && formatAs('d LLL', nextStart, season.timeZone);
+}
+
+export function SeriesCard({ league, season, series, onPress }) {
+  const { t } = useTranslation('leagues');
+  const { teamAId, teamBId, winsA, winsB, winnerId, isBye, bestOf } = series;
+  const status = isBye
+    ? t('series.bye')
+    : joinFacts(t('series.bestOf', { count: bestOf }), statusOf(series, season, t));
+  const sides = [
+    [teamAId, winsA],
+    [teamBId, winsB],
+  ]
+    .slice(0, isBye ? 1 : 2)
+    .map(([teamId, wins]) => ({
+      team: league.teams[teamId],
+      name: league.teams[teamId]?.name ?? t('series.undecided'),
+      wins: teamBId ? wins : '',
+      tone: !teamId || (winnerId && winnerId !== teamId) ? 'muted' : 'ink',
+    }));
+  const label = [...sides.map(({ name, wins }) => `${name} ${wins}`.trim()), status].join(', ');
+
+  return (
+    <Card
+      flush
+      accessible
+      role={onPress ? 'button' : 'group'}
+      aria-label={label}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <Text variant="small" tone={series.ruling === 'pending' ? 'warning' : 'muted'}>
+        {status}
+      </Text>
+      {sides.map(({ team, name, wins, tone }, index) => (
+        <View key={index} style={styles.side}>
+          {team ? <Crest team={team} size={CREST} /> : <View className="bg-wash" style={styles.noCrest} />}
+          <Text variant="label" tone={tone} numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
+          <Text variant="number" tone={tone}>
+            {wins}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs, padding: space.md },
+  side: { minHeight: 38, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  noCrest: { width: CREST, height: CREST, borderRadius: radius.pill },
+  name: { flex: 1 },
+});

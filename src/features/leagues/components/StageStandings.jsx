@@ -1,0 +1,27 @@
+import { groupLetter } from '@rinkday/domain';
+import { useTranslation } from 'react-i18next';
+import { PlayoffRound } from './PlayoffRound.jsx';
+import { StandingsCard } from './StandingsCard.jsx';
+
+/** The tables and playoff rounds of a season, the latest stage first. */
+export const partsOfStandings = ({ id, stages }) =>
+  stages
+    .map((stage, index) =>
+      (stage.tables ?? [{}]).map(({ rows }, group) => ({
+        id: `${id}/${index}/${group}`,
+        stage,
+        group,
+        rows,
+      })),
+    )
+    .reverse()
+    .flat();
+
+/** One of `partsOfStandings`. */
+export function StageStandings({ league, season, part: { stage, group, rows } }) {
+  const { t } = useTranslation('leagues');
+  if (!rows) return <PlayoffRound league={league} season={season} stage={stage} />;
+  const title =
+    stage.tables.length > 1 ? t('standings.group', { letter: groupLetter(group) }) : t('stage.regular');
+  return <StandingsCard league={league} season={season} title={title} rows={rows} />;
+}

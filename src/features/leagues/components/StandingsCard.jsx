@@ -1,0 +1,118 @@
+import { systemHasTies } from '@rinkday/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Card, Text } from '@shared/components';
+import { joinFacts } from '@shared/libs/joinFacts.js';
+import { useSession } from '@shared/session';
+import { ColorScope, space } from '@shared/theme';
+import { goalDifferenceOf, streakOf } from '../utils/leagueLabels.js';
+import { TeamBreakdown } from './TeamBreakdown.jsx';
+import { TableHeading, TableRow } from './TeamTable.jsx';
+
+const ROWS_AT_FIRST = 12;
+const WIDTHS = {
+  results: { gp: 24, w: 24, otw: 33, otl: 29, t: 22, l: 24, points: 30 },
+  goals: { gf: 30, ga: 30, difference: 36, streak: 38, points: 30 },
+};
+const DERIVED = { difference: goalDifferenceOf, streak: streakOf };
+
+function TieBreakNotes({ league, season, rows }) {
+  const { t } = useTranslation('leagues');
+  return rows.map(({ teamId, splitBy }, index) => {
+    if (!splitBy) return null;
+    const step = t(
+      `step.${splitBy === 'wins' && season.pointSystem === '3-2-1-0' ? 'regulationWins' : splitBy}`,
+    );
+    const [above, below] = [rows[index - 1].teamId, teamId].map((id) => league.teams[id].name);
+    return (
+      <Text key={teamId} variant="small" tone="muted" style={styles.note}>
+        {t('standings.splitBy', { above, below, step })}
+      </Text>
+    );
+  });
+}
+
+export function StandingsCard({ league, season, title, rows }) {
+  const { t } = useTranslation('leagues');
+  const { memberTeamIds } = useSession().access;
+  const [view, setView] = useState('results');
+  const [shownCount, setShownCount] = useState(ROWS_AT_FIRST);
+  const [openTeamId, setOpenTeamId] = useState(null);
+
+  const otherView = view === 'results' ? 'goals' : 'results';
+  const isOwn = ({ teamId }) => memberTeamIds.includes(teamId);
+  const openRow = rows.find(({ teamId }) => teamId === openTeamId);
+  const columns = Object.entries(WIDTHS[view])
+    .filter(([name]) => name !== 't' || systemHasTies(season.pointSystem))
+    .map(([name, width]) => ({
+      width,
+      short: t(`column.${name}`),
+      long: t(`columnName.${name}`),
+      valueOf: DERIVED[name] ?? ((row) => row[name]),
+      isMain: name === 'points',
+    }));
+
+  return (
+    <>
+      <ColorScope scheme="light">
+        <Card flush style={styles.card}>
+          <View style={styles.top}>
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {joinFacts(season.name, t('standings.system', { system: season.pointSystem }))}
+            </Text>
+          </View>
+          <TableHeading columns={columns} />
+          {rows
+            .filter((row, index) => index < shownCount || isOwn(row))
+            .map((row) => (
+              <TableRow
+                key={row.teamId}
+                columns={columns}
+                row={row}
+                team={league.teams[row.teamId]}
+                isOwn={isOwn(row)}
+                onPress={() => setOpenTeamId(row.teamId)}
+              />
+            ))}
+          <TieBreakNotes league={league} season={season} rows={rows.slice(0, shownCount)} />
+          <View style={styles.buttons}>
+            {rows.length > shownCount && (
+              <Button
+                compact
+                kind="quiet"
+                label={t('standings.showAll', { teams: rows.length })}
+                onPress={() => setShownCount(rows.length)}
+              />
+            )}
+            <Button
+              compact
+              kind="quiet"
+              icon="swap-horizontal"
+              label={t(`standings.${otherView}`)}
+              onPress={() => setView(otherView)}
+            />
+          </View>
+        </Card>
+      </ColorScope>
+      {openRow && (
+        <TeamBreakdown
+          team={league.teams[openTeamId]}
+          row={openRow}
+          season={season}
+          onClose={() => setOpenTeamId(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: space.sm, paddingBottom: space.xs },
+  top: { paddingHorizontal: space.sm, paddingTop: space.lg, paddingBottom: space.sm },
+  note: { paddingHorizontal: space.sm, paddingTop: space.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

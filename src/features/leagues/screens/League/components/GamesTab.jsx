@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GameRow } from '@features/games';
+import { useOrganizes, useSeasonGames } from '@features/leagues/services/leagueQueries.js';
+import { BlankSlate, Chip, ChipRow, IconButton, LongList, QueryView } from '@shared/components';
+import { space } from '@shared/theme';
+
+export function GamesTab({ league, season }) {
+  const { t } = useTranslation('leagues');
+  const navigation = useNavigation();
+  const [list, setList] = useState(season.state === 'finished' ? 'results' : 'upcoming');
+  const pages = useSeasonGames(season, list === 'results');
+  const manage = useOrganizes(league.id) && {
+    label: t('schedule.manage'),
+    onPress: () => navigation.navigate('Schedule', { leagueId: league.id, seasonId: season.id }),
+  };
+  const empty = (
+    <BlankSlate
+      icon="hockey-puck"
+      title={t(`games.${list}EmptyTitle`)}
+      text={t(`games.${list}EmptyText`)}
+      action={manage}
+    />
+  );
+  return (
+    <>
+      <View style={styles.bar}>
+        <ChipRow role="radiogroup" aria-label={t('tab.games')}>
+          {['upcoming', 'results'].map((value) => (
+            <Chip
+              key={value}
+              label={t(`games.${value}`)}
+              selected={value === list}
+              onPress={() => setList(value)}
+            />
+          ))}
+        </ChipRow>
+        {manage && <IconButton icon="calendar-edit" {...manage} />}
+      </View>
+      <QueryView query={pages} empty={empty}>
+        {(games) => (
+          <LongList key={list} data={games} pages={pages} renderRow={(game) => <GameRow game={game} />} />
+        )}
+      </QueryView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.gutter,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+  },
+});

@@ -1,0 +1,80 @@
+import { teamsOfLeague } from '@rinkday/domain';
+import { sortBy } from 'es-toolkit/array';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BlankSlate, ListRow, QueryView, RowGroup, ScreenFrame, ScrollBody } from '@shared/components';
+import { joinFacts } from '@shared/libs/joinFacts.js';
+import { useSession } from '@shared/session';
+import { space } from '@shared/theme';
+import { ChampionCard } from '../../components/ChampionCard.jsx';
+import { partsOfStandings, StageStandings } from '../../components/StageStandings.jsx';
+import { LEAGUE_GLOW } from '../../constants/leagueGlow.js';
+import { useMyLeagues, useOrganizes, useSeasonStandings } from '../../services/leagueQueries.js';
+
+/** A league with what its members look for first: their own table, or the playoff round. */
+function LeagueOverview({ league, onOpen }) {
+  const { t } = useTranslation('leagues');
+  const { memberTeamIds } = useSession().access;
+  const isOrganizer = useOrganizes(league.id);
+  const { data: [season, standings] = [] } = useSeasonStandings(league.currentSeasonId);
+  const parts = standings
+    ? partsOfStandings(standings).filter(({ stage }) => stage === standings.stages.at(-1))
+    : [];
+  const part =
+    parts.find(({ rows }) => rows?.some(({ teamId }) => memberTeamIds.includes(teamId))) ?? parts[0];
+  const teams = t('teamCount', { count: teamsOfLeague(league).length });
+  return (
+    <View style={styles.league}>
+      <RowGroup>
+        <ListRow
+          icon="trophy-outline"
+          title={league.name}
+          subtitle={joinFacts(teams, isOrganizer && t('organizer'))}
+          onPress={onOpen}
+        />
+      </RowGroup>
+      {season && <ChampionCard league={league} season={season} />}
+      {part && <StageStandings league={league} season={season} part={part} />}
+    </View>
+  );
+}
+
+export function LeaguesScreen({ navigation }) {
+  const { t } = useTranslation('leagues');
+  const create = () => navigation.navigate('NewLeague');
+  const join = () => navigation.navigate('LeagueCode');
+  const empty = (
+    <BlankSlate
+      icon="trophy-outline"
+      title={t('emptyTitle')}
+      text={t('emptyText')}
+      action={{ label: t('create'), onPress: create }}
+      secondAction={{ label: t('join.withCode'), onPress: join }}
+    />
+  );
+  return (
+    <ScreenFrame title={t('title')} glow={LEAGUE_GLOW}>
+      <QueryView query={useMyLeagues()} empty={empty}>
+        {(leagues) => (
+          <ScrollBody>
+            {sortBy(leagues, ['name']).map((league) => (
+              <LeagueOverview
+                key={league.id}
+                league={league}
+                onOpen={() => navigation.navigate('League', { leagueId: league.id })}
+              />
+            ))}
+            <RowGroup>
+              <ListRow icon="plus" title={t('create')} onPress={create} />
+              <ListRow icon="ticket-outline" title={t('join.withCode')} onPress={join} />
+            </RowGroup>
+          </ScrollBody>
+        )}
+      </QueryView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  league: { gap: space.md },
+});

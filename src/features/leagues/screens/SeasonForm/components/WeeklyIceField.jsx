@@ -1,0 +1,77 @@
+import { foldText, weeklyIceSchema } from '@rinkday/domain';
+import { sortBy, uniqBy, without } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Dialog, IconButton, ListRow, RowGroup } from '@shared/components';
+import {
+  ChoiceField,
+  FieldShell,
+  SubmitButton,
+  TextField,
+  TimeField,
+  useField,
+  useSchemaForm,
+} from '@shared/forms';
+import { formatAs, formatTime } from '@shared/libs/formatTime.js';
+
+const FIRST_SLOT = { weekdays: [], time: '21:00', rink: '' };
+
+const weekdayName = (pattern, weekday) => formatAs(pattern, `2001-W01-${weekday}`);
+const WEEKDAYS = range(1, 8).map((value) => ({ value, label: weekdayName('ccc', value) }));
+
+const keyOf = ({ weekday, time, rink }) => `${weekday} ${time} ${foldText(rink)}`;
+
+function AddIceDialog({ latest, onAdd, onClose }) {
+  const { t } = useTranslation('leagues');
+  const form = useSchemaForm({
+    schema: weeklyIceSchema,
+    defaultValues: latest ? { ...latest, weekdays: [latest.weekday] } : FIRST_SLOT,
+    onSubmit: ({ weekdays, time, rink }) => onAdd(weekdays.map((weekday) => ({ weekday, time, rink }))),
+    onDone: onClose,
+  });
+  return (
+    <Dialog title={t('ice.add')} onDismiss={onClose}>
+      <ChoiceField form={form} name="weekdays" label={t('ice.weekdays')} options={WEEKDAYS} multiple />
+      <TimeField form={form} name="time" label={t('ice.time')} />
+      <TextField form={form} name="rink" label={t('ice.rink')} autoCapitalize="words" />
+      <SubmitButton form={form} label={t('ice.submit')} />
+      <Button kind="quiet" label={t('action.cancel')} onPress={onClose} />
+    </Dialog>
+  );
+}
+
+export function WeeklyIceField({ form }) {
+  const { t } = useTranslation('leagues');
+  const { value: slots, onChange, error } = useField(form, 'slots');
+  const [isAdding, setAdding] = useState(false);
+
+  function renderSlot(slot) {
+    const when = `${weekdayName('cccc', slot.weekday)} ${formatTime(slot.time, 'utc')}`;
+    const remove = (
+      <IconButton
+        icon="close"
+        tone="muted"
+        label={t('ice.remove', { when, rink: slot.rink })}
+        onPress={() => onChange(without(slots, slot))}
+      />
+    );
+    return <ListRow key={keyOf(slot)} title={when} subtitle={slot.rink} actions={remove} />;
+  }
+
+  return (
+    <FieldShell label={t('ice.label')} hint={t('ice.hint')} error={error}>
+      <RowGroup>
+        {sortBy(slots, [keyOf]).map(renderSlot)}
+        <ListRow icon="plus" title={t('ice.add')} trailing={null} onPress={() => setAdding(true)} />
+      </RowGroup>
+      {isAdding && (
+        <AddIceDialog
+          latest={slots.at(-1)}
+          onAdd={(added) => onChange(uniqBy([...slots, ...added], keyOf))}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </FieldShell>
+  );
+}

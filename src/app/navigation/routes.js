@@ -1,6 +1,7 @@
 import { MessagesScreen, useUnreadCount } from '@features/chat';
 import { ClipsButton } from '@features/clips';
 import { CalendarScreen } from '@features/events';
+import { LeaguesScreen } from '@features/leagues';
 import { TeamsScreen } from '@features/teams';
 import { features } from '../features.js';
 import { HomeScreen } from '../screens/Home/HomeScreen.jsx';
@@ -16,6 +17,7 @@ export const tabs = [
   { name: 'Home', path: '', icon: 'home-variant-outline', component: HomeScreen },
   { name: 'Calendar', path: 'calendar', icon: 'calendar-month-outline', component: Calendar },
   { name: 'Teams', path: 'teams', icon: 'hockey-sticks', component: TeamsScreen },
+  { name: 'Leagues', path: 'leagues', icon: 'trophy-outline', component: LeaguesScreen },
   {
     name: 'Messages',
     path: 'messages',

@@ -3,6 +3,7 @@ import { UnreadTile } from '@features/chat';
 import { ComingUp, NextEvent } from '@features/events';
 import { OpenChargesTile } from '@features/finances';
 import { LiveGames } from '@features/games';
+import { LatestNews } from '@features/leagues';
 import { NoTeams } from '@features/teams';
 import { ButtonRow, ScreenFrame, ScrollBody, Wordmark } from '@shared/components';
 import { useSession } from '@shared/session';
@@ -24,6 +25,7 @@ export function HomeScreen() {
           </ButtonRow>
         )}
         <ComingUp />
+        <LatestNews />
       </ScrollBody>
     </ScreenFrame>
   );

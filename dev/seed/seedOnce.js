@@ -6,6 +6,7 @@ import { seedFinances } from './finances.js';
 import { seedLeagues } from './leagues.js';
 import { seedGames } from './games.js';
 import { seedPeople } from './people.js';
+import { seedStats } from './stats.js';
 import { seedTeams } from './teams.js';
 import { seedTransfer } from './transfer.js';
 
@@ -20,6 +21,7 @@ const STEPS = [
   seedChat,
   seedLeagues,
   seedTransfer,
+  seedStats,
 ];
 
 export async function seedClub(server) {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { MessageButton } from '@features/chat';
 import { PlayerClips } from '@features/clips';
 import { SpotContacts } from '@features/people';
+import { PlayerStats } from '@features/stats';
 import { SpotHero, SpotMenu, useRoster, useTeam } from '@features/teams';
 import { ImportedDetails } from '@features/transfer';
 import { Missing, QueryView, ScreenFrame, ScrollBody } from '@shared/components';
@@ -27,6 +28,7 @@ export function PlayerScreen({ route: { params } }) {
               <MessageButton userId={spot.userId} />
               <SpotContacts spot={spot} />
               <ImportedDetails spot={spot} />
+              <PlayerStats team={team} spot={spot} />
               <PlayerClips spotId={spot.id} />
             </ScrollBody>
           ) : (

@@ -4,6 +4,7 @@ import { ChatTab, MessageIconButton } from '@features/chat';
 import { ClipsButton } from '@features/clips';
 import { EventsTab } from '@features/events';
 import { FinancesTab } from '@features/finances';
+import { StatsTab } from '@features/stats';
 import { RosterTab, TeamMenu, TeamNotice, TeamTitle, useTeam } from '@features/teams';
 import { useTransferOptions } from '@features/transfer';
 import { QueryView, ScreenFrame, UnderlineTabs } from '@shared/components';
@@ -17,6 +18,7 @@ const TABS = [
   { value: 'events', Content: Events, isFor: (access, teamId) => teamId in access.teams },
   { value: 'finances', Content: FinancesTab, isFor: isMember },
   { value: 'chat', Content: ChatTab, isFor: (access, teamId) => teamId in access.teams },
+  { value: 'stats', Content: StatsTab, isFor: isMember },
 ];
 
 export function TeamScreen({ route: { params }, navigation }) {

@@ -1,10 +1,14 @@
-import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect } from 'react';
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetFooter,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { createContext, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, space, useColors } from '../theme/index.js';
+import { radius, size, space, useColors } from '../theme/index.js';
 import { IconButton } from './IconButton.jsx';
 import { Text } from './Text.jsx';
 
@@ -23,11 +27,25 @@ const Backdrop = (props) => (
 const Background = ({ style }) => <View className="bg-raised" style={[style, styles.background]} />;
 const Handle = () => <View style={[styles.handle, { backgroundColor: useColors().outline }]} />;
 
+// The library takes its footer as a component, and a new one at each render would drop a press in progress.
+const FooterContext = createContext(null);
+
+function Footer(props) {
+  const insets = useSafeAreaInsets();
+  return (
+    <BottomSheetFooter {...props}>
+      <View className="bg-raised" style={[styles.footer, { paddingBottom: insets.bottom + space.lg }]}>
+        {useContext(FooterContext)}
+      </View>
+    </BottomSheetFooter>
+  );
+}
+
 /**
- * A bottom sheet, open for as long as it is rendered. `header` replaces the drawn title.
- * It is for tapping; for typing, use a Dialog.
+ * A bottom sheet, open for as long as it is rendered. `header` replaces the drawn title, and `footer` is
+ * a line of buttons that stays in view. It is for tapping; for typing, use a Dialog.
  */
-export function Sheet({ title, header, onClose, children }) {
+export function Sheet({ title, header, footer, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
@@ -44,34 +62,38 @@ export function Sheet({ title, header, onClose, children }) {
   return (
     <Portal>
       <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          animationConfigs={SLIDE}
-          topInset={insets.top + space.section}
-          backdropComponent={Backdrop}
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView>
-            <View style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
-              <View style={styles.top}>
-                <View style={styles.fill}>
-                  {header ?? (
-                    <Text variant="title" role="heading">
-                      {title}
-                    </Text>
-                  )}
+        <FooterContext value={footer}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            enablePanDownToClose
+            animationConfigs={SLIDE}
+            topInset={insets.top + space.section}
+            backdropComponent={Backdrop}
+            backgroundComponent={Background}
+            handleComponent={Handle}
+            footerComponent={footer ? Footer : undefined}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView>
+              <View style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
+                <View style={styles.top}>
+                  <View style={styles.fill}>
+                    {header ?? (
+                      <Text variant="title" role="heading">
+                        {title}
+                      </Text>
+                    )}
+                  </View>
+                  <IconButton icon="close" tone="muted" label={t('action.close')} onPress={onClose} />
                 </View>
-                <IconButton icon="close" tone="muted" label={t('action.close')} onPress={onClose} />
+                {children}
+                {footer && <View style={styles.footerRoom} />}
               </View>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </FooterContext>
       </View>
     </Portal>
   );
@@ -82,5 +104,7 @@ const styles = StyleSheet.create({
   background: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   handle: { alignSelf: 'center', width: 44, height: 4, marginVertical: space.sm, borderRadius: radius.pill },
   content: { gap: space.md, paddingHorizontal: space.gutter },
+  footer: { paddingHorizontal: space.gutter, paddingTop: space.sm },
+  footerRoom: { height: size.button },
   top: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
 });

@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
-import { seasonsOf } from '@rinkday/domain';
+import { seasonsOf, sideOf } from '@rinkday/domain';
 import { omit } from 'es-toolkit';
+import { eventForm, scheduleEvent } from '../../dev/builders/events.js';
 import { addGame, play, playGame, recordEvents } from '../../dev/builders/games.js';
+import { enterLeague, foundLeague, nameTeams, planSeason, publishStage } from '../../dev/builders/leagues.js';
 import { addSpot, foundTeam } from '../../dev/builders/teams.js';
 import { readSummary } from '../../functions/src/games/index.js';
 import { startTestServer } from './support/testServer.js';
@@ -119,18 +120,22 @@ test('games that finish at the same moment all count', async () => {
 
 test('a league game counts in its season or its playoffs, and once in the year and the career', async () => {
   const team = await teamOfThree();
-  const league = { leagueId: randomUUID(), seasonId: randomUUID() };
-  await win(team, { goals: 1, start: '2027-09-05T20:00:00.000Z' });
-  await win(team, { goals: 2, start: '2027-09-12T20:00:00.000Z', ...league, stageType: 'regular' });
-  await win(team, { goals: 4, start: '2027-09-19T20:00:00.000Z', ...league, stageType: 'playoffs' });
+  const league = await foundLeague(team.admin, { name: 'North' });
+  const teams = [await enterLeague(league, team), ...(await nameTeams(league, ['Pond Herons']))];
+  const stages = [{ type: 'regular' }, { type: 'playoffs', bestOf: 3 }];
+  const season = await planSeason(server, league, teams, { stages });
+  await win(team);
+  for (const [stageIndex, goals] of [2, 4].entries()) {
+    const [fixture] = await publishStage(season, stageIndex);
+    const plays = Array(goals).fill(play.goal(sideOf(fixture, team.id), '1 05:00', team.centre));
+    await playGame(server, { id: fixture.gameId }, team.admin, { plays });
+  }
 
   const totals = await totalsOf(team);
-  expect(
-    seasonsOf(totals).map(({ seasonId, playoffs, record }) => [seasonId, playoffs, record.goalsFor]),
-  ).toEqual([
-    [null, false, 7],
-    [league.seasonId, true, 4],
-    [league.seasonId, false, 2],
+  expect(seasonsOf(totals)).toMatchObject([
+    { name: '2027–28', leagueName: null, record: { goalsFor: 7 } },
+    { name: 'Winter', leagueName: 'North', playoffs: true, record: { goalsFor: 4 } },
+    { name: 'Winter', leagueName: 'North', playoffs: false, record: { goalsFor: 2 } },
   ]);
   expect(totals.record.games).toBe(3);
   expect(totals.players[team.centre]).toMatchObject({ games: 3, goals: 7 });
@@ -138,11 +143,10 @@ test('a league game counts in its season or its playoffs, and once in the year a
 
 test('a game whose date was corrected leaves its former year', async () => {
   const team = await teamOfThree();
-  const { game } = await win(team);
-  await server.db.doc(`games/${game.id}`).update({ start: '2027-03-01T20:00:00.000Z' });
-  await (
-    await announcementOf(game)
-  )();
+  const form = { type: 'friendly', opponentName: 'Pond Herons', day: '2027-09-03' };
+  const event = await scheduleEvent(server, team, form);
+  await playGame(server, { id: event.gameId }, team.admin, { dressed: { home: [team.centre] } });
+  await team.admin.call('events.update', eventForm(team, { ...form, eventId: event.id, day: '2027-03-09' }));
 
   expect(Object.keys((await totalsOf(team)).seasons)).toEqual(['2026']);
   expect(Object.keys(await yearsOf(team.centre))).toEqual(['2026']);

@@ -18,6 +18,11 @@ export const stats = {
   on: {
     gameResultChanged: (context, { game }) => countGame(context, game),
 
+    async gamesMoved(context, { gameIds }) {
+      const games = await readByIds(context.db.collection('games'), gameIds);
+      for (const game of games.filter(({ state }) => state === 'final')) await countGame(context, game);
+    },
+
     async personExported({ db }, { spots }) {
       const spotIds = spots.map(({ id }) => id);
       const careers = await readByIds(db.collection('careers'), spotIds);

@@ -1,22 +1,26 @@
+import { sideOf } from '@rinkday/domain';
 import { addGame, play, playGame } from '../../dev/builders/games.js';
-import { changePeople } from '../../functions/src/people/index.js';
+import { enterLeague, foundLeague, planSeason, publishStage } from '../../dev/builders/leagues.js';
 import { MEMBERS, USERS } from '../support/cast.js';
 import { rulesTable, serverOwned } from './support/rulesTable.js';
 
-const LEAGUE = { leagueId: 'north', seasonId: 'winter' };
 const IN_LEAGUE = [...MEMBERS, 'stranger'];
 
-/** The team plays a league game, in a league that the stranger's team is in too, and a friendly. */
+/** The team plays a friendly, and a league game against the stranger's team. */
 async function arrange({ team, otherTeam, admin, player, child, external }, server) {
-  await changePeople(server.contextFor(), async (draft) => {
-    for (const { id } of [team, otherTeam])
-      draft.set('teams', { ...(await draft.get('teams', id)), leagueIds: [LEAGUE.leagueId] });
-  });
+  const league = await foundLeague(admin);
+  const season = await planSeason(server, league, [
+    await enterLeague(league, team),
+    await enterLeague(league, otherTeam),
+  ]);
+  const [fixture] = await publishStage(season);
+  const leagueGame = { ...fixture, id: fixture.gameId };
   const friendly = await addGame(server, { home: team });
-  const leagueGame = await addGame(server, { home: team, ...LEAGUE });
-  const plays = [play.goal('home', '1 05:00', player.spotId, child.spotId, external.spotId)];
-  for (const game of [friendly, leagueGame]) await playGame(server, game, admin, { plays });
-  return { friendly, leagueGame };
+  for (const game of [friendly, leagueGame]) {
+    const plays = [play.goal(sideOf(game, team.id), '1 05:00', player.spotId, child.spotId, external.spotId)];
+    await playGame(server, game, admin, { plays });
+  }
+  return { league, season, friendly, leagueGame };
 }
 
 const linesOfPlayer = (db, { team, player }) =>
@@ -44,18 +48,24 @@ rulesTable(arrange, [
   [
     'statLines: list a player’s in the league',
     IN_LEAGUE,
-    (db, world) => linesOfPlayer(db, world).where('leagueId', 'in', [LEAGUE.leagueId]).get(),
+    (db, world) => linesOfPlayer(db, world).where('leagueId', 'in', [world.league.id]).get(),
   ],
 
   ...serverOwned('seasonTotals of a year', MEMBERS, ({ team }) => `seasonTotals/${team.id}:2027`),
   [
+    'seasonTotals: look for a team’s year',
+    MEMBERS,
+    (db, { team }) =>
+      db.collection('seasonTotals').where('teamId', '==', team.id).where('key', '==', '2027').get(),
+  ],
+  [
     'seasonTotals: list a league season’s',
     IN_LEAGUE,
-    (db) =>
+    (db, { league, season }) =>
       db
         .collection('seasonTotals')
-        .where('leagueId', '==', LEAGUE.leagueId)
-        .where('seasonId', '==', LEAGUE.seasonId)
+        .where('leagueId', '==', league.id)
+        .where('seasonId', '==', season.id)
         .get(),
   ],
 

@@ -1,5 +1,4 @@
 import { isMember, statLineOf } from '@rinkday/domain';
-import { uniqBy } from 'es-toolkit/array';
 import { useGameSummaries } from '@features/games';
 import { useSession } from '@shared/session';
 import { useUncountedGames } from '../services/statQueries.js';
@@ -7,8 +6,7 @@ import { useUncountedGames } from '../services/statQueries.js';
 // The stat lines of games that the stored totals do not hold yet, worked out from their logs.
 
 function useLinesOf(scopes, isWanted) {
-  const games = uniqBy(useUncountedGames(scopes).filter(isWanted), ({ id }) => id);
-  return useGameSummaries(games).flatMap(({ game, summary }) =>
+  return useGameSummaries(useUncountedGames(scopes, isWanted)).flatMap(({ game, summary }) =>
     game.teamIds.map((teamId) => statLineOf(game, summary, teamId)),
   );
 }

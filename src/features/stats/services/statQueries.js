@@ -1,5 +1,5 @@
 import { isMember, NO_TEAM_TOTALS, NO_TOTALS } from '@rinkday/domain';
-import { intersection } from 'es-toolkit/array';
+import { intersection, uniqBy } from 'es-toolkit/array';
 import { useLiveQueries, useLiveQuery } from '@shared/data';
 import { useSession } from '@shared/session';
 import {
@@ -15,7 +15,6 @@ import { statKeys } from './statKeys.js';
 
 const orNoTeamTotals = (totals) => totals ?? NO_TEAM_TOTALS;
 const onlyOrNoTotals = ([totals]) => totals ?? NO_TOTALS;
-const loadedGames = (queries) => queries.flatMap(({ data }) => data ?? []);
 
 export const useTeamTotals = (teamId) =>
   useLiveQuery({
@@ -63,11 +62,11 @@ export function useRecentLines(team, spot, count) {
   });
 }
 
-export const useUncountedGames = (scopes) =>
+export const useUncountedGames = (scopes, isWanted) =>
   useLiveQueries(
     scopes.map((scope) => ({
       queryKey: statKeys.uncounted(scope),
       source: (db) => uncountedGames(db, scope),
     })),
-    loadedGames,
+    (queries) => uniqBy(queries.flatMap(({ data }) => data ?? []).filter(isWanted), ({ id }) => id),
   );

@@ -1,7 +1,9 @@
 import { keepsProfile } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
+import { MessageButton } from '@features/chat';
 import { PersonHero } from '@features/family';
 import { ContactCard } from '@features/people';
+import { PersonStats } from '@features/stats';
 import { IconButton, Notice, QueryView, ScreenFrame, ScrollBody } from '@shared/components';
 import { useFamily, useProfile, useSession } from '@shared/session';
 
@@ -30,7 +32,9 @@ export function PersonScreen({ route: { params }, navigation }) {
                 text={t(relative.hideName ? 'profile.hidden' : 'profile.minor', { name })}
               />
             )}
+            <MessageButton userId={userId} />
             <ContactCard userId={userId} />
+            <PersonStats userId={userId} />
           </ScrollBody>
         )}
       </QueryView>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { MessageIconButton } from '@features/chat';
 import { Avatar, BlankSlate, ListRow, LongList, QueryView, ScreenFrame } from '@shared/components';
 import { joinFacts } from '@shared/libs/joinFacts.js';
 import { useSearchFilters } from '../../hooks/useSearchFilters.js';
@@ -31,6 +32,7 @@ export function PlayerSearchScreen({ navigation }) {
         t('family:age', { age: player.age }),
         player.city,
       )}
+      actions={<MessageIconButton userId={player.id} name={player.name} />}
       onPress={() => navigation.navigate('Person', { userId: player.id })}
     />
   );

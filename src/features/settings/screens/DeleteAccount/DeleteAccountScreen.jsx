@@ -2,6 +2,7 @@ import { currentPasswordSchema, dependsOnlyOn, inviteCodeSchema } from '@rinkday
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CurrentPasswordField, SentCodeField, useRequestCode } from '@features/auth';
+import { useHasUnsyncedScoring } from '@features/games';
 import { Button, ListRow, Notice, RowGroup, ScreenFrame, ScrollBody } from '@shared/components';
 import { askToConfirm, showToast } from '@shared/feedback';
 import { SubmitButton, useSchemaForm } from '@shared/forms';
@@ -12,8 +13,9 @@ import { useDeleteAccount } from '../../services/settingsMutations.js';
 export function DeleteAccountScreen() {
   const { t } = useTranslation('settings');
   const { auth } = useServices();
-  const { user } = useSession();
+  const { user, signOut } = useSession();
   const leavingChildren = useFamily().dependents.filter((child) => dependsOnlyOn(child, user.id));
+  const isUnsynced = useHasUnsyncedScoring();
   const deleteAccount = useDeleteAccount();
   const requestCode = useRequestCode();
   const [usesCode, setUsesCode] = useState(false);
@@ -27,8 +29,7 @@ export function DeleteAccountScreen() {
       const question = t('deletion.question', { returnObjects: true });
       return (await askToConfirm({ ...question, destructive: true })) && deleteAccount.run({ code });
     },
-    // The session signs out by itself when it sees that the account is gone.
-    onDone: () => showToast(t('deletion.done')),
+    onDone: () => signOut().then(() => showToast(t('deletion.done'))),
   });
 
   return (
@@ -49,6 +50,7 @@ export function DeleteAccountScreen() {
             })}
           />
         )}
+        {isUnsynced && <Notice tone="warning" text={t('deletion.unsynced')} />}
         {usesCode ? (
           <SentCodeField form={form} request={request} />
         ) : (

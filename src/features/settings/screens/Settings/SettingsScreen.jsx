@@ -1,6 +1,7 @@
 import { THEMES } from '@rinkday/domain';
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
+import { DownloadDataRow } from '@features/transfer';
 import {
   Avatar,
   ListRow,
@@ -51,6 +52,7 @@ export function SettingsScreen({ navigation }) {
           <RowGroup>
             {serverSendsSms && <PhoneRow phone={user.phone} />}
             <ListRow icon="lock-outline" title={t('password.title')} onPress={opening('ChangePassword')} />
+            <DownloadDataRow />
             <ListRow
               icon="shield-lock-outline"
               title={t('notice.title')}

@@ -1,12 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { CONTACT_VISIBILITIES, isMinor } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { HideNameSwitch, usePrivacyChoice } from '@features/family';
-import { RowGroup, Section, Segments, SwitchRow } from '@shared/components';
+import { ListRow, RowGroup, Section, Segments, SwitchRow } from '@shared/components';
 import { FieldShell } from '@shared/forms';
 import { useNow } from '@shared/hooks';
 
 export function PrivacySection({ user }) {
   const { t } = useTranslation('settings');
+  const navigation = useNavigation();
   const isAdult = !isMinor(user, useNow());
   const availability = usePrivacyChoice(user, 'availableForHire');
   const visibility = usePrivacyChoice(user, 'contactVisibility');
@@ -25,6 +27,11 @@ export function PrivacySection({ user }) {
               {...availability}
             />
           )}
+          <ListRow
+            icon="account-cancel-outline"
+            title={t('chat:block.title')}
+            onPress={() => navigation.navigate('Blocked')}
+          />
         </RowGroup>
       </Section>
       <FieldShell label={t('privacy.contacts')} hint={t(`privacy.audienceHint.${visibility.value}`)}>

@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { mapValues, pickBy } from 'es-toolkit';
 import { addChild } from '../../dev/builders/family.js';
 import { joinTeam } from '../../dev/builders/teams.js';
 import { signInByCode } from '../functions/support/codes.js';
@@ -26,9 +27,13 @@ const findSecrets = (secrets, contents) =>
       .map((secret) => `${where}: ${secret}`);
   });
 
+const within = (documents, collection) =>
+  pickBy(documents, (_data, path) => path.replace(/\/[^/]+$/, '') === collection);
+
 const server = startRulesServer();
 const answers = {};
 let world;
+let beforeDeletion;
 let stored;
 
 /** Tries every document by its path, and every collection as a whole. */
@@ -64,6 +69,7 @@ beforeAll(async () => {
     const { exercise } = await import(new URL(file, EXERCISES));
     answers[file] = await exercise(world, server);
   }
+  beforeDeletion = await readEverything(server.db);
   await world.leaver.call('accounts.deleteAccount');
   stored = await readEverything(server.db);
 }, 240_000);
@@ -89,6 +95,24 @@ test('even the team’s admin can read neither a hidden name nor a birth date', 
 
 test('nothing of a deleted person is stored anywhere', () => {
   expect(findSecrets(secretsOf(LEAVER), stored)).toEqual([]);
+});
+
+test.each(['memberships', 'publicRosters', 'careers'])(
+  'the deletion took the person’s id out of %s',
+  (collection) => {
+    const mentionsIn = (documents) => findSecrets([world.leaver.id], within(documents, collection));
+    expect(mentionsIn(beforeDeletion)).not.toEqual([]);
+    expect(mentionsIn(stored)).toEqual([]);
+  },
+);
+
+test('the deletion changed no score, standing, total or balance', () => {
+  const figuresIn = (documents) => [
+    mapValues(within(documents, 'games'), (game) => game.score),
+    ...['standings', 'teamTotals', 'kitties'].map((collection) => within(documents, collection)),
+  ];
+  expect(figuresIn(stored)).not.toContainEqual({});
+  expect(figuresIn(stored)).toEqual(figuresIn(beforeDeletion));
 });
 
 test('a deleted account’s token reads nothing but its tombstone', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { dayOf, shiftDay, usualDueDate } from '@rinkday/domain';
+import { suggestBirthdays } from '../../functions/src/finances/suggestBirthdays.js';
 import { joinTeam } from './teams.js';
 
 /** Calls a finances action as the team's admin, in the team's currency. */
@@ -51,7 +52,7 @@ export async function suggestBirthday(server, team) {
   const birthDate = shiftDay(dayOf(context.now, team.timeZone), { years: -32 });
   const { spotId } = await joinTeam(team, await server.signUp({ birthDate }));
   await setSystemPrices(team, { birthday: 1500 });
-  await server.runUpkeep();
+  await suggestBirthdays(server.contextFor());
   const { docs } = await server.db.collection('chargeSuggestions').where('spotId', '==', spotId).get();
   return docs[0].id;
 }

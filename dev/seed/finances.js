@@ -1,4 +1,5 @@
 import { dayOf, inZone, isActive, isExternal, shiftInstant, usualDueDate } from '@rinkday/domain';
+import { writeAll } from '../../functions/src/core/index.js';
 import { readRoster } from '../../functions/src/people/index.js';
 import { createLocalServer } from '../backend/localServer.js';
 import {
@@ -62,6 +63,8 @@ async function seedEarlierMonths(server, owls, players) {
   } finally {
     await earlier.close();
   }
+  const { docs: oldNews } = await server.db.collection('notifications').where('createdAt', '<=', now).get();
+  await writeAll(server.db, oldNews, (batch, { ref }) => batch.update(ref, { readAt: now }));
 }
 
 const chargeDues = (team, players, now) =>

@@ -1,6 +1,7 @@
 import { manageKitty, setSystemPrices, suggestBirthday } from '../../dev/builders/finances.js';
 import { addGame, play, playGame, recordEvents } from '../../dev/builders/games.js';
 import { addSpot, foundTeam, joinTeam } from '../../dev/builders/teams.js';
+import { detailsOf } from '../../functions/src/transfer/roster/spotDetails.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = startTestServer();
@@ -99,6 +100,14 @@ describe('a birthday', () => {
       day: '2028-02-29',
       gameId: null,
     });
+  });
+
+  test('that was imported for a player with no account counts, also when upkeep missed the day', async () => {
+    const { spotId } = await addSpot(team, { typedName: 'Kai Meer' });
+    await addSpot(team, { typedName: 'Ana Lind' });
+    await server.db.doc(`spotDetails/${spotId}`).set(detailsOf({ teamId: team.id, birthDate: '2001-10-02' }));
+    await setSystemPrices(team, { birthday: 1500 });
+    expect(await daysSuggestedBy('2027-10-04T12:00:00.000Z')).toEqual(['2027-10-02']);
   });
 
   test('is withdrawn when the member leaves', async () => {

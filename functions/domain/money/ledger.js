@@ -17,17 +17,19 @@ export const LEDGER_CATEGORIES = {
   income: ['sponsors', 'fundraising', 'openingBalance', 'other'],
 };
 
+const NO_CATEGORY = problem('finances:problem.category');
+
 export const ledgerEntrySchema = teamAmountSchema
   .extend({
     entryId: idField,
     type: z.enum(Object.keys(LEDGER_CATEGORIES)),
-    category: z.string(),
+    category: z.string().min(1, NO_CATEGORY),
     date: dayField,
     note: optionalField(lineField(120)),
   })
   .refine(({ type, category }) => LEDGER_CATEGORIES[type].includes(category), {
     path: ['category'],
-    error: problem('finances:problem.category'),
+    error: NO_CATEGORY,
   });
 
 /** A `ledgerEntries` document. `fields` has teamId, type, amountMinor, category, date and createdAt. */

@@ -31,12 +31,14 @@ async function charge(context, bill, team) {
   const roster = await readRoster(context, team.id);
   spotIds.forEach((spotId) => requireFound(roster.some((spot) => spot.id === spotId)));
 
+  // The item may have left the price list while the form was open.
+  const item = priceItemId && (await readDoc(context.db.doc(`priceItems/${priceItemId}`)));
+  const terms = { title, currency, dueDate, priceItemId: item?.teamId === team.id ? priceItemId : null };
+
   const ids = spotIds.map((_, index) => hashedId(team.id, billId, index));
   const charges = await changeBooks(context, team.id, async (books) => {
     const earlier = await readByIds(context.db.collection('charges'), ids);
     if (earlier.length > 0) return earlier;
-    if (priceItemId) await books.require('priceItems', [priceItemId]);
-    const terms = { title, currency, dueDate, priceItemId };
     return sharesOfBill(bill).map((amountMinor, index) =>
       books.addCharge({ ...terms, id: ids[index], spotId: spotIds[index], amountMinor }),
     );

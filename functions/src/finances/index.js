@@ -3,7 +3,9 @@ import { chargeActions } from './chargeActions.js';
 import { ledgerActions } from './ledgerActions.js';
 import { paymentActions } from './paymentActions.js';
 import { priceActions } from './priceActions.js';
-import { forgetSuggestions, suggestBirthdays, suggestFeats, withdrawFromLeaver } from './suggestions.js';
+import { suggestBirthdays } from './suggestBirthdays.js';
+import { suggestFeats } from './suggestFeats.js';
+import { forgetSuggestions, withdrawFromLeaver } from './suggestions.js';
 
 async function exportFinances({ db }, { spots }) {
   const spotIds = spots.map((spot) => spot.id);

@@ -1,4 +1,4 @@
-import { CHARGES_PER_PAYMENT, sumAmounts } from '@rinkday/domain';
+import { byDueDate, CHARGES_PER_PAYMENT, sumAmounts } from '@rinkday/domain';
 import { chunk, groupBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { RowGroup, Section } from '@shared/components';
@@ -26,7 +26,11 @@ function ReportRow({ charges, name }) {
   return (
     <DecisionRow
       title={name}
-      subtitle={`${joinFacts(amount, t(`method.${method}`))}\n${t('charges.some', { title, count: charges.length })}`}
+      lines={[
+        joinFacts(amount, t(`method.${method}`)),
+        t('charges.some', { title, count: charges.length }),
+        t('charges.numbers', { numbers: charges.map(({ number }) => number).join(', ') }),
+      ]}
       accept={{
         label: t('report.confirm'),
         'aria-label': t('report.confirmFrom', { name, amount }),
@@ -49,7 +53,9 @@ export function ReportedPayments({ team, roster }) {
   const { data: reported } = useReportedCharges(team.id);
   if (!reported?.length) return null;
 
-  const payments = Object.values(groupBy(reported, (charge) => charge.spotId + charge.reportedMethod));
+  const payments = Object.values(
+    groupBy([...reported].sort(byDueDate), (charge) => charge.spotId + charge.reportedMethod),
+  );
   return (
     <Section title={t('report.title')}>
       <RowGroup>

@@ -15,7 +15,7 @@ function SuggestedRow({ suggestion: { id, teamId, systemCode, day }, name, amoun
   return (
     <DecisionRow
       title={name}
-      subtitle={`${joinFacts(amount, title)}\n${formatDay(day)}`}
+      lines={[joinFacts(amount, title), formatDay(day)]}
       accept={{
         label: t('suggested.confirm'),
         'aria-label': t('suggested.confirmFor', { name, title }),

@@ -19,15 +19,15 @@ import { usePriceList } from '../../services/financeQueries.js';
 
 const typedPrice = (team, item) => (item ? plainAmount(item.amountMinor, team.currency) : '');
 
-function TakeOffButton({ item, action: { attempt, isPending } }) {
+function TakeOffButton({ form, item, action: { attempt, isPending } }) {
   const { t } = useTranslation('finances', { keyPrefix: `prices.takeOff.${item.kind}` });
   const goBack = useGoBack();
 
   async function takeOff() {
-    if (
-      await askToConfirm({ title: t('title'), text: t('text'), confirmLabel: t('action'), destructive: true })
-    )
-      attempt({ teamId: item.teamId, priceItemId: item.id, systemCode: item.systemCode }, goBack);
+    const question = { title: t('title'), text: t('text'), confirmLabel: t('action'), destructive: true };
+    if (!(await askToConfirm(question))) return;
+    form.reset();
+    attempt({ teamId: item.teamId, priceItemId: item.id, systemCode: item.systemCode }, goBack);
   }
 
   return <Button kind="danger" label={t('action')} busy={isPending} onPress={takeOff} />;
@@ -45,7 +45,7 @@ function SystemPriceForm({ team, systemCode, item }) {
   return (
     <FormScreen form={form} title={t(`system.${systemCode}`)} glow={[team.colorPrimary]}>
       <AmountField form={form} hint={t(`systemHint.${systemCode}`)} />
-      {item && <TakeOffButton item={item} action={clear} />}
+      {item && <TakeOffButton form={form} item={item} action={clear} />}
     </FormScreen>
   );
 }
@@ -68,7 +68,7 @@ function CustomPriceForm({ team, item }) {
     <FormScreen form={form} title={item?.name ?? t('prices.add')} glow={[team.colorPrimary]}>
       <TextField form={form} name="name" label={t('prices.name')} placeholder={t('prices.nameExample')} />
       <AmountField form={form} />
-      {item && <TakeOffButton item={item} action={remove} />}
+      {item && <TakeOffButton form={form} item={item} action={remove} />}
     </FormScreen>
   );
 }

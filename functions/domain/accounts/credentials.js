@@ -10,7 +10,7 @@ const passwordField = z.string().min(PASSWORD_LENGTH).max(200);
 
 export const isEmail = (address) => address.includes('@');
 
-export const formatPhone = (phone) => parsePhoneNumberFromString(phone).formatInternational();
+export const formatPhone = (phone) => parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
 
 /** An e-mail address or a phone number. A mistake is explained as one in whichever it looks like. */
 const addressField = z.string().transform((typed, context) => {

@@ -1,7 +1,7 @@
 import strings from './locales/en.json';
 import { PlayerSearchScreen } from './screens/PlayerSearch/PlayerSearchScreen.jsx';
 
-export { ContactCard } from './components/ContactCard.jsx';
+export { CallRow, ContactCard, EmailRow } from './components/ContactCard.jsx';
 export { SpotContacts } from './components/SpotContacts.jsx';
 
 export const peopleFeature = {

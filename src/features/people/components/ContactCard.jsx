@@ -7,7 +7,7 @@ import { useContact } from '../services/peopleQueries.js';
 
 const mailLink = (email) => `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
 
-function ContactRow({ icon, text, link }) {
+function ContactRow({ icon, text, link, subtitle }) {
   const { t } = useTranslation('people');
   const copy = () => copyText(text);
   return (
@@ -15,6 +15,7 @@ function ContactRow({ icon, text, link }) {
       role="link"
       icon={icon}
       title={text}
+      subtitle={subtitle}
       // A tablet may have no app that calls or mails.
       onPress={() => openURL(link).catch(copy)}
       actions={
@@ -24,6 +25,19 @@ function ContactRow({ icon, text, link }) {
   );
 }
 
+export const EmailRow = ({ email, subtitle }) => (
+  <ContactRow icon="email-outline" text={email} link={mailLink(email)} subtitle={subtitle} />
+);
+
+export const CallRow = ({ phone, subtitle }) => (
+  <ContactRow
+    icon="phone-outline"
+    text={formatPhone(phone)}
+    link={`tel:${phone.replace(/[\s()/]/g, '')}`}
+    subtitle={subtitle}
+  />
+);
+
 /** A person's e-mail and phone, or nothing when they are not for this user to see. */
 export function ContactCard({ userId, title }) {
   const { t } = useTranslation('people');
@@ -32,10 +46,8 @@ export function ContactCard({ userId, title }) {
   return (
     <Section title={title ?? t('contact.title')}>
       <RowGroup>
-        <ContactRow icon="email-outline" text={contact.email} link={mailLink(contact.email)} />
-        {contact.phone && (
-          <ContactRow icon="phone-outline" text={formatPhone(contact.phone)} link={`tel:${contact.phone}`} />
-        )}
+        <EmailRow email={contact.email} />
+        {contact.phone && <CallRow phone={contact.phone} />}
       </RowGroup>
     </Section>
   );

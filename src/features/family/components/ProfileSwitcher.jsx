@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Avatar, Icon, ListRow, RowGroup, Sheet, Text, Touchable } from '@shared/components';
 import { useFamily, useSession } from '@shared/session';
 import { radius, size, space } from '@shared/theme';
 import { firstNameOf } from '../utils/firstNameOf.js';
+
+// A long name must leave room for the tab's title.
+const WIDEST_SHARE = 0.28;
 
 /** The pill in every tab's header. It stands out while the user is acting for a child. */
 export function ProfileSwitcher() {
@@ -14,6 +17,7 @@ export function ProfileSwitcher() {
   const { uid } = useSession();
   const { everyone, acting, actAs } = useFamily();
   const [isOpen, setOpen] = useState(false);
+  const maxWidth = useWindowDimensions().width * WIDEST_SHARE;
   const isSelf = acting.id === uid;
   const hasChildren = everyone.length > 1;
   const tone = isSelf ? 'ink' : 'onSelected';
@@ -29,7 +33,7 @@ export function ProfileSwitcher() {
       <Touchable
         aria-label={t('switcher.label', { name: firstNameOf(acting) })}
         className={isSelf ? 'border-line bg-card' : 'border-selected bg-selected'}
-        style={styles.pill}
+        style={[styles.pill, { maxWidth }]}
         onPress={() => setOpen(true)}
       >
         <Text variant="label" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
@@ -73,7 +77,6 @@ export function ProfileSwitcher() {
 const styles = StyleSheet.create({
   pill: {
     minHeight: size.target,
-    maxWidth: 112,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,

@@ -8,7 +8,7 @@ const FORMULA = /^(?!-\d+([.,]\d+)?$)'*[=+\-@\t\r]/;
 /** Marks text such as '12.50' as a number, so that it gets the reader's decimal sign. */
 export const decimal = (digits) => ({ digits });
 
-/** A table's `rows`, which are objects, under the headings of its `columns`. Excel needs the mark to read UTF-8. */
+/** `rows` are objects, keyed by the `columns`. Excel needs the mark to read UTF-8. */
 export function csvFile(name, { columns, rows }, decimalComma) {
   const cellOf = (value) => value?.digits?.replace('.', decimalComma ? ',' : '.') ?? value;
   const lines = [

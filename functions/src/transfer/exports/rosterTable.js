@@ -14,7 +14,7 @@ const guardianCells = (guardians = []) =>
     ...guardians.map((guardian, index) => mapKeys(guardian, (_, key) => GUARDIANS[index] + upperFirst(key))),
   );
 
-/** The roster as the caller sees it in the app: hidden names as initials, and only the contacts shared with them. */
+/** The roster as the caller sees it: hidden names as initials, and only shared contacts. */
 export async function rosterTable(context, team) {
   const { db, uid, access } = context;
   const seesImported = isGranted(access, team.id, 'importData');

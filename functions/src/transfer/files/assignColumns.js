@@ -63,7 +63,7 @@ function addFieldsByContent(kind, known, samples) {
   return fields;
 }
 
-/** Each column as `{ heading, example, field }`. Where the headings do not suffice, it suggests fields and asks. */
+/** Each column as `{ heading, example, field }`. Where headings do not suffice, it suggests and asks. */
 export function assignColumns(kind, { header, body }, interview) {
   const width = Math.max(...compact([header, ...body]).map(({ cells }) => cells.length));
   const headings = range(width).map((index) => header?.cells[index] ?? '');

@@ -11,7 +11,7 @@ const guardianHeadings = (numbers, details) =>
     .flatMap((who) => numbers.flatMap((number) => details.split(' ').map((detail) => who + number + detail)))
     .join(' ');
 
-// Headings without case, accents, spaces or punctuation. Where two columns fit a field, the earlier heading wins.
+// Headings without case, accents, spaces or punctuation. Of two that fit a field, the earlier wins.
 const HEADINGS = {
   roster: {
     id: 'rinkdayid',

@@ -24,7 +24,7 @@ const cleanCell = (text) =>
     .replace(/^'(?='*[=+\-@])/, '')
     .replace(/^="([^"]*)"$/, '$1');
 
-/** The rows that hold a letter or a digit, numbered as a spreadsheet shows them. It stops once there are too many. */
+/** The rows that hold a letter or a digit, numbered as in a spreadsheet, up to one too many. */
 function toLines(grid, toText = String) {
   const lines = [];
   for (const [index, values] of grid.entries()) {
@@ -63,7 +63,7 @@ export function readDelimited(kind, fileText) {
   return [{ name: '', lines: toLines(data) }];
 }
 
-/** A workbook's dates are wall-clock times handed over as UTC, and its times are dates at the start of its calendar. */
+/** A workbook's dates come as UTC but mean the wall clock. A bare time is a date on its first day. */
 function workbookText(value) {
   if (!(value instanceof Date)) return String(value ?? '');
   const [day, time] = new Date(Math.round(value / 60_000) * 60_000).toISOString().split(/[T.]/);

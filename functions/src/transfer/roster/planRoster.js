@@ -1,24 +1,25 @@
 import { initialsOf, isActive, jerseyClashes, Refusal, ROSTER_LIMIT } from '@rinkday/domain';
 import { isEqual, omit, partition, pick, pickBy } from 'es-toolkit';
 import { wordsOf } from '../cells/index.js';
-import { findRepeats, pairUp, remark, skippedRow } from '../preview/index.js';
+import { countedRemark, findRepeats, pairUp, remark, skippedRow } from '../preview/index.js';
 
 const SPOT_FIELDS = ['jersey', 'position', 'plays'];
 export const DETAIL_FIELDS = ['birthDate', 'email', 'phone', 'guardians'];
 
 const nameKey = ({ name }) => name && (wordsOf(name.replace(/['’]/g, '')).sort().join(' ') || name);
+const identityKey = (player) => `${nameKey(player)} ${player.birthDate ?? player.jersey}`;
 const withNumber = (keyOf) => (player) =>
   player.jersey !== null && keyOf(player) && `${keyOf(player)}#${player.jersey}`;
 
-// A member's own name replaces the typed one, and may show as initials only. Their hidden name is never compared,
-// or an import could be used to guess it.
+// A member's own name replaces the typed one, and may show as initials only. Their hidden name is never
+// compared, or an import could be used to guess it.
 const isFromFile = (player) => 'row' in player;
 const initialsKey = (player) =>
   player.name && (isFromFile(player) || player.userId) && initialsOf(player.name);
 
 const SAME_PLAYER = [
   ({ id }) => id,
-  (player) => player.birthDate && `${nameKey(player)} ${player.birthDate}`,
+  identityKey,
   withNumber(nameKey),
   nameKey,
   withNumber(
@@ -104,10 +105,7 @@ function pointOutClashes(rows, spots) {
 
 /** What the `players` of a file do to the team's `spots`, which are cards with their imported details. */
 export function planRoster(players, spots, options) {
-  const repeats = findRepeats(
-    players,
-    (player) => player.id ?? [nameKey(player), player.jersey, player.birthDate].join(),
-  );
+  const repeats = findRepeats(players, (player) => player.id ?? identityKey(player));
   const matches = matchPlayers(
     players.filter((player) => !repeats.has(player)),
     spots,
@@ -119,5 +117,6 @@ export function planRoster(players, spots, options) {
   );
   if (spots.filter(isActive).length + rows.filter(({ action }) => action === 'create').length > ROSTER_LIMIT)
     throw new Refusal('transfer:refusal.rosterFull', { params: { limit: ROSTER_LIMIT } });
-  return { rows: pointOutClashes(rows, spots), remarks: [] };
+  const unplaced = players.filter(({ plays }, index) => plays === null && rows[index].action === 'create');
+  return { rows: pointOutClashes(rows, spots), remarks: countedRemark('file.noPosition', unplaced) };
 }

@@ -58,6 +58,11 @@ describe('reading', () => {
     expect(reasonsOf(row)).toEqual(['position', 'jersey', 'birthDate', 'email', 'phone']);
   });
 
+  test('that a player with no position becomes a forward is said aloud', async () => {
+    const { remarks } = await previewOf('roster', 'Name,Position\nSam,\nKim,D');
+    expect(remarks).toEqual([{ reason: 'transfer:file.noPosition', params: { count: 1 } }]);
+  });
+
   test('what is no player is skipped, with the reason', async () => {
     const rows = await rowsOf(
       'Name,Number\nGoalies,\n,9\nZoÃ© Roy,1\nJi\uFFFDi,2\nSam Berg,3\nsam  berg,3\nTotal,5',

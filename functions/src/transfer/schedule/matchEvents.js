@@ -1,5 +1,5 @@
 import { hasGame, isCancelled, shiftDay } from '@rinkday/domain';
-import { minBy, partition } from 'es-toolkit';
+import { difference, minBy, partition } from 'es-toolkit';
 import { isUndecided, plainKey, spellDay } from '../cells/index.js';
 import { pairUp } from '../preview/index.js';
 
@@ -8,10 +8,11 @@ const POSTPONED_DAYS = 30;
 
 const kindOf = (event) => (hasGame(event) ? 'game' : event.type);
 const opponentKey = ({ opponentName }) => (isUndecided(opponentName) ? '' : plainKey(opponentName));
+const whenKey = ({ start, day, timeTbd }) => (start && !timeTbd ? start : day);
 const whoKey = (event) => `${kindOf(event)} ${opponentKey(event)}`;
 
 /** Two rows with the same key say the same thing. */
-export const eventKey = (event) => `${event.start ?? event.day} ${whoKey(event)} ${plainKey(event.title)}`;
+export const eventKey = (event) => `${whenKey(event)} ${whoKey(event)} ${plainKey(event.title)}`;
 
 /** Guesses which new rows are events of the calendar on another day, since files often carry no lasting id. */
 function findLikelyMoves(entries, stored, pairs, now) {
@@ -43,21 +44,32 @@ function findLikelyMoves(entries, stored, pairs, now) {
   });
 }
 
-/** A Map from each of a file's `entries` to the `stored` event that it stands for. */
-export function matchEvents(entries, stored, { interview, now }) {
+function findMatches(entries, stored, now) {
   // Game numbers start again each season, so an id cannot bring back what is long over.
   const oldest = shiftDay(now.slice(0, 10), { days: -POSTPONED_DAYS });
   const canMove = (event) => event.sourceId && !event.isPlayed && event.day >= oldest;
-  const pairs = pairUp(entries, partition(stored, (event) => !isCancelled(event)).flat(), [
+  const sureKeys = [
     ({ id }) => id,
     eventKey,
-    (event) => `${event.start} ${whoKey(event)}`,
+    (event) => `${whenKey(event)} ${whoKey(event)}`,
     (event) => event.sourceId && `${event.sourceId} ${event.day} ${kindOf(event)}`,
+  ];
+  const looseKeys = [
     (event) => `${event.day} ${whoKey(event)}`,
     (event) => canMove(event) && `${event.sourceId} ${whoKey(event)}`,
     (event) => `${event.start} ${kindOf(event)}`,
-  ]);
+  ];
+  const [calledOff, goingAhead] = partition(entries, isCancelled);
+  const [cancelled, scheduled] = partition(stored, isCancelled);
+  const pairs = pairUp(goingAhead, [...scheduled, ...cancelled], [...sureKeys, ...looseKeys]);
+  // Only a sure match may cancel an event.
+  const left = difference([...cancelled, ...scheduled], [...pairs.values()]);
+  return new Map([...pairs, ...pairUp(calledOff, left, sureKeys)]);
+}
 
+/** A Map from each of a file's `entries` to the `stored` event that it stands for. */
+export function matchEvents(entries, stored, { interview, now }) {
+  const pairs = findMatches(entries, stored, now);
   const moves = findLikelyMoves(entries, stored, pairs, now);
   if (moves.length === 0) return pairs;
   const [[entry, event]] = moves;

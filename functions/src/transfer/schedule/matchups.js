@@ -75,15 +75,16 @@ function describeChoice(matchups) {
 
 function readSide(values, spellsHomeAsH) {
   if (spellsHomeAsH && plainKey(values.side) === 'v') return 'away';
-  const side = sideIn(values.side) ?? sideIn(SIDE_MARK.exec(values.title)?.[1] ?? '');
+  const [, mark = ''] = SIDE_MARK.exec(values.title) ?? /^(home|away)\b/i.exec(values.type) ?? [];
+  const side = sideIn(values.side) ?? sideIn(mark);
   if (!side && !isUndecided(values.side) && !/^neutral/i.test(values.side))
     throw rowProblem('side', values.side);
   return side;
 }
 
 /**
- * Returns `readMatchup(values)`, which gives our `side`, the `opponent` as written, and whether they stood `inTitle`.
- * Where the file never spells our name, it asks which team is ours.
+ * Returns `readMatchup(values)`, which gives our `side`, the `opponent` as written, and whether they stood
+ * `inTitle`. Where the file never spells our name, it asks which team is ours.
  */
 export function createMatchupReader(allValues, { interview, team }) {
   const matchups = compact(allValues.map(matchupOf)).filter(({ first }) => first);

@@ -84,6 +84,7 @@ describe('who plays', () => {
     ['Home;Visitor', 'ICE OWLS;Night Foxes', true],
     ['Home;Visitor', 'Night Foxes;ice-owls', false],
     ['Team;Opponent;Home/Away', 'Night Foxes;Ice Owls;Away', true],
+    ['Type;Opponent', 'Away league game;Night Foxes', false],
     ['Type;Opponent', 'Tournament;Night Foxes', true],
     ['Title', 'Game: Ice Owls vs. Night Foxes', true],
     ['Title', 'Night Foxes v Ice Owls', false],

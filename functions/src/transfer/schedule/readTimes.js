@@ -36,8 +36,8 @@ function at(day, { hour, minute }, zone) {
 }
 
 /**
- * Returns `readTimes(values)`, which gives `{ day, start, end }`. `start` is null when the time is to be decided,
- * and `end` when the file has none. A span of days with no times fills those days.
+ * Returns `readTimes(values)`, which gives `{ day, start, end }`. `start` is null when the time is to be
+ * decided, and `end` when the file has none. A span of days with no times fills those days.
  */
 export function createTimesReader(records, { interview, now, team }) {
   const moments = new Map(records.map(({ values }) => [values, momentsOf(values)]));

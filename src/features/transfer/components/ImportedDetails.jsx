@@ -1,17 +1,27 @@
-import { can, isGranted } from '@rinkday/domain';
+import { useNavigation } from '@react-navigation/native';
+import { can, inviteAddressOf, isGranted } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
+import { CallRow, EmailRow } from '@features/people';
 import { ListRow, RowGroup, Section, Text } from '@shared/components';
 import { askToConfirm } from '@shared/feedback';
+import { useNow } from '@shared/hooks';
 import { formatDate } from '@shared/libs/formatTime.js';
 import { joinFacts } from '@shared/libs/joinFacts.js';
 import { useSession } from '@shared/session';
 import { useEraseDetails } from '../services/transferMutations.js';
 import { useImportedDetails } from '../services/transferQueries.js';
 
+const contactRows = ({ email, phone }, key, subtitle) => [
+  email && <EmailRow key={`${key} email`} email={email} subtitle={subtitle} />,
+  phone && <CallRow key={`${key} phone`} phone={phone} subtitle={subtitle} />,
+];
+
 /** What a file said of a player who has not joined yet, for admins and coaches. */
 export function ImportedDetails({ spot: { id: spotId, teamId, userId } }) {
   const { t } = useTranslation('transfer');
   const { access } = useSession();
+  const navigation = useNavigation();
+  const now = useNow();
   const eraseDetails = useEraseDetails();
   const isShown = !userId && isGranted(access, teamId, 'importData');
   const details = useImportedDetails(teamId, isShown).data?.find(({ id }) => id === spotId);
@@ -23,7 +33,8 @@ export function ImportedDetails({ spot: { id: spotId, teamId, userId } }) {
       eraseDetails.attempt({ teamId, spotId });
   }
 
-  const { birthDate, email, phone, guardians } = details;
+  const { birthDate, guardians } = details;
+  const address = inviteAddressOf(details, now);
   return (
     <Section
       title={t('details.title')}
@@ -37,16 +48,26 @@ export function ImportedDetails({ spot: { id: spotId, teamId, userId } }) {
             subtitle={t('field.birthDate')}
           />
         )}
-        {email && <ListRow icon="email-outline" title={email} subtitle={t('field.email')} />}
-        {phone && <ListRow icon="phone-outline" title={phone} subtitle={t('field.phone')} />}
-        {guardians.map((guardian, index) => (
+        {contactRows(details, 'own')}
+        {guardians.flatMap((guardian, index) =>
+          guardian.email || guardian.phone ? (
+            contactRows(guardian, index, joinFacts(t('details.guardian'), guardian.name))
+          ) : (
+            <ListRow
+              key={index}
+              icon="account-child-outline"
+              title={guardian.name}
+              subtitle={t('details.guardian')}
+            />
+          ),
+        )}
+        {address && can(access, teamId, 'manageTeam') && (
           <ListRow
-            key={index}
-            icon="account-child-outline"
-            title={guardian.name ?? t('details.guardian')}
-            subtitle={joinFacts(guardian.name && t('details.guardian'), guardian.email, guardian.phone)}
+            icon="send-outline"
+            title={t('details.invite', { address })}
+            onPress={() => navigation.navigate('InviteImported', { teamId, spotId })}
           />
-        ))}
+        )}
       </RowGroup>
       <Text variant="caption" tone="muted">
         {t('details.text')}

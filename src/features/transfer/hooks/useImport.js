@@ -52,7 +52,7 @@ export function useImport(teamId, kind) {
 
   async function pickFile() {
     // Phones disagree on the types of .csv and .ics files, so any file can be picked, and the server judges it.
-    const { canceled, assets } = await getDocumentAsync();
+    const { canceled, assets } = await getDocumentAsync({ base64: false });
     if (canceled) return;
     const [{ uri, name }] = assets;
     requireImportSize(await files.sizeOf(uri));

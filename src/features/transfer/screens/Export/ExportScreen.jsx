@@ -4,6 +4,7 @@ import { useTeam } from '@features/teams';
 import { QueryScreen, RowGroup, ScreenFrame, ScrollBody, Section, Text } from '@shared/components';
 import { useSession } from '@shared/session';
 import { ExportRow } from '../../components/ExportRow.jsx';
+import { StandingsExports } from '../../components/StandingsExports.jsx';
 
 export function ExportScreen({ route }) {
   const { t } = useTranslation('transfer');
@@ -34,6 +35,9 @@ export function ExportScreen({ route }) {
                   rowOf('ledger', 'exportLedger', 'wallet-outline')}
               </RowGroup>
             </Section>
+            {team.leagueIds.map((leagueId) => (
+              <StandingsExports key={leagueId} leagueId={leagueId} />
+            ))}
           </ScrollBody>
         </ScreenFrame>
       )}

@@ -18,7 +18,8 @@ import { joinFacts } from '@shared/libs/joinFacts.js';
 import { useInvitablePlayers } from '../../hooks/useInvitablePlayers.js';
 import { useInviteImported } from '../../services/transferMutations.js';
 
-function InviteList({ team }) {
+/** Starts with everyone chosen who has not been invited, or with just the player of `spotId`. */
+function InviteList({ team, spotId }) {
   const { t } = useTranslation('transfer');
   const navigation = useNavigation();
   const goBack = useGoBack();
@@ -27,7 +28,7 @@ function InviteList({ team }) {
   const teamId = team.id;
   const players = useInvitablePlayers(teamId);
   const [switched, setSwitched] = useState({});
-  const isChosen = (player) => switched[player.id] ?? !player.wasInvited;
+  const isChosen = (player) => switched[player.id] ?? (spotId ? player.id === spotId : !player.wasInvited);
   const spotIds = invite.pendingInput?.spotIds ?? (players.data ?? []).filter(isChosen).map(({ id }) => id);
 
   function send() {
@@ -82,7 +83,7 @@ export function InviteImportedScreen({ route: { params } }) {
   const { t } = useTranslation('transfer');
   return (
     <TeamGate teamId={params.teamId} permission="manageTeam" title={t('invite.title')}>
-      {(team) => <InviteList team={team} />}
+      {(team) => <InviteList team={team} spotId={params.spotId} />}
     </TeamGate>
   );
 }

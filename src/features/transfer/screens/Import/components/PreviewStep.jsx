@@ -38,14 +38,19 @@ function Totals({ flow: { source, preview } }) {
 /** The columns and each answer given, which a tap opens again. */
 function Choices({ flow: { preview, asked, answers }, onReopen }) {
   const { t } = useTranslation('transfer');
-  const used = preview.columns.filter(({ field }) => field);
+  const used = preview.columns.filter(({ field, example }) => example && field);
+  const unused = preview.columns.filter(({ field, example }) => example && !field);
+  const summary = joinFacts(
+    used.map(({ field }) => t(`field.${field}`)).join(', '),
+    unused.length > 0 && t('question.columns.unused', { count: unused.length }),
+  );
   return (
     <RowGroup>
-      {used.length > 0 && (
+      {preview.columns.length > 0 && (
         <ListRow
           icon="table-cog"
           title={t('question.columns.name')}
-          subtitle={used.map(({ field }) => t(`field.${field}`)).join(', ')}
+          subtitle={summary}
           onPress={() => onReopen({ id: 'columns' })}
         />
       )}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, IconButton, Notice, ScreenFrame } from '@shared/components';
 import { useLeaveGuard } from '@shared/forms';
 
-/** What each step of an import stands in. `action` is its pinned button, and `onCancel` leads back to the preview. */
+/** A step's frame. `action` is its pinned button, and `onCancel` leads back to the preview. */
 export function StepFrame({ flow, action, onCancel, hasDraft = false, children }) {
   const { t } = useTranslation('transfer');
   const isUnderWay = Boolean(flow.preview) && !flow.result;

@@ -15,6 +15,8 @@ export const answerSchema = z.object({
 
 export const answerOf = (event, spotId) => event.answers[spotId]?.state ?? 'pending';
 
+export const meansToCome = (event, spotId) => ['in', 'waiting'].includes(answerOf(event, spotId));
+
 /** In the order in which they gave that answer. */
 export const spotIdsAnswering = ({ answers }, state) =>
   sortBy(

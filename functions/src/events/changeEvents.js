@@ -84,5 +84,7 @@ export async function changeEvents(context, plan) {
   const changes = await stageEvents(context, batch, plan);
   if (!(await wasCreated(batch.commit()))) return [];
   await notifyOfEvents(context, changes);
+  const moved = changes.filter(({ before, after }) => before?.gameId && before.start !== after.start);
+  await context.announce('gamesMoved', { gameIds: moved.map(({ after }) => after.gameId) });
   return changes;
 }

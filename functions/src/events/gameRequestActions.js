@@ -8,6 +8,9 @@ import { managesEvents, notifyOfEvent, notifyOfEvents } from './notifyOfEvents.j
 const MOST_MATCHES = 8;
 const SHOWN_IN_SEARCH = ['id', 'name', 'abbr', 'colorPrimary', 'colorSecondary', 'logoKey', 'timeZone'];
 
+// A team that a league added by name has nobody who could accept.
+const canBeInvited = (team, byTeamId) => team?.createdBy && !team.archived && team.id !== byTeamId;
+
 /** The fields by which an event invites the form's opponent. Until it accepts, that team is just a name. */
 export async function invitationFields(context, form, event) {
   const { teamId, opponentTeamId, invitedTeamId, opponentName } = event;
@@ -16,7 +19,7 @@ export async function invitationFields(context, form, event) {
   if (!form.opponentTeamId) return { invitedTeamId: null, declined: false };
 
   const invited = await readDoc(context.db.doc(`teams/${form.opponentTeamId}`));
-  if (!invited || invited.archived || invited.id === teamId) {
+  if (!canBeInvited(invited, teamId)) {
     throw new Refusal('events:refusal.noSuchOpponent', { field: 'opponentName' });
   }
   await limitRate(context, ['gameRequest', context.uid], { limit: 30, minutes: 60 });
@@ -51,7 +54,7 @@ export const gameRequestActions = {
       await limitRate(context, ['findOpponents', context.uid], { limit: 120, minutes: 10 });
       const named = context.db.collection('teams').where('searchTerms', 'array-contains', foldText(text));
       const teams = await readQuery(named.where('archived', '==', false).limit(MOST_MATCHES));
-      return teams.filter(({ id }) => id !== teamId).map((team) => pick(team, SHOWN_IN_SEARCH));
+      return teams.filter((team) => canBeInvited(team, teamId)).map((team) => pick(team, SHOWN_IN_SEARCH));
     },
   },
 

@@ -1,5 +1,5 @@
 import { calendarFeed, closeFeed, feedActions } from './calendarFeed.js';
-import { copyResult } from './copyResult.js';
+import { copyOpponentName, copyResult } from './gameFacts.js';
 import { gameRequestActions } from './gameRequestActions.js';
 import { lineupActions } from './lineupActions.js';
 import { erasePerson, exportPerson, followSpot } from './peopleInEvents.js';
@@ -24,6 +24,7 @@ export const events = {
     upkeep: sendDueReminders,
     spotChanged: followSpot,
     accountClaimed: (context, { user }) => closeFeed(context, user.id),
+    teamChanged: copyOpponentName,
     gameResultChanged: copyResult,
     personDeleted: erasePerson,
     personExported: exportPerson,

@@ -1,10 +1,10 @@
 import {
-  answerOf,
   eventName,
   inZone,
   isActive,
   isCancelled,
   isExternal,
+  meansToCome,
   spotIsGranted,
 } from '@rinkday/domain';
 import { groupBy, isEqual, pick, sortBy } from 'es-toolkit';
@@ -20,6 +20,7 @@ const MAILED = [
   'eventRestored',
   'admitted',
   'calledUp',
+  'calledOff',
   'lineupPublished',
   'answerWanted',
   'gameRequested',
@@ -65,7 +66,9 @@ function kindOf({ before, after }) {
   return isEqual(pick(before, WHEN_AND_WHERE), pick(after, WHEN_AND_WHERE)) ? null : 'eventMoved';
 }
 
-const countsOn = (event, spot) => ['in', 'waiting'].includes(answerOf(event, spot.id));
+// The other team or the league can call a game off, and then the coaches do not know of it either.
+const countsOn = (event, spot) =>
+  meansToCome(event, spot.id) || (event.opponentTeamId && managesEvents(spot));
 const sees = (event, spot) => !isExternal(spot) || event.externalSpotIds.includes(spot.id);
 
 /** Tells each team of what `stageEvents` changed: one notification for each kind of change, none for the past. */

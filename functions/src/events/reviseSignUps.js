@@ -4,6 +4,8 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { requireFound, reviseDoc } from '../core/index.js';
 import { notifyOfEvent } from './notifyOfEvents.js';
 
+export const noteRef = ({ db }, eventId, spotId) => db.doc(`answerNotes/${eventId}_${spotId}`);
+
 /** Both teams' spares are listed on their one game, which lets them read it. */
 function stageGameSpares({ db }, batch, before, after) {
   if (!after.gameId) return;
@@ -17,7 +19,7 @@ function stageGameSpares({ db }, batch, before, after) {
 async function notifyOfSignUps(context, before, after) {
   for (const spotId of admittedSpotIds(before, after)) {
     const concerns = (spot) => spot.id === spotId;
-    await notifyOfEvent(context, after, { kind: 'admitted', key: [spotId], renew: true, concerns });
+    await notifyOfEvent(context, after, { kind: 'admitted', key: [spotId, context.now], concerns });
   }
   const { lineup } = after;
   if (lineup && difference(dropoutIds(lineup, after), dropoutIds(lineup, before)).length > 0) {
@@ -37,6 +39,8 @@ export async function reviseSignUps(context, eventId, decide) {
     // Those who wait come first, also in the moment after a capacity was raised.
     const decided = await decide(withWaitlistAdmitted(requireFound(stored), now), batch);
     stageGameSpares(context, batch, stored, decided);
+    const withdrawn = difference(Object.keys(stored.answers), Object.keys(decided.answers));
+    withdrawn.forEach((spotId) => batch.delete(noteRef(context, eventId, spotId)));
     return pick(withWaitlistAdmitted(decided, now), ['answers', 'externalSpotIds']);
   });
   if (after.end > now) await notifyOfSignUps(context, before, after);

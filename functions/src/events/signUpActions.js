@@ -5,6 +5,7 @@ import {
   isActive,
   isAskedTo,
   isExternal,
+  meansToCome,
   playingPosition,
   Refusal,
   ROSTER_LIMIT,
@@ -17,7 +18,7 @@ import { requireDoc, requireFound, requirePermission, requireThat } from '../cor
 import { readRoster } from '../people/index.js';
 import { requireEvent, requireScheduled } from './eventChecks.js';
 import { notifyOfEvent } from './notifyOfEvents.js';
-import { reviseSignUps } from './reviseSignUps.js';
+import { noteRef, reviseSignUps } from './reviseSignUps.js';
 
 function requireMayAnswer(context, event, spotId) {
   const { access, now } = context;
@@ -27,6 +28,16 @@ function requireMayAnswer(context, event, spotId) {
   if (signUpsCloseAt(event) <= now && !can(access, event.teamId, 'manageEvents')) {
     throw new Refusal('events:refusal.closed');
   }
+}
+
+async function notifySpares(context, before, after) {
+  const isCalled = ({ id }) => after.externalSpotIds.includes(id) && !before.externalSpotIds.includes(id);
+  const isCalledOff = ({ id }) => meansToCome(before, id) && !meansToCome(after, id);
+  const key = [context.now];
+  await Promise.all([
+    notifyOfEvent(context, after, { key, kind: 'calledUp', concerns: isCalled }),
+    notifyOfEvent(context, after, { key, kind: 'calledOff', concerns: isCalledOff, link: '/calendar' }),
+  ]);
 }
 
 export const signUpActions = {
@@ -39,9 +50,9 @@ export const signUpActions = {
       await reviseSignUps(context, eventId, (event, batch) => {
         requireThat(spot.teamId === event.teamId && isAskedTo(event, spot));
         requireMayAnswer(context, event, spotId);
-        const noteRef = db.doc(`answerNotes/${eventId}_${spotId}`);
-        if (note) batch.set(noteRef, { teamId: event.teamId, eventId, spotId, note });
-        else batch.delete(noteRef);
+        const ref = noteRef(context, eventId, spotId);
+        if (note) batch.set(ref, { teamId: event.teamId, eventId, spotId, note });
+        else if (event.answers[spotId]) batch.delete(ref);
         return withAnswer(event, { spotId, position: playingPosition(spot), state }, now);
       });
     },
@@ -60,10 +71,7 @@ export const signUpActions = {
         externalSpotIds: spotIds,
         answers: omit(event.answers, difference(event.externalSpotIds, spotIds)),
       }));
-      const called = difference(spotIds, before.externalSpotIds);
-      if (called.length === 0 || after.end <= context.now) return;
-      const concerns = (spot) => called.includes(spot.id);
-      await notifyOfEvent(context, after, { kind: 'calledUp', key: [], renew: true, concerns });
+      if (after.end > context.now) await notifySpares(context, before, after);
     },
   },
 };

@@ -18,6 +18,7 @@ export const t = createTexts({
 
   admitted: '{{team}}: a place opened up. You are in for {{event}} on {{when}}',
   calledUp: '{{team}} needs a spare for {{event}} on {{when}}. In or out?',
+  calledOff: '{{team}} no longer needs you for {{event}} on {{when}}',
   answerWanted: '{{team}}: in or out for {{event}} on {{when}}?',
   lineupPublished: '{{team}}: the lineup is out for {{event}} on {{when}}',
   lineupDropout: '{{team}}: a player in the lineup dropped out of {{event}} on {{when}}',

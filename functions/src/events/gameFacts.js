@@ -19,3 +19,11 @@ export async function copyResult({ db }, announced) {
     batch.update(events.doc(id), { result: resultFor(game, teamId) }),
   );
 }
+
+export async function copyOpponentName({ db }, { before, after }) {
+  if (before.name === after.name) return;
+  const events = db.collection('events');
+  await writeAll(db, await readQuery(events.where('opponentTeamId', '==', after.id)), (batch, { id }) =>
+    batch.update(events.doc(id), { opponentName: after.name }),
+  );
+}

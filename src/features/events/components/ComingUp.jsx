@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { RowGroup, Section } from '@shared/components';
 import { useNow } from '@shared/hooks';
-import { useHomeAgenda } from '../hooks/useHomeAgenda.js';
+import { useCalendarTeamIds } from '../hooks/useAgenda.js';
+import { useLaterEvents } from '../hooks/useHomeAgenda.js';
 import { EventRow, rowsOf } from './EventRow.jsx';
 
 /** What follows the next event. */
@@ -10,8 +11,7 @@ export function ComingUp() {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const now = useNow();
-  const { agenda, next } = useHomeAgenda();
-  const rows = rowsOf(agenda.data?.filter((entry) => entry !== next) ?? []);
+  const rows = rowsOf(useLaterEvents(useCalendarTeamIds()));
   if (rows.length === 0) return null;
   return (
     <Section

@@ -7,8 +7,9 @@ import { useNow } from '@shared/hooks';
 import { formatNearDay } from '@shared/libs/formatTime.js';
 import { joinFacts } from '@shared/libs/joinFacts.js';
 import { useSession } from '@shared/session';
-import { radius, space } from '@shared/theme';
+import { radius, space, teamPaint } from '@shared/theme';
 import { answerLabel, takesAnswers } from '../hooks/useAnswer.js';
+import { useWithSentAnswers } from '../store/sentAnswers.js';
 import { startTimeOf } from '../utils/eventTime.js';
 import { AnswerButtons } from './AnswerButtons.jsx';
 import { Headcount } from './Headcount.jsx';
@@ -23,7 +24,8 @@ function whenOf(event, now, t) {
   return `${isTonight ? t('when.tonight') : formatNearDay(start, now, timeZone)} ${startTimeOf(event)}`;
 }
 
-function PlayerAnswer({ event, player, isNamed, now }) {
+function PlayerAnswer({ event: stored, player, isNamed, now }) {
+  const event = useWithSentAnswers(stored);
   const { t } = useTranslation('events');
   const { access } = useSession();
   const name = player.firstName ?? t('person.you');
@@ -53,7 +55,9 @@ export function EventCard({ event, team, players, onPress }) {
   const { t } = useTranslation('events');
   const now = useNow();
   const { data: opponent } = useTeam(event.opponentTeamId ?? event.invitedTeamId);
-  const crest = event.opponentName ? (opponent ?? { abbr: suggestAbbr(event.opponentName) }) : team;
+  // Without a ring, the team's own crest would melt into its card.
+  const ringed = { ...team, colorSecondary: team.colorSecondary ?? teamPaint(team.colorPrimary).ink };
+  const crest = event.opponentName ? (opponent ?? { abbr: suggestAbbr(event.opponentName) }) : ringed;
   const kind = t(`${onPress && now < underWayAt(event) ? 'next' : 'type'}.${event.type}`);
   const Summary = onPress ? Touchable : View;
 

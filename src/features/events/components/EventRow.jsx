@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { answerOf, daysOf, eventName, isCancelled, underWayAt } from '@rinkday/domain';
+import { answerOf, attendeeIds, daysOf, eventName, isCancelled, underWayAt } from '@rinkday/domain';
+import { isEqual } from 'es-toolkit/predicate';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow, Tag, Text } from '@shared/components';
@@ -7,6 +9,7 @@ import { formatAs } from '@shared/libs/formatTime.js';
 import { joinFacts } from '@shared/libs/joinFacts.js';
 import { useSession } from '@shared/session';
 import { takesAnswers } from '../hooks/useAnswer.js';
+import { useWithSentAnswers } from '../store/sentAnswers.js';
 import { startTimeOf } from '../utils/eventTime.js';
 import { AnswerPills, AnswerTag } from './AnswerPills.jsx';
 
@@ -40,11 +43,12 @@ function standingOf(event, player, t) {
     const outcome = ['lost', 'tied', 'won'][Math.sign(goalsFor - goalsAgainst) + 1];
     return <Tag label={t(`result.${outcome}`, event.result)} tone={RESULT_TONES[outcome]} />;
   }
-  return player && event.answers[player.id] ? <AnswerTag event={event} spot={player} /> : undefined;
+  if (!player) return <Tag label={t('headcount.total', { total: attendeeIds(event).length })} />;
+  return event.answers[player.id] ? <AnswerTag event={event} spot={player} /> : undefined;
 }
 
-/** `Mark` is drawn beside a game that has begun, for what another feature knows of it. */
-export function EventRow({ row: { event, team, player, clashes }, now, Mark }) {
+function AgendaRow({ row: { event: stored, team, player, clashes }, now, Mark }) {
+  const event = useWithSentAnswers(stored);
   const { t } = useTranslation('events');
   const { access } = useSession();
   const navigation = useNavigation();
@@ -52,7 +56,7 @@ export function EventRow({ row: { event, team, player, clashes }, now, Mark }) {
   const hasBegun = underWayAt(event) <= now;
   const asks =
     player && !hasBegun && takesAnswers(access, event, now) && answerOf(event, player.id) !== 'waiting';
-  const title = joinFacts(eventName(event, t), player?.firstName);
+  const title = joinFacts(player?.firstName, eventName(event, t));
   const mark = Mark && hasBegun && event.gameId && <Mark gameId={event.gameId} teamId={event.teamId} />;
 
   return (
@@ -76,6 +80,12 @@ export function EventRow({ row: { event, team, player, clashes }, now, Mark }) {
     />
   );
 }
+
+/**
+ * `Mark` is drawn beside a game that has begun, for what another feature knows of it.
+ * Rows are compared by value, so that an answer redraws its own row and not the list.
+ */
+export const EventRow = memo(AgendaRow, isEqual);
 
 const styles = StyleSheet.create({
   day: { minWidth: 32, alignItems: 'center' },

@@ -4,7 +4,7 @@ import { groupBy } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryView, RowGroup, ScrollBody, Section, Text } from '@shared/components';
+import { ListRow, QueryView, RowGroup, ScrollBody, Section, Text } from '@shared/components';
 import { useLiveQuery } from '@shared/data';
 import { useNow } from '@shared/hooks';
 import { formatNearDay } from '@shared/libs/formatTime.js';
@@ -49,6 +49,14 @@ export function MonthEvents({ teamIds, Mark }) {
           )}
         </QueryView>
       </Section>
+      <RowGroup>
+        <ListRow
+          icon="calendar-sync-outline"
+          title={t('feed.title')}
+          subtitle={t('feed.offTitle')}
+          onPress={() => navigation.navigate('CalendarFeed')}
+        />
+      </RowGroup>
     </ScrollBody>
   );
 }

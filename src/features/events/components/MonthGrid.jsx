@@ -57,15 +57,15 @@ function DayCell({ date, state, marking: { selected = false, teamColors = [] } =
       onPress={() => onPress(date)}
       style={styles.cell}
     >
-      <View className={selected ? 'bg-selected border-selected' : `bg-clear ${ring}`} style={styles.disc}>
+      <View className={selected ? 'bg-selected border-selected' : `bg-clear ${ring}`} style={styles.tile}>
         <Text variant="label" tone={selected ? 'onSelected' : 'ink'} maxFontSizeMultiplier={1.3}>
           {date.day}
         </Text>
-      </View>
-      <View style={styles.dots}>
-        {teamColors.slice(0, MOST_DOTS).map((backgroundColor, index) => (
-          <View key={index} className="border-outline" style={[styles.dot, { backgroundColor }]} />
-        ))}
+        <View style={styles.dots}>
+          {teamColors.slice(0, MOST_DOTS).map((backgroundColor, index) => (
+            <View key={index} className="border-outline" style={[styles.dot, { backgroundColor }]} />
+          ))}
+        </View>
       </View>
     </Touchable>
   );
@@ -101,15 +101,15 @@ const styles = StyleSheet.create({
   card: { paddingVertical: space.xs },
   line: { flexDirection: 'row', alignItems: 'center', paddingBottom: space.xs },
   fill: { flex: 1 },
-  cell: { alignSelf: 'stretch', alignItems: 'center', minHeight: size.target, gap: 2 },
-  disc: {
-    width: 32,
-    height: 32,
+  cell: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', minHeight: size.target + 2 },
+  tile: {
+    width: 40,
+    height: 42,
     alignItems: 'center',
-    justifyContent: 'center',
+    paddingTop: 6,
     borderWidth: 1,
-    borderRadius: radius.pill,
+    borderRadius: radius.control,
   },
-  dots: { flexDirection: 'row', gap: 2 },
+  dots: { position: 'absolute', bottom: 6, flexDirection: 'row', gap: 2 },
   dot: { width: 7, height: 7, borderWidth: StyleSheet.hairlineWidth, borderRadius: radius.pill },
 });

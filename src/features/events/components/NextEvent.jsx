@@ -1,19 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card, QueryView } from '@shared/components';
-import { useHomeAgenda } from '../hooks/useHomeAgenda.js';
+import { useCalendarTeamIds } from '../hooks/useAgenda.js';
+import { useNextEvent } from '../hooks/useHomeAgenda.js';
 import { EventCard } from './EventCard.jsx';
 import { NoEvents } from './NoEvents.jsx';
 
 export function NextEvent() {
   const navigation = useNavigation();
-  const { teamIds, agenda, next } = useHomeAgenda();
+  const teamIds = useCalendarTeamIds();
+  const query = useNextEvent(teamIds);
+  const next = query.data?.[0];
   if (teamIds.length === 0) return null;
-  if (next)
-    return <EventCard {...next} onPress={() => navigation.navigate('Event', { eventId: next.event.id })} />;
-  if (agenda.data?.length > 0) return null;
-  return (
+  return next ? (
+    <EventCard {...next} onPress={() => navigation.navigate('Event', { eventId: next.event.id })} />
+  ) : (
     <Card flush>
-      <QueryView query={agenda} empty={<NoEvents teamIds={teamIds} />} />
+      <QueryView query={query} empty={<NoEvents teamIds={teamIds} />} />
     </Card>
   );
 }

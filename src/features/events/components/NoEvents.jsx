@@ -19,6 +19,12 @@ export function NoEvents({ teamIds }) {
       action={
         teamId && { label: t('empty.create'), onPress: () => navigation.navigate('NewEvent', { teamId }) }
       }
+      secondAction={
+        teamId && {
+          label: t('empty.import'),
+          onPress: () => navigation.navigate('ImportSchedule', { teamId }),
+        }
+      }
     />
   );
 }

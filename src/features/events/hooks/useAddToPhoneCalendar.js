@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { askToConfirm, showError, showToast } from '@shared/feedback';
@@ -8,6 +9,8 @@ import { calendarEntryOf } from '../utils/calendarEntry.js';
 export function useAddToPhoneCalendar(event, team) {
   const { t } = useTranslation('events');
   const { calendar, openSettings } = useServices();
+  const navigation = useNavigation();
+  const addAll = { label: t('phone.addAll'), onPress: () => navigation.navigate('CalendarFeed') };
   const isAdded = useCalendarLinks(({ links }) => event.id in links);
 
   async function explainDenial() {
@@ -24,7 +27,7 @@ export function useAddToPhoneCalendar(event, team) {
       const { entryId } = useCalendarLinks.getState().links[event.id] ?? {};
       const wasThere = entryId && (await calendar.update(entryId, entry));
       linkToEntry(event, wasThere ? entryId : await calendar.add(entry));
-      showToast(t(wasThere ? 'phone.alreadyAdded' : 'phone.added'));
+      showToast(t(wasThere ? 'phone.alreadyAdded' : 'phone.added'), addAll);
     },
     onError: showError,
   });

@@ -6,7 +6,6 @@ import { combineQueries, useLivePages } from '@shared/data';
 import { useNow } from '@shared/hooks';
 import { useFamily, useSession } from '@shared/session';
 import { eventQueries } from '../services/eventQueries.js';
-import { useSentAnswers, withSentAnswers } from '../store/sentAnswers.js';
 
 /** A parent sees the whole family, unless they are acting for one child. */
 function useShownPeople() {
@@ -49,7 +48,6 @@ export const playersAmong = (people, uid, event, roster) =>
 export function useAgenda(teamIds, eventsQuery) {
   const { uid } = useSession();
   const { people } = useShownPeople();
-  const sent = useSentAnswers();
   const { data, ...state } = combineQueries([eventsQuery, useTeams(teamIds), useRosters(teamIds)]);
   if (teamIds.length === 0) return { data: [] };
   if (!data) return state;
@@ -57,7 +55,7 @@ export function useAgenda(teamIds, eventsQuery) {
   const teams = keyBy(data[1], (team) => team.id);
   const rosters = keyBy(data[2], (roster) => roster.teamId);
   const entries = data[0].map((event) => ({
-    event: withSentAnswers(event, sent),
+    event,
     team: teams[event.teamId],
     players: playersAmong(people, uid, event, rosters[event.teamId]),
   }));
@@ -68,9 +66,9 @@ export function useAgenda(teamIds, eventsQuery) {
   };
 }
 
-export function useUpcomingAgenda(teamIds, pageSize) {
+export function useUpcomingAgenda(teamIds, pageSize, listOf = eventQueries.upcoming) {
   const now = useNow();
-  const pages = useLivePages({ ...eventQueries.upcoming(...useAudience(teamIds)), pageSize });
+  const pages = useLivePages({ ...listOf(...useAudience(teamIds)), pageSize });
   const ahead = pages.data?.filter((event) => event.end > now);
   const hasEnded = ahead?.length !== pages.data?.length;
   const { refetch } = pages;

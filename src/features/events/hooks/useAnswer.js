@@ -9,7 +9,7 @@ import {
 } from '@rinkday/domain';
 import { selectionAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
-import { askToConfirm, showError } from '@shared/feedback';
+import { askToConfirm, showError, showToast } from '@shared/feedback';
 import { useSendAnswer } from '../services/eventMutations.js';
 import { showAsSent } from '../store/sentAnswers.js';
 
@@ -55,9 +55,10 @@ export function useAnswer(event, spot) {
 
   return (state) => {
     const current = answerOf(event, spot.id);
-    if (state === current || (state === 'in' && current === 'waiting')) return;
+    if (state === current) return;
     selectionAsync();
-    if (state === 'in' && openPlaces(event, position) === 0) offerWaitlist();
-    else send(state);
+    if (state === 'out' || openPlaces(event, position) > 0) send(state);
+    else if (current === 'waiting') showToast(t('refusal.full'));
+    else offerWaitlist();
   };
 }

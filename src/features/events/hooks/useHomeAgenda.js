@@ -1,11 +1,15 @@
-import { isCancelled } from '@rinkday/domain';
-import { useCalendarTeamIds, useUpcomingAgenda } from './useAgenda.js';
+import { eventQueries } from '../services/eventQueries.js';
+import { useUpcomingAgenda } from './useAgenda.js';
 
-const EVENTS_ON_HOME = 5;
+const LATER_EVENTS = 3;
 
-/** The query behind Home's sections, with `next`: the first entry that is not cancelled. */
-export function useHomeAgenda() {
-  const teamIds = useCalendarTeamIds();
-  const agenda = useUpcomingAgenda(teamIds, EVENTS_ON_HOME);
-  return { teamIds, agenda, next: agenda.data?.find(({ event }) => !isCancelled(event)) };
+/** A list of one: the first event that is not cancelled, however many cancelled ones come before it. */
+export const useNextEvent = (teamIds) => useUpcomingAgenda(teamIds, 1, eventQueries.stillOn);
+
+/** The first few entries apart from the next event. Cancelled ones are among them, since that is news too. */
+export function useLaterEvents(teamIds) {
+  const { data: next } = useNextEvent(teamIds);
+  const { data: entries } = useUpcomingAgenda(teamIds, LATER_EVENTS + 1);
+  if (!next || !entries) return [];
+  return entries.filter(({ event }) => event.id !== next[0]?.event.id).slice(0, LATER_EVENTS);
 }

@@ -26,6 +26,9 @@ const byStart = (db, ...conditions) =>
 
 export const eventsFrom = (db, audience, from) => byStart(db, visibleTo(...audience), ...endingAfter(from));
 
+export const scheduledFrom = (db, audience, from) =>
+  byStart(db, visibleTo(...audience), where('status', '==', 'scheduled'), ...endingAfter(from));
+
 export const eventsBetween = (db, audience, from, to) =>
   byStart(db, visibleTo(...audience), ...endingAfter(from), where('start', '<', to));
 

@@ -3,7 +3,7 @@ import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-quer
 import { useLiveQuery } from '@shared/data';
 import { useServices } from '@shared/libs/services.js';
 import { useSession } from '@shared/session';
-import { useSentAnswers, withSentAnswers } from '../store/sentAnswers.js';
+import { useWithSentAnswers } from '../store/sentAnswers.js';
 import * as api from './eventApi.js';
 import { eventKeys } from './eventKeys.js';
 
@@ -28,6 +28,7 @@ const inMonth = (month) => (db, audience) =>
 /** The lists take the ids of teams that the user is a member of, and of their spots as an external player. */
 export const eventQueries = {
   upcoming: listOf('upcoming', api.eventsFrom),
+  stillOn: listOf('stillOn', api.scheduledFrom),
   past: listOf('past', api.eventsEndedBy),
   month: (month, ...audience) => listOf(month, inMonth(month))(...audience),
   event: (eventId) => ({ queryKey: eventKeys.event(eventId), source: (db) => api.eventDoc(db, eventId) }),
@@ -37,19 +38,12 @@ export const eventQueries = {
   }),
 };
 
-/** Starts from a list that holds the event, so it opens at once, and with no signal. */
+/** Until the server answers, a list that holds the event stands in, so it opens at once and with no signal. */
 export function useEvent(eventId) {
-  const client = useQueryClient();
-  const sent = useSentAnswers();
-  const { data, error, refetch } = useLiveQuery({
-    ...eventQueries.event(eventId),
-    placeholderData: () =>
-      client
-        .getQueriesData({ queryKey: eventKeys.lists, type: 'active' })
-        .flatMap(([, events]) => events ?? [])
-        .find(({ id }) => id === eventId),
-  });
-  return { data: data && withSentAnswers(data, sent), error, refetch };
+  const lists = useQueryClient().getQueriesData({ queryKey: eventKeys.lists, type: 'active' });
+  const { data, error, refetch, isFetching } = useLiveQuery(eventQueries.event(eventId));
+  const listed = isFetching && lists.flatMap(([, events]) => events ?? []).find(({ id }) => id === eventId);
+  return { data: useWithSentAnswers(listed || data), error, refetch };
 }
 
 const notesBySpot = (notes) => Object.fromEntries(notes.map(({ spotId, note }) => [spotId, note]));

@@ -1,12 +1,10 @@
 import { answerOf } from '@rinkday/domain';
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 const LAST_IN_LINE = Number.MAX_SAFE_INTEGER;
 
 const useStore = create(() => ({ sent: [] }));
-
-/** Answers that were tapped and may not have come back from the server yet. */
-export const useSentAnswers = () => useStore(({ sent }) => sent);
 
 /** Shows `{ eventId, spotId, position, state }` everywhere until the returned function is called. */
 export function showAsSent(answer) {
@@ -15,10 +13,15 @@ export function showAsSent(answer) {
   return () => useStore.setState(({ sent }) => ({ sent: sent.filter((other) => other !== answer) }));
 }
 
-export function withSentAnswers(event, sent) {
-  const unconfirmed = sent
-    .filter(({ eventId, spotId, state }) => eventId === event.id && state !== answerOf(event, spotId))
-    .map(({ spotId, state, position }) => [spotId, { state, position, turn: LAST_IN_LINE }]);
+/** The event with the answers that were tapped and have not come back from the server yet. */
+export function useWithSentAnswers(event) {
+  const isUnconfirmed = ({ eventId, spotId, state }) =>
+    eventId === event?.id && state !== answerOf(event, spotId);
+  const unconfirmed = useStore(useShallow(({ sent }) => sent.filter(isUnconfirmed)));
   if (unconfirmed.length === 0) return event;
-  return { ...event, answers: { ...event.answers, ...Object.fromEntries(unconfirmed) } };
+  const answers = unconfirmed.map(({ spotId, state, position }) => [
+    spotId,
+    { state, position, turn: LAST_IN_LINE },
+  ]);
+  return { ...event, answers: { ...event.answers, ...Object.fromEntries(answers) } };
 }

@@ -2,11 +2,11 @@ import { sortBy } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoTeams, useTeams } from '@features/teams';
-import { Chip, ChipRow, IconButton, ScreenFrame, ScrollBody } from '@shared/components';
+import { Chip, ChipRow, ScreenFrame, ScrollBody } from '@shared/components';
 import { Schedule } from '../../components/Schedule.jsx';
 import { useCalendarTeamIds } from '../../hooks/useAgenda.js';
 
-export function CalendarScreen({ navigation, Mark }) {
+export function CalendarScreen({ Mark }) {
   const { t } = useTranslation('events');
   const teamIds = useCalendarTeamIds();
   const { data: teams = [] } = useTeams(teamIds);
@@ -21,16 +21,9 @@ export function CalendarScreen({ navigation, Mark }) {
       ))}
     </ChipRow>
   );
-  const feedButton = (
-    <IconButton
-      icon="calendar-sync-outline"
-      label={t('feed.title')}
-      onPress={() => navigation.navigate('CalendarFeed')}
-    />
-  );
 
   return (
-    <ScreenFrame title={t('title')} glow={chosen && [chosen.colorPrimary]} actions={feedButton}>
+    <ScreenFrame title={t('title')} glow={chosen && [chosen.colorPrimary]}>
       {teamIds.length > 0 ? (
         <Schedule teamIds={chosen ? [chosen.id] : teamIds} filter={filter} Mark={Mark} />
       ) : (

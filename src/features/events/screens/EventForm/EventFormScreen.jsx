@@ -1,12 +1,4 @@
-import {
-  dayField,
-  dayOf,
-  editEventSchema,
-  formOfEvent,
-  inZone,
-  newEventSchema,
-  shiftDay,
-} from '@rinkday/domain';
+import { dayField, dayOf, editEventSchema, formOfEvent, newEventSchema, shiftDay } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { useTeams } from '@features/teams';
 import { Notice, QueryScreen } from '@shared/components';
@@ -17,7 +9,7 @@ import { EventGate } from '../../components/EventGate.jsx';
 import { useManagedTeamIds } from '../../hooks/useAgenda.js';
 import { useCreateEvent, useUpdateEvent } from '../../services/eventMutations.js';
 import { askForScope } from '../../utils/askForScope.js';
-import { RepeatFields } from './components/RepeatFields.jsx';
+import { RepeatFields, usualSeriesFrom } from './components/RepeatFields.jsx';
 import { ScheduleFields } from './components/ScheduleFields.jsx';
 import { SignUpFields } from './components/SignUpFields.jsx';
 
@@ -32,7 +24,6 @@ const BLANK = {
   opponentTeamId: null,
   isHome: true,
   repeats: false,
-  until: null,
   deadlineHours: null,
   capacity: '',
   goalieCapacity: '',
@@ -51,7 +42,7 @@ function NewEventForm({ teams, params, navigation }) {
       eventId: useNewId(),
       teamId: team.id,
       day,
-      weekdays: [inZone(day, 'utc').weekday],
+      ...usualSeriesFrom(day),
     },
     onSubmit: useCreateEvent().run,
     onDone({ eventIds }) {

@@ -1,4 +1,4 @@
-import { weeklyDays } from '@rinkday/domain';
+import { inZone, shiftDay, weeklyDays } from '@rinkday/domain';
 import { groupBy } from 'es-toolkit/array';
 import { attempt } from 'es-toolkit/util';
 import { Info } from 'luxon';
@@ -13,6 +13,12 @@ const WEEKDAYS = Info.weekdays('short', { locale: 'en-US' }).map((label, index) 
   value: index + 1,
   label,
 }));
+
+/** Where a series starts from, so that switching it on shows a preview at once. */
+export const usualSeriesFrom = (day) => ({
+  weekdays: [inZone(day, 'utc').weekday],
+  until: shiftDay(day, { weeks: 8 }),
+});
 
 function SeriesPreview(rule) {
   const { t } = useTranslation('events');

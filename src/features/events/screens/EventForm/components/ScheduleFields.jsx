@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@shared/components';
 import { ChoiceField, DateField, FieldPair, TextField, TimeField } from '@shared/forms';
 import { OpponentFields } from './OpponentFields.jsx';
+import { usualSeriesFrom } from './RepeatFields.jsx';
 
 const MAY_TAKE_DAYS = ['tournament', 'camp'];
 
@@ -23,7 +24,8 @@ export function ScheduleFields({ form, event }) {
 
   function followDay(day, previous) {
     if (endDay) form.setValue('endDay', movedAlong(endDay, previous, day).toISODate());
-    if (form.getValues('repeats') === false) form.setValue('weekdays', [inZone(day, 'utc').weekday]);
+    if (event || form.getValues('repeats')) return;
+    Object.entries(usualSeriesFrom(day)).forEach(([name, value]) => form.setValue(name, value));
   }
 
   const keepLength = (time, previous) =>

@@ -1,0 +1,228 @@
+import { randomUUID } from 'node:crypto';
+import { attendeeIds, formOfEvent, NAMED_OPPONENT_ID } from '@rinkday/domain';
+import { answerEvent, eventForm, scheduleFriendly, scheduleWeekly } from '../../dev/builders/events.js';
+import { play, playGame } from '../../dev/builders/games.js';
+import { foundTeam } from '../../dev/builders/teams.js';
+import { changeEvents, stageEvents } from '../../functions/src/events/index.js';
+import { whoSucceeds } from '../support/cast.js';
+import { DAY, startEventServer } from './support/eventServer.js';
+import { outcomeOf } from './support/testServer.js';
+
+const { server, cast, schedule, reread, newsOf, whoHeard } = startEventServer();
+
+const tuesdaysUntil = (until) => scheduleWeekly(server, cast.team, { day: DAY, weekdays: [2], until });
+const edit = (event, changes, person = cast.coach) =>
+  person.call('events.update', { ...formOfEvent(event), ...changes });
+const rereadAll = (events) => Promise.all(events.map(reread));
+const gameOf = (event) => server.read(`games/${event.gameId}`);
+
+test.each([
+  ['create', () => eventForm(cast.team, { day: DAY })],
+  ['update', formOfEvent],
+  ['cancel', ({ id }) => ({ eventId: id })],
+  ['restore', ({ id }) => ({ eventId: id })],
+  ['findOpponents', ({ teamId }) => ({ teamId, text: 'rusty' })],
+  ['answerRequest', ({ id, teamId }) => ({ teamId, requestId: id, accept: false })],
+])('only coaches and admins may %s', async (action, inputFor) => {
+  const event = await schedule();
+  expect(await whoSucceeds(cast, (person) => person.call(`events.${action}`, inputFor(event)))).toEqual([
+    'coach',
+    'admin',
+  ]);
+});
+
+test("naming one's own team does not open another's event", async () => {
+  const attempt = edit(await schedule(), { teamId: cast.otherTeam.id }, cast.stranger);
+  expect(await outcomeOf(attempt)).toBe('refusal.notAllowed');
+});
+
+test('a form that is sent twice makes one event, and members hear of it once', async () => {
+  const eventId = randomUUID();
+  const [event, again] = await Promise.all([schedule({ eventId }), schedule({ eventId })]);
+  expect(again).toEqual(event);
+  expect(await whoHeard(event, 'eventCreated')).toEqual([
+    'player',
+    'guardian',
+    'captain',
+    'coach',
+    'treasurer',
+  ]);
+});
+
+describe('a series', () => {
+  test('six practices, the fifth moved, cancelled from the third on: the first two keep their sign-ups', async () => {
+    const six = await tuesdaysUntil('2027-11-09');
+    for (const event of six) await answerEvent(event, cast.player, 'in');
+    await answerEvent(six[5], cast.child, 'in', { by: cast.guardian });
+    await answerEvent(six[3], cast.captain, 'out');
+    await edit(six[4], { day: '2027-10-13' });
+    await cast.coach.call('events.cancel', { eventId: six[2].id, scope: 'following' });
+
+    const after = await rereadAll(six);
+    expect(after.map(({ status }) => status)).toEqual([
+      ...Array(2).fill('scheduled'),
+      ...Array(4).fill('cancelled'),
+    ]);
+    expect(after.slice(0, 2).map(attendeeIds)).toEqual([[cast.player.spotId], [cast.player.spotId]]);
+    expect(await whoHeard(six[4], 'eventCancelled')).toEqual(['player', 'guardian']);
+    expect(await server.mailTo(cast.guardian.email)).toContainEqual(
+      expect.objectContaining({
+        subject: 'Ice Owls: 4 events are cancelled, the first on Wed 13 Oct at 21:00',
+      }),
+    );
+  });
+
+  test('"this and following" splits it, keeps sign-ups, and is one notification for 30 events', async () => {
+    const series = await tuesdaysUntil('2028-05-09');
+    await answerEvent(series[31], cast.player, 'in');
+    const change = { startTime: '20:00', endTime: '21:15', scope: 'following' };
+    await edit(series[2], change);
+    await edit(series[2], change);
+
+    const after = await rereadAll(series);
+    expect(after.slice(0, 2)).toEqual(series.slice(0, 2));
+    expect(after.slice(2).map((event) => formOfEvent(event).startTime)).toEqual(Array(30).fill('20:00'));
+    expect(await server.readAll('events', 'recurrenceId', after[2].recurrenceId)).toHaveLength(30);
+    expect(attendeeIds(after[31])).toEqual([cast.player.spotId]);
+    const heard = await server.notificationsOf(cast.player);
+    expect(
+      heard.filter(({ kind, refId }) => kind === 'eventMoved' && series.some(({ id }) => id === refId)),
+    ).toMatchObject([
+      {
+        text: 'Ice Owls: 30 events have changed. The first is now on Tue 19 Oct at 20:00, Larch Arena',
+        link: '/calendar',
+      },
+    ]);
+  });
+
+  test('of 53 events, or of none, is refused', async () => {
+    await expect(tuesdaysUntil('2028-10-03')).rejects.toMatchObject({
+      field: 'until',
+      params: { limit: 52, lastDay: '26 Sep 2028' },
+    });
+    expect(await outcomeOf(tuesdaysUntil('2027-10-04'))).toBe('events:problem.noOccurrence');
+  });
+});
+
+describe('a game against a name', () => {
+  const scheduleGame = () => schedule({ type: 'game', opponentName: 'Pond Herons' });
+
+  test('follows its event through a move, a cancellation and back', async () => {
+    const event = await scheduleGame();
+    await edit(event, { isHome: false, startTime: '20:00', rink: 'Millpond' });
+    await cast.coach.call('events.cancel', { eventId: event.id });
+    expect(await gameOf(event)).toMatchObject({
+      homeTeamId: NAMED_OPPONENT_ID,
+      awayTeamId: cast.team.id,
+      opponentName: 'Pond Herons',
+      start: '2027-10-06T00:00:00.000Z',
+      rink: 'Millpond',
+      state: 'cancelled',
+    });
+    await cast.coach.call('events.restore', { eventId: event.id });
+    expect((await gameOf(event)).state).toBe('scheduled');
+    expect(await outcomeOf(edit(event, { type: 'practice' }))).toBe('events:refusal.typeFixed');
+  });
+
+  test('once played shows its score, keeps its sides and cannot be cancelled', async () => {
+    const event = await scheduleGame();
+    await playGame(server, { id: event.gameId }, cast.coach, { plays: [play.goal('away', '1 05:00')] });
+
+    expect((await reread(event)).result).toEqual({ goalsFor: 0, goalsAgainst: 1 });
+    expect(await outcomeOf(edit(event, { isHome: false }))).toBe('events:refusal.gameStarted');
+    expect(await outcomeOf(cast.coach.call('events.cancel', { eventId: event.id }))).toBe(
+      'events:refusal.gameStarted',
+    );
+  });
+});
+
+describe('a friendly against a team in the app', () => {
+  const newOpponent = async (name = 'Pond Herons') => foundTeam(cast.stranger, { name });
+  const answer = (team, event, accept) =>
+    team.admin.call('events.answerRequest', { teamId: team.id, requestId: event.id, accept });
+
+  test('finds that team however its name is typed, but not an archived one or its own', async () => {
+    const [, archived] = [await newOpponent('Les Étoiles du Nord'), await newOpponent('Étoiles 1990')];
+    await cast.stranger.call('teams.setArchived', { teamId: archived.id, archived: true });
+    const find = (text) => cast.coach.call('events.findOpponents', { teamId: cast.team.id, text });
+    for (const text of ['etoi', ' LES  étoiles ', 'nord'])
+      expect(await find(text)).toMatchObject([{ name: 'Les Étoiles du Nord' }]);
+    expect(await find('ice owls')).toEqual([]);
+  });
+
+  test('reaches its calendar only once it accepts', async () => {
+    const guest = await newOpponent();
+    const event = await schedule({ type: 'friendly', opponentTeamId: guest.id, note: 'Ours alone' });
+    expect(await server.readAll('events', 'teamId', guest.id)).toEqual([]);
+    expect((await gameOf(event)).teamIds).toEqual([cast.team.id]);
+    expect(await whoHeard(event, 'gameRequested')).toEqual(['stranger']);
+    expect(await outcomeOf(answer(cast.team, event, true))).toBe('events:refusal.requestClosed');
+
+    await answer(guest, event, true);
+    await answer(guest, event, true);
+    expect(await server.readAll('events', 'teamId', guest.id)).toMatchObject([
+      { gameId: event.gameId, start: event.start, opponentName: 'Ice Owls', isHome: false, note: null },
+    ]);
+    expect(await gameOf(event)).toMatchObject({ teamIds: [cast.team.id, guest.id], opponentName: null });
+    expect(await whoHeard(event, 'gameAccepted')).toEqual(['coach', 'admin']);
+    expect(await server.read(`gameRequests/${event.id}`)).toBeNull();
+  });
+
+  test('cannot be accepted once it is declined or withdrawn', async () => {
+    const guest = await newOpponent();
+    const invite = () => schedule({ type: 'friendly', opponentTeamId: guest.id });
+    const [declined, withdrawn] = [await invite(), await invite()];
+    await answer(guest, declined, false);
+    await cast.coach.call('events.cancel', { eventId: withdrawn.id });
+
+    expect(await whoHeard(declined, 'gameDeclined')).toEqual(['coach', 'admin']);
+    for (const event of [declined, withdrawn])
+      expect(await outcomeOf(answer(guest, event, true))).toBe('events:refusal.requestClosed');
+  });
+
+  test('is moved, renamed and cancelled for both teams', async () => {
+    const guest = await newOpponent();
+    const { hostEvent, guestEvent } = await scheduleFriendly(server, cast.team, guest, { day: DAY });
+    await edit(guestEvent, { day: '2027-10-06', capacity: 12 }, guest.admin);
+    await guest.admin.call('teams.update', { ...guest, teamId: guest.id, name: 'Lake Herons' });
+    await guest.admin.call('events.cancel', { eventId: guestEvent.id });
+
+    const moved = { start: '2027-10-07T01:00:00.000Z' };
+    expect(await reread(hostEvent)).toMatchObject({ ...moved, status: 'cancelled', capacity: null });
+    expect(await gameOf(hostEvent)).toMatchObject({ ...moved, state: 'cancelled', homeTeamId: cast.team.id });
+    expect(await whoHeard(hostEvent, 'eventCancelled')).toEqual(['coach', 'admin']);
+    const [{ text }] = await newsOf(hostEvent, 'eventCancelled');
+    expect(text).toBe('Ice Owls: Game vs Lake Herons on Wed 6 Oct at 21:00 is cancelled');
+  });
+});
+
+describe('scheduling by another feature', () => {
+  const leagueGame = () => ({
+    id: randomUUID(),
+    teamId: cast.team.id,
+    type: 'game',
+    start: '2027-10-06T01:00:00.000Z',
+    end: '2027-10-06T02:00:00.000Z',
+    timeZone: cast.team.timeZone,
+    opponentName: 'Pond Herons',
+    gameId: randomUUID(),
+    seasonId: 'season',
+  });
+
+  test('writes nothing until its own batch commits', async () => {
+    const [event, batch] = [leagueGame(), server.db.batch()];
+    await stageEvents(server.contextFor(), batch, { create: [event] });
+    expect(await reread(event)).toBeNull();
+    await batch.commit();
+    expect(await reread(event)).toMatchObject(event);
+  });
+
+  test("leaves a league game's sign-up terms to the coach, and nothing else", async () => {
+    const [{ after: event }] = await changeEvents(server.contextFor(), { create: [leagueGame()] });
+    await edit(event, { day: '2027-12-24', opponentName: 'Nobody', capacity: 15 });
+    expect(await reread(event)).toEqual({ ...event, capacity: 15, revision: 1 });
+    expect(await outcomeOf(cast.coach.call('events.cancel', { eventId: event.id }))).toBe(
+      'events:refusal.leagueGame',
+    );
+  });
+});

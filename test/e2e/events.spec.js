@@ -149,6 +149,7 @@ test('a coach calls a spare goalie, publishes the lineup, and sees them drop out
   const [coach, spare] = await Promise.all([openPhone(team.admin, `/events/${game.id}`), openPhone(goalie)]);
   await expect(spare.text(/When a coach calls you up/)).toBeVisible();
 
+  await foundTeam(goalie, { name: 'Their Own Team' });
   await coach.tap('Call spares');
   await coach.tap('All goalies', 'checkbox');
   await coach.tap('Call 1 spare');

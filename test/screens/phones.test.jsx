@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import { getStateFromPath } from '@react-navigation/native';
+import { act, renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { difference } from 'es-toolkit/array';
+import { deleteApp, initializeApp } from 'firebase/app';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { App } from '@app/App.js';
+import { deviceServices } from '@app/deviceServices.js';
+import { appNavigation, linkingFor } from '@app/navigation/linking.js';
+import { routes } from '@app/navigation/routes.js';
+import { createFirestoreMediaStore } from '@shared/adapters/firestoreMediaStore.js';
+import { useDeviceStore } from '@shared/session';
+import { portsFrom, PROJECT_ID } from '../../dev/ports.js';
+import { silentPush } from '../../dev/standIns/silentPush.js';
+import { callEmulatorAs } from './callEmulator.js';
+import { DEAD_END, tour } from './tour.js';
+
+// The real one reads the scheme from the native build.
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), createURL: () => 'rinkday://' }));
+
+const STAGES = { visitor: 'signedOut', onboarding: 'onboarding' };
+const stateAt = (path, who) => getStateFromPath(path, linkingFor(STAGES[who] ?? 'ready').config);
+const PATIENCE = { timeout: 30_000, interval: 100 };
+
+/** The phone's own adapters, on Expo's mocks and the emulators. */
+function servicesFor({ id }, app) {
+  const db = getFirestore(app);
+  connectFirestoreEmulator(db, '127.0.0.1', portsFrom(process.env.RINKDAY_PORT).firestore, {
+    mockUserToken: id && { user_id: id },
+  });
+  return {
+    ...deviceServices,
+    newId: randomUUID,
+    db,
+    auth: { watch: (listener) => void listener(id) },
+    callServer: callEmulatorAs(id),
+    push: silentPush,
+    media: createFirestoreMediaStore({ ...deviceServices, db }),
+    crashReporter: { report: console.error },
+  };
+}
+
+test('the tour leads to every screen', () => {
+  const toured = tour.flatMap(({ paths }) => paths).map((path) => stateAt(path).routes.at(-1).name);
+  // Each sign-in of the tour passes through Starting.
+  expect(
+    difference(
+      routes.map(({ name }) => name),
+      toured,
+    ),
+  ).toEqual(['Starting']);
+});
+
+test.each(tour)('every screen of the $who renders', async (person) => {
+  const app = initializeApp({ projectId: PROJECT_ID }, person.who);
+  useDeviceStore.setState({ uid: null });
+  await renderAsync(<App services={servicesFor(person, app)} />);
+  await waitFor(
+    () => expect(appNavigation.getCurrentRoute().name).toMatch(person.id ? /Home|Onboarding/ : /Welcome/),
+    PATIENCE,
+  );
+
+  for (const path of person.paths) {
+    const state = stateAt(path, person.who);
+    await act(async () => appNavigation.resetRoot(state));
+    await waitFor(
+      () => expect([path, screen.queryAllByLabelText('Loading').length]).toEqual([path, 0]),
+      PATIENCE,
+    );
+    expect([path, appNavigation.getRootState().routes.at(-1).name]).toEqual([path, state.routes.at(-1).name]);
+    expect([path, screen.queryAllByText(DEAD_END).length]).toEqual([path, 0]);
+  }
+
+  await screen.unmountAsync();
+  await deleteApp(app);
+});

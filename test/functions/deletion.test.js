@@ -1,5 +1,6 @@
 import { jest } from '@jest/globals';
 import { addChild, shareChild } from '../../dev/builders/family.js';
+import { enterLeague, foundLeague } from '../../dev/builders/leagues.js';
 import { foundTeam, joinTeam } from '../../dev/builders/teams.js';
 import { codeFor } from './support/codes.js';
 import { outcomeOf, startTestServer } from './support/testServer.js';
@@ -82,4 +83,12 @@ test('the last admin is refused and loses nothing, until only their own child is
   await player.call('teams.leave', { teamId: team.id, spotId: player.spotId });
   expect(await deleteAccount(admin)).toBe('accepted');
   expect((await server.read(`teams/${team.id}`)).archived).toBe(true);
+});
+
+test('the last organizer is refused only once the league has a team', async () => {
+  const [busy, idle] = [await foundLeague(player), await foundLeague(await server.signUp())];
+  await enterLeague(busy, team);
+  expect(await deleteAccount(player)).toBe('settings:refusal.lastOrganizer');
+  expect(await deleteAccount(idle.organizer)).toBe('accepted');
+  expect((await server.read(`leagues/${idle.id}`)).organizerIds).toEqual([]);
 });

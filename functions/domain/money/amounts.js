@@ -21,20 +21,20 @@ export const plainAmount = (amountMinor, currency) =>
   inMajorUnits(amountMinor, currency).toFixed(CURRENCY_DECIMALS[currency]);
 
 // Making a formatter is slow on Hermes, and a list shows many amounts.
-const formatterFor = memoize(
-  ([currency, locale]) =>
-    new Intl.NumberFormat(locale, {
-      style: 'currency',
-      currency,
-      minimumFractionDigits: CURRENCY_DECIMALS[currency],
-      maximumFractionDigits: CURRENCY_DECIMALS[currency],
-    }),
-  { getCacheKey: String },
-);
+const formatterFor = memoize((currency) => {
+  const decimals = CURRENCY_DECIMALS[currency];
+  const options = {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: decimals,
+    maximumFractionDigits: decimals,
+  };
+  return memoize((locale) => new Intl.NumberFormat(locale, options));
+});
 
 /** "€1,250.00": for people. */
 export const formatAmount = (amountMinor, currency, locale = 'en') =>
-  formatterFor([currency, locale]).format(inMajorUnits(amountMinor, currency));
+  formatterFor(currency)(locale).format(inMajorUnits(amountMinor, currency));
 
 /** Shares that add up to the total. The first ones carry what does not divide. */
 export const splitAmount = (totalMinor, count) =>

@@ -19,6 +19,7 @@ export function LeagueMenu({ league, seasonId }) {
         isOrganizer && seasonId && opens('schedule.manage', 'calendar-edit', 'Schedule', { seasonId }),
         opens('seasons.title', 'history', 'Seasons'),
         opens('members.title', 'account-group-outline', 'LeagueTeams'),
+        opens('transfer:export.title', 'export-variant', 'LeagueExport'),
         isOrganizer && opens('news.write', 'newspaper-variant-outline', 'NewArticle'),
         isOrganizer && opens('form.editTitle', 'pencil-outline', 'EditLeague'),
       ]}

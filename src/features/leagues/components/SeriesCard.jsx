@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
   card: { gap: space.xs, padding: space.md },
   side: { minHeight: 38, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   noCrest: { width: CREST, height: CREST, borderRadius: radius.pill },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -1,9 +1,11 @@
+import { sumBy } from 'es-toolkit/math';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Crest, Text, Touchable } from '@shared/components';
 import { radius, size, space } from '@shared/theme';
 
 const LARGEST_TEXT = 1.3;
-const NARROWEST_FOR_NAMES = 360;
+// The screen's gutters, the rank, the crest and a short word of the name.
+const WIDTH_BESIDE_FIGURES = 190;
 
 function useCellStyle() {
   const { fontScale } = useWindowDimensions();
@@ -34,7 +36,9 @@ export function TableRow({ columns, row, team, isOwn = false, onPress }) {
   const { width, fontScale } = useWindowDimensions();
   const cellStyle = useCellStyle();
   const Surface = onPress ? Touchable : View;
-  const isNarrow = width / fontScale < NARROWEST_FOR_NAMES;
+  const isNarrow =
+    width / Math.min(fontScale, LARGEST_TEXT) - sumBy(columns, (column) => column.width) <
+    WIDTH_BESIDE_FIGURES;
   const figures = columns.map(({ long, valueOf }) => `${long} ${valueOf(row)}`);
   return (
     <Surface
@@ -84,6 +88,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.badge,
   },
   rank: { minWidth: 16, marginRight: 2 },
-  name: { flex: 1, marginLeft: space.sm },
+  name: { flex: 1, minWidth: 0, marginLeft: space.sm },
   cell: { textAlign: 'right' },
 });

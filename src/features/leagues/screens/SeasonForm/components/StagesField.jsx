@@ -3,13 +3,14 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, IconButton, ListRow, RowGroup, Segments, Text } from '@shared/components';
-import { FieldPair, FieldShell, SegmentField, TextField } from '@shared/forms';
+import { FieldPair, FieldShell, SegmentField, TextField, useField } from '@shared/forms';
 import { size, space } from '@shared/theme';
 
 const SERIES_OPTIONS = SERIES_LENGTHS.map((value) => ({ value, label: String(value) }));
 
 function StageCard({ form, index, type, onChangeType, onRemove }) {
   const { t } = useTranslation('leagues');
+  const { error } = useField(form, `stages.${index}.type`);
   const title = t('stages.title', { number: index + 1 });
   const numberField = (name, props) => (
     <TextField
@@ -33,12 +34,14 @@ function StageCard({ form, index, type, onChangeType, onRemove }) {
           />
         )}
       </View>
-      <Segments
-        label={title}
-        options={STAGE_TYPES.map((value) => ({ value, label: t(`stages.${value}`) }))}
-        value={type}
-        onChange={onChangeType}
-      />
+      <FieldShell error={error}>
+        <Segments
+          label={title}
+          options={STAGE_TYPES.map((value) => ({ value, label: t(`stages.${value}`) }))}
+          value={type}
+          onChange={onChangeType}
+        />
+      </FieldShell>
       {index > 0 && numberField('teamCount', { placeholder: t('stages.allTeams') })}
       {type === 'playoffs' ? (
         <SegmentField
@@ -63,6 +66,11 @@ export function StagesField({ form, lockedCount }) {
   const { fields, insert, remove, update } = useFieldArray({ control: form.control, name: 'stages' });
   const stageOf = (type) => suggestStage(type, form.getValues('teamIds').length);
 
+  function changeType(index, type) {
+    update(index, stageOf(type));
+    form.clearErrors('stages');
+  }
+
   function add() {
     if (fields.at(-1).type === 'playoffs')
       insert(fields.length - 1, stageOf('regular'), { shouldFocus: false });
@@ -83,7 +91,7 @@ export function StagesField({ form, lockedCount }) {
             form={form}
             index={index}
             type={type}
-            onChangeType={(chosen) => chosen !== type && update(index, stageOf(chosen))}
+            onChangeType={(chosen) => chosen !== type && changeType(index, chosen)}
             onRemove={fields.length > 1 && (() => remove(index))}
           />
         ),

@@ -8,9 +8,10 @@ import { App } from '@app/App.js';
 import { deviceServices } from '@app/deviceServices.js';
 import { appNavigation, linkingFor } from '@app/navigation/linking.js';
 import { routes } from '@app/navigation/routes.js';
-import { createFirestoreMediaStore } from '@shared/adapters/firestoreMediaStore.js';
 import { useDeviceStore } from '@shared/session';
 import { portsFrom, PROJECT_ID } from '../../dev/ports.js';
+import { createLocalMediaStore } from '../../dev/standIns/localMediaStore.js';
+import { phoneShelf } from '../../dev/standIns/phoneShelf.js';
 import { silentPush } from '../../dev/standIns/silentPush.js';
 import { callEmulatorAs } from './callEmulator.js';
 import { DEAD_END, tour } from './tour.js';
@@ -35,7 +36,8 @@ function servicesFor({ id }, app) {
     auth: { watch: (listener) => void listener(id) },
     callServer: callEmulatorAs(id),
     push: silentPush,
-    media: createFirestoreMediaStore({ ...deviceServices, db }),
+    media: createLocalMediaStore({ ...deviceServices, shelf: phoneShelf }),
+    serverSendsSms: true,
     crashReporter: { report: console.error },
   };
 }

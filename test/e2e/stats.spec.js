@@ -1,4 +1,6 @@
+import { sideOf } from '@rinkday/domain';
 import { addGame, play, playGame, writeEvents } from '../../dev/builders/games.js';
+import { enterLeague, foundLeague, nameTeams, planSeason, publishStage } from '../../dev/builders/leagues.js';
 import { addSpot, foundTeam } from '../../dev/builders/teams.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -130,4 +132,28 @@ test('a stranger sees an adult’s career over all their teams, and not a youth 
   await expect(phone.role('group', 'Career, Games played 2, Goals 2, Assists 0, Points 2')).toBeVisible();
   await phone.page.goto(`/teams/${youth.id}/players/${youth.ivo}`);
   await expect(phone.text("Only their team can see this player's career.")).toBeVisible();
+});
+
+test('a league’s boards keep the playoffs apart, and show youth players by their initials', async ({
+  server,
+  openPhone,
+}) => {
+  const league = await foundLeague(await server.signUp());
+  const team = await enterLeague(league, await owlsOf(server, { adult: false }));
+  const stages = [{ type: 'regular' }, { type: 'playoffs', bestOf: 3 }];
+  const season = await planSeason(server, league, [team, ...(await nameTeams(league, ['Pond Herons']))], {
+    stages,
+  });
+  for (const [stageIndex, scorerId] of [team.ivo, team.dana].entries()) {
+    const [fixture] = await publishStage(season, stageIndex);
+    const plays = [play.goal(sideOf(fixture, team.id), '1 05:00', scorerId)];
+    await playGame(server, { id: fixture.gameId }, team.admin, { plays, finish: stageIndex === 0 });
+  }
+
+  const phone = await openPhone(league.organizer, `/leagues/${league.id}?tab=stats`);
+  await expect(phone.button(/^Rank/)).toHaveText([/I\. P\./]);
+  await phone.tap('Playoffs', 'radio');
+  await expect(phone.text('Includes a game in progress')).toBeVisible();
+  await phone.tap('Rank 1, Dana Voss, Ice Owls, Games played 1, Goals 1, Assists 0, Points 1');
+  await expect(phone.role('img', /Goals 1, Assists 0$/)).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { DEFAULT_STAT_COLUMN, rankLeaderboard } from '@rinkday/domain';
-import { useState } from 'react';
+import { mapValues } from 'es-toolkit/object';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BlankSlate, LongList } from '@shared/components';
 import { useColumnPage } from '../hooks/useColumnPage.js';
@@ -7,6 +8,7 @@ import { LeaderboardRow } from './LeaderboardRow.jsx';
 import { StatHeadings, StatLegend } from './StatTable.jsx';
 
 const HEADINGS = { id: 'headings' };
+const FIRST_SORTS = mapValues(DEFAULT_STAT_COLUMN, (column) => ({ column }));
 
 /** `reason` is a board that has no lines, or 'position'. */
 export function NoLeaders({ reason }) {
@@ -14,20 +16,33 @@ export function NoLeaders({ reason }) {
   return <BlankSlate icon="podium" title={t(`empty.${reason}Title`)} text={t(`empty.${reason}Text`)} />;
 }
 
-/** The sortable table of a `board`, 'players' or 'goalies', as a list that scrolls with its `header`. */
-export function Leaderboard({ board, rows, showsTeams = false, header, empty }) {
+/**
+ * The sortable table of a `board`, 'players' or 'goalies', as a list that scrolls with its `header`.
+ * `spots`, and `teams` if there are several, are by id.
+ */
+export function Leaderboard({ board, rows, spots, teams, header, empty }) {
   const { t } = useTranslation('stats');
   const page = useColumnPage(board);
-  const [sorts, setSorts] = useState({});
-  const sort = sorts[board] ?? { column: DEFAULT_STAT_COLUMN[board] };
-  const ranked = rankLeaderboard(rows, sort);
+  const [sorts, setSorts] = useState(FIRST_SORTS);
+  const sort = sorts[board];
+  // What was tapped answers at once, and the rows follow.
+  const shown = useDeferredValue(
+    useMemo(() => ({ rows, sort, columns: page.columns }), [rows, sort, page.columns]),
+  );
+  const ranked = useMemo(() => rankLeaderboard(shown.rows, shown.sort), [shown]);
   const hasRows = ranked.length > 0;
 
   const renderRow = (row) =>
     row === HEADINGS ? (
       <StatHeadings page={page} sort={sort} onSort={(next) => setSorts({ ...sorts, [board]: next })} />
     ) : (
-      <LeaderboardRow row={row} columns={page.columns} stressed={sort.column} showsTeam={showsTeams} />
+      <LeaderboardRow
+        row={row}
+        spot={spots[row.id]}
+        team={teams?.[row.teamId]}
+        columns={shown.columns}
+        stressed={shown.sort.column}
+      />
     );
 
   return (
@@ -38,7 +53,7 @@ export function Leaderboard({ board, rows, showsTeams = false, header, empty }) 
       keyExtractor={(_, place) => String(place)}
       getItemType={(row) => (row === HEADINGS ? 'headings' : 'row')}
       header={header}
-      ListEmptyComponent={empty}
+      ListEmptyComponent={rows.length === 0 ? empty : null}
       ListFooterComponent={
         hasRows ? (
           <StatLegend columns={page.columns} note={ranked.at(-1).rank === null && t('table.unranked')} />

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { isGoalie } from '@rinkday/domain';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useRoster, useTeam } from '@features/teams';
 import { Text } from '@shared/components';
 import { joinFacts } from '@shared/libs/joinFacts.js';
 import { useSession } from '@shared/session';
@@ -10,19 +10,18 @@ import { StatRow, StatSubject } from './StatTable.jsx';
 
 export const positionOf = (spot) => (isGoalie(spot) ? 'G' : spot.position);
 
-/** Each row looks its own name up, so that a large league loads only the rosters in view. */
-export function LeaderboardRow({ row: { id: spotId, teamId, rank, line }, showsTeam, ...props }) {
+/** `team` is given on a league's board. */
+export const LeaderboardRow = memo(function LeaderboardRow({ row, spot, team, ...props }) {
+  const { id: spotId, teamId, rank, line } = row;
   const { t } = useTranslation('stats');
   const navigation = useNavigation();
   const isOurs = useSession().access.spotIds.includes(spotId);
-  const spot = useRoster(teamId).data?.byId[spotId];
-  const team = useTeam(showsTeam ? teamId : null).data;
   const name = spot?.name ?? '…';
   const detail =
     spot &&
     joinFacts(
       spot.jersey !== null && t('table.jersey', { jersey: spot.jersey }),
-      showsTeam ? team?.abbr : t(`position.${positionOf(spot)}`),
+      team ? team.abbr : t(`position.${positionOf(spot)}`),
     );
 
   return (
@@ -39,7 +38,7 @@ export function LeaderboardRow({ row: { id: spotId, teamId, rank, line }, showsT
       <StatSubject title={name} detail={detail} />
     </StatRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   rank: { minWidth: 18 },

@@ -5,7 +5,13 @@ import { renderScreen } from '../../../../test/app/renderScreen.jsx';
 import { financeKeys } from '../services/financeKeys.js';
 import { FinancesTab } from './FinancesTab.jsx';
 
-const TEAM = newTeam({ id: 'owls', name: 'Ice Owls', currency: 'EUR', timeZone: 'Europe/Berlin' });
+const TEAM = newTeam({
+  id: 'owls',
+  name: 'Ice Owls',
+  abbr: 'OWL',
+  currency: 'EUR',
+  timeZone: 'Europe/Berlin',
+});
 const ICE = newCharge({
   id: 'ice',
   teamId: 'owls',

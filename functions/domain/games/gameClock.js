@@ -34,7 +34,8 @@ export const gameTimeOf = (rules, moment) => periodStart(rules, moment.period) +
 
 /** `{ period, clock }` at this instant. A running clock is only its start, so sleep and restarts cannot stop it. */
 export function momentAt({ rules, period, clock, runningSince }, now) {
-  const run = runningSince ? Math.max(Math.floor((Date.parse(now) - Date.parse(runningSince)) / 1000), 0) : 0;
+  // Rounded to the nearest second, or each stop would lose a part of one.
+  const run = runningSince ? Math.max(Math.round((Date.parse(now) - Date.parse(runningSince)) / 1000), 0) : 0;
   return {
     period,
     clock: secondsToClock(Math.min(clockToSeconds(clock) + run, periodLength(rules, period))),

@@ -14,5 +14,5 @@ test('a running clock is right however long the app was away, and stops at the h
     runningSince: '2027-10-01T20:00:00.000Z',
   };
   const clockAt = (time) => momentAt(running, `2027-10-01T${time}Z`).clock;
-  expect(['19:59:00', '20:07:12.900', '23:00:00'].map(clockAt)).toEqual(['05:00', '12:12', '20:00']);
+  expect(['19:59:00', '20:07:11.900', '23:00:00'].map(clockAt)).toEqual(['05:00', '12:12', '20:00']);
 });

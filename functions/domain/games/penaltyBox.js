@@ -1,10 +1,12 @@
-import { groupBy, minBy } from 'es-toolkit/array';
+import { groupBy, minBy, partition } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { forBothSides, otherSide, SIDES } from './game.js';
 import { assessStoppage } from './stoppage.js';
 
 // A third penalized player's time waits for one of these to end.
 const MOST_PLAYERS_SHORT = 2;
+
+const timeLeftOf = ({ terms }) => sumBy(terms, ({ left }) => left);
 
 function createBox(rules) {
   const sentences = forBothSides(() => []);
@@ -100,8 +102,6 @@ function createBox(rules) {
   };
 }
 
-const timeLeftOf = ({ terms }) => sumBy(terms, ({ left }) => left);
-
 /**
  * Runs the penalty box up to a game time. `calls` has each goal's strength and the penalty that it ended,
  * by the goal's id; the rest is the box as it stands then.
@@ -110,10 +110,14 @@ export function runPenaltyBox({ rules, goals, penalties, until }) {
   const box = createBox(rules);
   const calls = new Map();
   const stoppages = Object.values(groupBy(penalties, ({ time }) => time));
-  // The sort is stable, so a penalty at the same second as a goal starts after it.
+  const scoring = (goal) => ({ time: goal.time, take: () => calls.set(goal.id, box.score(goal)) });
+  // The sort is stable, so a penalty at the same second as a goal starts after it. But a scorer who
+  // calls that goal a power play has just not run the clock, and means that the penalty came first.
+  const [calledPowerPlay, others] = partition(goals, ({ strength }) => strength === 'powerPlay');
   const steps = [
-    ...goals.map((goal) => ({ time: goal.time, take: () => calls.set(goal.id, box.score(goal)) })),
+    ...others.map(scoring),
     ...stoppages.map((called) => ({ time: called[0].time, take: () => box.admit(called) })),
+    ...calledPowerPlay.map(scoring),
   ].sort((a, b) => a.time - b.time);
 
   for (const { time, take } of steps.filter((step) => step.time <= until)) {

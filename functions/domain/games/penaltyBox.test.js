@@ -40,6 +40,7 @@ test.each([
   ['the minor with the least time left ends', [toA('X', '4', '3:00'), toA('Y', '2', '4:00'), byB('4:30'), byB('5:30')], '5:30', '4-5 X 1:00'],
   ['a minor that began before another’s second term ends first', [toA('X', '5+2', '3:00'), toA('Y', '2', '7:30'), byB('8:30')], '8:30', '4-5 X 1:30'],
   ['a penalty-shot goal frees nobody', [toA('X', '2', '5:00'), byB('6:00', { penaltyShot: true })], '6:00', '4-5 X 1:00'],
+  ['a goal called a power play ends a minor though the clock never ran', [toA('X', '2', '0:00'), byB('0:00', { strength: 'powerPlay' })], '0:00', '5-5'],
   ['a bench minor leaves the team short', [toA(null, '2', '5:00'), toA('X', '2', '5:00')], '5:30', '3-5 bench 1:30, X 1:30'],
   ['a player in the box serves a further minor afterwards', [toA('X', '2', '5:00'), toA('X', '2', '6:00')], '6:00', '4-5 X 3:00'],
   ['a misconduct costs no skater', [toA('X', '10', '5:00'), toA('Y', '20', '5:00')], '6:00', '5-5 X 9:00 replaced'],

@@ -1,4 +1,5 @@
 import { uniqBy } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
 import { readGameEvent } from './gameEvent.js';
 
 // A sheet is what one scorer records on one phone, numbered by `seq` from 0. A sheet that opens with a
@@ -49,13 +50,14 @@ const BOOKKEEPING = ['takeOver', 'clock', 'unreadable'];
 export function setAsideSheets({ events, activeSheetId }) {
   const sheets = sheetsOf(Object.values(events));
   const counted = new Set(eventsThrough(sheets, activeSheetId));
-  return [...sheets]
-    .map(([sheetId, sheet]) => ({
-      sheetId,
-      recorderId: sheet[0].recorderId,
-      count: sheet.filter((event) => !counted.has(event) && !BOOKKEEPING.includes(event.kind)).length,
-    }))
-    .filter(({ count }) => count > 0);
+  const isSetAside = (event) => !counted.has(event) && !BOOKKEEPING.includes(event.kind);
+  const choices = [...sheets]
+    .filter(([, sheet]) => sheet.some(isSetAside))
+    .map(([sheetId]) => eventsThrough(sheets, sheetId).filter(isSetAside));
+  // A sheet that another continues in full is no choice of its own.
+  return choices
+    .filter((entries) => !choices.some((others) => others !== entries && others.includes(entries.at(-1))))
+    .map((entries) => ({ ...pick(entries.at(-1), ['sheetId', 'recorderId']), count: entries.length }));
 }
 
 /** A log is `{ events, activeSheetId }`, with the events by clientId. */

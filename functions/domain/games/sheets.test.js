@@ -43,6 +43,17 @@ describe('two scorers', () => {
     ]);
   });
 
+  test('a sheet and the one that continues it are set aside as one choice', () => {
+    const begun = extendLog(EMPTY_LOG, first);
+    const log = extendLog(begun, [
+      ...sheetOf([...sheetOpening(begun), goalBy('ito')], 'next', 'marek'),
+      ...sheetOf([START], 'rival'),
+    ]);
+    expect(setAsideSheets({ ...log, activeSheetId: 'rival' })).toEqual([
+      { sheetId: 'next', recorderId: 'marek', count: 4 },
+    ]);
+  });
+
   test('sheets that continue each other in a circle still load', () => {
     const from = (fromSheetId) => ({ kind: 'takeOver', fromSheetId, fromSeq: 9 });
     const log = extendLog(EMPTY_LOG, [

@@ -27,7 +27,7 @@ function requireOpen(game) {
 }
 
 /** Enters a final score or a forfeit, on a sheet of its own that goes on from whatever was scored. */
-export async function enterResult(context, { gameId, resultId, ...result }) {
+async function enterResult(context, { gameId, resultId, ...result }) {
   const log = await changeLog(context, { gameId, changeId: resultId }, (current, game) => {
     requireThat(organizesGame(context.access, game));
     if (lastOnSheet(current, resultId)) return null;

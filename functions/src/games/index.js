@@ -4,7 +4,6 @@ import { gameActions } from './gameActions.js';
 import { announceOverdue } from './gameLog.js';
 import { receiveEvent } from './receiveEvent.js';
 
-export { enterResult } from './gameActions.js';
 export { readSummary } from './gameLog.js';
 
 const naming = (db, collection, field, user) =>

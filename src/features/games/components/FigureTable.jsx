@@ -4,6 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Text, Touchable } from '@shared/components';
 import { size } from '@shared/theme';
 
+const Cell = ({ width, ...props }) => (
+  <Text maxFontSizeMultiplier={1.2} numberOfLines={1} style={[styles.cell, { width }]} {...props} />
+);
+
 function RowLabel({ label, onPress }) {
   const text = (
     <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.3}>
@@ -32,7 +36,6 @@ export const FigureTable = memo(function FigureTable({
   linkOf,
 }) {
   const strong = strongColumn < 0 ? columns.length + strongColumn : strongColumn;
-  const cell = { maxFontSizeMultiplier: 1.2, numberOfLines: 1, style: [styles.cell, { width: cellWidth }] };
   return (
     <View role="table" aria-label={label}>
       <View role="row" style={styles.row}>
@@ -40,18 +43,23 @@ export const FigureTable = memo(function FigureTable({
           {title}
         </Text>
         {columns.map((column) => (
-          <Text key={column} role="columnheader" variant="small" tone="muted" {...cell}>
+          <Cell key={column} role="columnheader" variant="small" tone="muted" width={cellWidth}>
             {column}
-          </Text>
+          </Cell>
         ))}
       </View>
       {rows.map((row) => (
         <View key={row.id} role="row" style={[styles.row, linkOf && styles.link]}>
           <RowLabel label={row.label} onPress={linkOf?.(row)} />
           {row.cells.map((figure, index) => (
-            <Text key={columns[index]} role="cell" variant={index === strong ? 'label' : 'caption'} {...cell}>
+            <Cell
+              key={columns[index]}
+              role="cell"
+              variant={index === strong ? 'label' : 'caption'}
+              width={cellWidth}
+            >
               {figure}
-            </Text>
+            </Cell>
           ))}
         </View>
       ))}

@@ -11,11 +11,16 @@ import { describeState, goalFacts, penaltyName, periodMark } from './wording.js'
 const t = i18n.getFixedT(null, 'games');
 
 const LARGEST_TYPE_PT = 9;
-const ROWS_AT_LARGEST_TYPE = 28;
+const LINES_AT_LARGEST_TYPE = 44;
+const LINES_AROUND_THE_TABLES = 14;
+
+const typeSizeFor = (rowCount) =>
+  LARGEST_TYPE_PT * Math.min(1, LINES_AT_LARGEST_TYPE / (rowCount + LINES_AROUND_THE_TABLES));
 
 const styleFor = (rowCount) => `
   @page { margin: 12mm; }
-  body { font: ${(LARGEST_TYPE_PT * Math.min(1, (ROWS_AT_LARGEST_TYPE + 16) / (rowCount + 16))).toFixed(1)}pt/1.25 sans-serif; margin: 0; color: ${colors.light.ink}; }
+  html { background: ${colors.light.card}; color: ${colors.light.ink}; }
+  body { font: ${typeSizeFor(rowCount).toFixed(1)}pt/1.25 sans-serif; margin: 0; }
   h1 { font-size: 1.9em; margin: 0; }
   h2 { font-size: 1.15em; margin: 1em 0 0.2em; }
   p { margin: 0.3em 0 0.8em; color: ${colors.light.muted}; }

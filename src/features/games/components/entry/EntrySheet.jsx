@@ -71,11 +71,14 @@ export function EntrySheet({ match, entry, asksTime = false, onClose }) {
   }
 
   const header = (
-    <View style={styles.header}>
+    <View style={styles.line}>
       <Crest team={bench.team} />
       <View style={styles.fill}>
-        <Text variant="heading" role="heading" numberOfLines={2}>
-          {title}
+        <Text variant="heading" role="heading">
+          {t(`kind.${kind}`)}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {bench.team.name}
         </Text>
       </View>
       {draft.clock && (
@@ -91,8 +94,15 @@ export function EntrySheet({ match, entry, asksTime = false, onClose }) {
     </View>
   );
 
+  const footer = (
+    <View style={styles.line}>
+      {id && <Button kind="danger" label={t('action.remove')} onPress={remove} />}
+      <Button label={t(id ? 'entry.saveCorrection' : `save.${kind}`)} onPress={save} style={styles.fill} />
+    </View>
+  );
+
   return (
-    <Sheet title={title} header={header} onClose={onClose}>
+    <Sheet title={title} header={header} footer={footer} onClose={onClose}>
       <Text variant="caption" tone="muted">
         {t(`hint.${kind}`)}
       </Text>
@@ -103,10 +113,6 @@ export function EntrySheet({ match, entry, asksTime = false, onClose }) {
         draft={draft}
         onChange={change}
       />
-      <View style={styles.header}>
-        {id && <Button kind="danger" label={t('action.remove')} onPress={remove} />}
-        <Button label={t(id ? 'entry.saveCorrection' : `save.${kind}`)} onPress={save} style={styles.fill} />
-      </View>
       {isTiming && (
         <TimeDialog
           title={t('clock.when')}
@@ -123,5 +129,5 @@ export function EntrySheet({ match, entry, asksTime = false, onClose }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

@@ -1,12 +1,13 @@
 import { numberedPlayerId, wholeNumberField } from '@rinkday/domain';
 import { selectionAsync } from 'expo-haptics';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { Dialog, Icon, Text, Touchable } from '@shared/components';
 import { SubmitButton, TextField, useSchemaForm } from '@shared/forms';
 import { radius, space } from '@shared/theme';
+import { useSteadyCallback } from '../../hooks/useSteadyCallback.js';
 import { playerLabel, playersOf } from '../../utils/players.js';
 
 const MOST_IN_FOUR_COLUMNS = 12;
@@ -39,7 +40,7 @@ function NumberDialog({ bench, onPick, onDismiss }) {
   );
 }
 
-function Tile({ width, figure, icon, caption, mark, onPress, ...props }) {
+const Tile = memo(function Tile({ value, width, figure, icon, caption, mark, onPick, ...props }) {
   const tone = mark ? 'onSelected' : 'ink';
   return (
     <View style={[styles.cell, { width }]}>
@@ -48,7 +49,7 @@ function Tile({ width, figure, icon, caption, mark, onPress, ...props }) {
         style={styles.tile}
         onPress={() => {
           selectionAsync();
-          onPress();
+          onPick(value);
         }}
         {...props}
       >
@@ -72,7 +73,7 @@ function Tile({ width, figure, icon, caption, mark, onPress, ...props }) {
       </Touchable>
     </View>
   );
-}
+});
 
 // Initials are kept whole.
 const surnameOf = (name) => (name?.endsWith('.') ? name : name?.split(' ').at(-1));
@@ -84,6 +85,7 @@ const surnameOf = (name) => (name?.endsWith('.') ? name : name?.split(' ').at(-1
 export function JerseyGrid({ bench, playerIds, markOf, nobody, onPick }) {
   const { t } = useTranslation('games');
   const [isAdding, setAdding] = useState(false);
+  const pick = useSteadyCallback(onPick);
   const players = playersOf(bench, playerIds);
   const width = players.length + (nobody ? 2 : 1) > MOST_IN_FOUR_COLUMNS ? '20%' : '25%';
   const choice = (id, label) => ({
@@ -92,7 +94,8 @@ export function JerseyGrid({ bench, playerIds, markOf, nobody, onPick }) {
     'aria-label': label,
     'aria-checked': Boolean(markOf(id)),
     mark: markOf(id),
-    onPress: () => onPick(id),
+    value: id,
+    onPick: pick,
   });
 
   return (
@@ -111,7 +114,7 @@ export function JerseyGrid({ bench, playerIds, markOf, nobody, onPick }) {
         icon="plus"
         caption={t('jersey.other')}
         aria-label={t('jersey.addTitle')}
-        onPress={() => setAdding(true)}
+        onPick={() => setAdding(true)}
       />
       {isAdding && (
         <NumberDialog

@@ -59,11 +59,11 @@ export function RulesEditor({ rules: given, tiesOffered = true, startsOpen = fal
   );
 }
 
-export function GameRulesField({ form, name, ...editor }) {
+export function GameRulesField({ form, name, label, ...editor }) {
   const { t } = useTranslation('games');
   const { value, onChange, error } = useField(form, name);
   return (
-    <FieldShell label={t('rules.title')} error={error}>
+    <FieldShell label={label ?? t('rules.title')} error={error}>
       <RulesEditor rules={value} onChange={onChange} {...editor} />
     </FieldShell>
   );

@@ -1,12 +1,14 @@
 import { SIDES } from '@rinkday/domain';
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EntrySheet } from '@features/games/components/entry/EntrySheet.jsx';
 import { FigureTable } from '@features/games/components/FigureTable.jsx';
 import { momentNow, stoppingClock } from '@features/games/hooks/useGameClock.js';
 import { useRecorder } from '@features/games/hooks/useRecorder.js';
+import { useSteadyCallback } from '@features/games/hooks/useSteadyCallback.js';
 import { periodTable } from '@features/games/utils/tables.js';
+import { Notice } from '@shared/components';
 import { space } from '@shared/theme';
 import { ClockCard } from './ClockCard.jsx';
 import { DeskMenu } from './DeskMenu.jsx';
@@ -18,30 +20,33 @@ import { ShootoutPad, TeamPad } from './TeamPad.jsx';
 /** The buttons and the sheet that they open, apart from the rest so that opening it draws nothing else again. */
 function Controls({ match, record }) {
   const { summary, benches } = match;
-  const [entry, setEntry] = useState(null);
-  const latest = useRef(summary);
-  useLayoutEffect(() => void (latest.current = summary));
+  // Kept as an element, so that an open sheet is not drawn again at each word from the server.
+  const [sheet, setSheet] = useState(null);
+  const open = (entry) =>
+    setSheet(
+      <EntrySheet
+        key={`${entry.kind} ${entry.side}`}
+        match={match}
+        entry={entry}
+        onClose={() => setSheet(null)}
+      />,
+    );
 
-  const onTap = useCallback(
-    (action, side) => {
-      const { teamId } = benches[side];
-      const moment = momentNow(latest.current);
-      if (action === 'shot') return record([{ kind: 'shot', teamId, ...moment }]);
-      if (action.startsWith('attempt'))
-        return record([{ kind: 'shootoutAttempt', teamId, scored: action === 'attemptScored' }]);
+  const onTap = useSteadyCallback((action, side) => {
+    const { teamId } = benches[side];
+    const moment = momentNow(summary);
+    if (action === 'shot') return record([{ kind: 'shot', teamId, ...moment }]);
+    if (summary.shootout) return record([{ kind: 'shootoutAttempt', teamId, scored: action === 'goal' }]);
 
-      setEntry({ kind: action, side, ...moment });
-      // A goal or a penalty comes with a whistle. A goalie can change on the fly.
-      const { rules, runningSince } = latest.current;
-      if (runningSince && !rules.runningTime && action !== 'goalieChange')
-        record(stoppingClock(latest.current));
-    },
-    [benches, record],
-  );
+    open({ kind: action, side, ...moment });
+    // A goal or a penalty comes with a whistle. A goalie can change on the fly.
+    const stopsPlay = !summary.rules.runningTime && action !== 'goalieChange';
+    if (summary.runningSince && stopsPlay) record(stoppingClock(summary));
+  });
 
   return (
     <>
-      <LastEntry match={match} record={record} onOpen={setEntry} />
+      <LastEntry match={match} record={record} onOpen={open} />
       <View style={styles.pads}>
         {SIDES.map((side) =>
           summary.shootout ? (
@@ -51,7 +56,7 @@ function Controls({ match, record }) {
           ),
         )}
       </View>
-      {entry && <EntrySheet match={match} entry={entry} onClose={() => setEntry(null)} />}
+      {sheet}
     </>
   );
 }
@@ -59,11 +64,13 @@ function Controls({ match, record }) {
 export function ScoringDesk({ match }) {
   const { t } = useTranslation('games');
   const record = useRecorder(match.game.id);
+  const winner = match.benches[match.summary.shootout?.winner];
   return (
     <ScoringFrame match={match} actions={<DeskMenu match={match} record={record} />}>
       {!match.summary.shootout && <ClockCard match={match} record={record} />}
       <FigureTable label={t('match.byPeriod')} table={periodTable(match)} strongColumn={-1} />
       <Controls match={match} record={record} />
+      {winner && <Notice tone="good" text={t('shootout.won', { team: winner.team.name })} />}
       <NextStep summary={match.summary} record={record} />
     </ScoringFrame>
   );

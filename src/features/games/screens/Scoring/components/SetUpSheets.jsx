@@ -5,7 +5,7 @@ import { RulesEditor } from '@features/games/components/rules/GameRulesField.jsx
 import { Button, Notice, Sheet } from '@shared/components';
 import { DressedGrid } from './DressedGrid.jsx';
 
-function SavingSheet({ problem, onSave, children, ...sheet }) {
+function SavingSheet({ problem, onSave, ...sheet }) {
   const { t } = useTranslation();
 
   function save() {
@@ -13,12 +13,12 @@ function SavingSheet({ problem, onSave, children, ...sheet }) {
     onSave();
   }
 
-  return (
-    <Sheet {...sheet}>
-      {children}
-      {problem ? <Notice tone="danger" text={problem} /> : <Button label={t('action.save')} onPress={save} />}
-    </Sheet>
+  const footer = problem ? (
+    <Notice tone="danger" text={problem} />
+  ) : (
+    <Button label={t('action.save')} onPress={save} />
   );
+  return <Sheet footer={footer} {...sheet} />;
 }
 
 export function RulesSheet({ rules: current, onSave, onClose }) {

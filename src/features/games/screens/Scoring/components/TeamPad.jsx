@@ -10,12 +10,12 @@ const Words = ({ children, ...props }) => (
   </Text>
 );
 
-const GoalKey = memo(function GoalKey({ bench: { side, team }, action, onTap }) {
+const GoalKey = memo(function GoalKey({ bench: { side, team }, onTap }) {
   const { t } = useTranslation('games');
   return (
     <Touchable
       aria-label={t('entry.line', { what: t('kind.goal'), who: team.name })}
-      onPress={() => onTap(action, side)}
+      onPress={() => onTap('goal', side)}
       style={styles.large}
     >
       <TeamGradient color={team.colorPrimary} style={[styles.key, styles.fill]}>
@@ -52,7 +52,7 @@ export function TeamPad({ shots, ...key }) {
   const { t } = useTranslation('games');
   return (
     <View style={styles.pad}>
-      <GoalKey action="goal" {...key} />
+      <GoalKey {...key} />
       <PlainKey action="shot" label={t('kind.shot')} count={shots} {...key} />
       <PlainKey action="penalty" label={t('kind.penalty')} icon="whistle-outline" {...key} />
       <PlainKey action="goalieChange" label={t('kind.goalieChange')} icon="swap-horizontal" {...key} />
@@ -81,8 +81,8 @@ export function ShootoutPad({ shootout, ...key }) {
           />
         ))}
       </View>
-      {!shootout.winner && <GoalKey action="attemptScored" {...key} />}
-      {!shootout.winner && <PlainKey action="attemptMissed" label={t('shootout.miss')} {...key} />}
+      {!shootout.winner && <GoalKey {...key} />}
+      {!shootout.winner && <PlainKey action="miss" label={t('shootout.miss')} {...key} />}
     </View>
   );
 }

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minHeight: size.target,
     justifyContent: 'center',
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     borderRadius: radius.pill,
   },
 });

@@ -4,7 +4,5 @@ export { Leaderboards } from './components/Leaderboards.jsx';
 export { PersonStats } from './components/PersonStats.jsx';
 export { PlayerStats } from './components/PlayerStats.jsx';
 export { StatsTab } from './components/StatsTab.jsx';
-export { useSeasonName } from './hooks/useSeasonName.js';
-export { useSeasonTotals, useTeamTotals } from './services/statQueries.js';
 
 export const statsFeature = { name: 'stats', strings, routes: [] };

@@ -29,9 +29,8 @@ export const deviceCalendar = {
   /** Resolves to false if the user has deleted the entry. */
   async update(entryId, entry) {
     const stored = await findEntry(entryId);
-    // iOS drops the alarms that the user set unless they are sent again; Android would add them twice.
-    const kept = Platform.OS === 'ios' && stored?.alarms && { alarms: stored.alarms };
-    if (stored) await Calendar.updateEventAsync(entryId, { ...entry, ...kept });
+    // An update drops the alarms that the user set, unless they are sent again.
+    if (stored) await Calendar.updateEventAsync(entryId, { ...entry, alarms: stored.alarms ?? [] });
     return Boolean(stored);
   },
 };

@@ -60,14 +60,15 @@ test('Android uses the primary calendar among those it can write to, and says wh
   await expect(deviceCalendar.add(ENTRY)).rejects.toThrow('events:refusal.noPhoneCalendar');
 });
 
-test.each([
-  ['ios', { alarms: [{ relativeOffset: -60 }] }],
-  ['android', {}],
-])("an update on %s changes the same entry and keeps the user's alarm once", async (system, resent) => {
-  onPhone(system, { getEventByIdAsync: async (id) => ({ id, alarms: [{ relativeOffset: -60 }] }) });
-  expect(await deviceCalendar.update('entry', ENTRY)).toBe(true);
-  expect(saved()).toEqual([{ ...ENTRY, ...resent, id: 'entry' }]);
-});
+test.each(['ios', 'android'])(
+  "an update on %s changes the same entry and keeps the user's alarm",
+  async (system) => {
+    const alarms = [{ relativeOffset: -60 }];
+    onPhone(system, { getEventByIdAsync: async (id) => ({ id, alarms }) });
+    expect(await deviceCalendar.update('entry', ENTRY)).toBe(true);
+    expect(saved()).toEqual([{ ...ENTRY, alarms, id: 'entry' }]);
+  },
+);
 
 test.each([
   ['ios', 'ERR_EVENT_NOT_FOUND'],

@@ -1,6 +1,6 @@
 import { instantAt, inZone, Refusal } from '../common/index.js';
 
-export const OCCURRENCE_LIMIT = 52;
+const OCCURRENCE_LIMIT = 52;
 
 /** The days from `from` to `until` that fall on `weekdays` (Monday is 1). Refuses more than the limit. */
 export function weeklyDays({ from, weekdays, until }) {

@@ -15,7 +15,7 @@ export const iceAt = ({ day, time, rink }, timeZone) => ({
   start: instantAt(day, time, timeZone),
 });
 
-export const startsApart = (earlier, later) => (Date.parse(later.start) - Date.parse(earlier.start)) / 60_000;
+const startsApart = (earlier, later) => (Date.parse(later.start) - Date.parse(earlier.start)) / 60_000;
 
 const isSameRink = (a, b) => foldText(a.rink) === foldText(b.rink);
 

@@ -29,7 +29,7 @@ export const useLeague = (leagueId) => useLiveQuery(documentQuery('leagues', lea
 export const useMyLeagues = () =>
   useLiveQueries(useSession().access.leagueIds.map((leagueId) => documentQuery('leagues', leagueId)));
 
-export const useSeason = (seasonId) => useLiveQuery(documentQuery('seasons', seasonId));
+const useSeason = (seasonId) => useLiveQuery(documentQuery('seasons', seasonId));
 
 /** `[season, standings]` */
 export const useSeasonStandings = (seasonId) =>

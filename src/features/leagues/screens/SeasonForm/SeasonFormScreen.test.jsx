@@ -1,0 +1,52 @@
+import { suggestSeason } from '@rinkday/domain';
+import { screen, userEvent } from '@testing-library/react-native';
+import { range } from 'es-toolkit/math';
+import { renderScreen } from '../../../../../test/app/renderScreen.jsx';
+import { leagueKeys } from '../../services/leagueKeys.js';
+import { NextSeasonScreen } from './SeasonFormScreen.jsx';
+
+const teams = Object.fromEntries(
+  range(12).map((index) => [`t${index}`, { name: `Team ${index}`, status: 'joined' }]),
+);
+const league = { id: 'night', timeZone: 'UTC', teams };
+const slots = [{ weekday: 2, time: '21:00', rink: 'Larch Arena' }];
+const DOCUMENTS = {
+  leagues: league,
+  seasons: { ...suggestSeason(league, '2026-09-01'), id: 'winter', leagueId: 'night', slots },
+  standings: { id: 'winter', stages: [] },
+};
+
+const open = () =>
+  renderScreen(NextSeasonScreen, {
+    params: { leagueId: 'night', seasonId: 'winter' },
+    data: Object.entries(DOCUMENTS).map(([name, document]) => [
+      leagueKeys.document(name, document.id),
+      document,
+    ]),
+    access: { organizerOf: ['night'] },
+    services: { callServer: jest.fn(() => new Promise(() => {})) },
+  });
+const submit = () => userEvent.press(screen.getByRole('button', { name: 'Create season' }));
+const startWith = (name) => userEvent.press(screen.getAllByRole('radio', { name })[0]);
+
+test('stages in a wrong order are named, and once mended are sent with the ice of the last season', async () => {
+  const { callServer } = await open();
+  await startWith('Playoffs');
+  await submit();
+  expect(await screen.findByText('Playoffs must be the last stage.')).toBeOnTheScreen();
+
+  await startWith('Groups');
+  expect(screen.queryByText('Playoffs must be the last stage.')).toBeNull();
+  await submit();
+  expect(callServer.mock.calls).toMatchObject([
+    ['leagues.saveSeason', { slots, stages: [{ type: 'groups' }, { type: 'playoffs' }] }],
+  ]);
+});
+
+test('too many games are refused before anything is sent', async () => {
+  const { callServer } = await open();
+  await userEvent.paste(screen.getByLabelText('Rounds'), '16');
+  await submit();
+  expect(await screen.findByText(/^That makes 1065 games, and a season can have 1000/)).toBeOnTheScreen();
+  expect(callServer).not.toHaveBeenCalled();
+});

@@ -72,7 +72,7 @@ export function draftStage(season, stageIndex, seeds, limits) {
 
   const [{ stage, games, placed }] = plans;
   const ice = stage.type === 'playoffs' ? placed : shareLateIce(games, placed, season);
-  const fixtures = games.map(({ contenderIds, ...game }, index) => ({
+  const fixtures = games.map(({ contenderIds, busy, ...game }, index) => ({
     ...game,
     ...ice[index],
     id: `${stageIndex}-${index}`,

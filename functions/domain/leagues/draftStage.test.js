@@ -80,7 +80,10 @@ test("another season's ice, and the days on which it uses a team, are left alone
     homeTeamId,
   });
   const bookedElsewhere = [booking('2027-11-02', 't0'), booking('2027-11-09', 'other')];
-  expect(draft(2, {}, { bookedElsewhere })).toMatchObject([{ day: '2027-11-09', time: '21:00' }]);
+  const [fixture] = draft(2, {}, { bookedElsewhere });
+  expect(fixture).toMatchObject({ day: '2027-11-09', time: '21:00' });
+  // A season's fixtures share one document, so none may carry the other season's.
+  expect(JSON.stringify(fixture)).not.toContain('LARCH');
 });
 
 describe('editing', () => {

@@ -1,4 +1,31 @@
+import { withEntitlementsPlist, withGradleProperties } from 'expo/config-plugins.js';
+
 const ground = '#0E1116';
+
+// Expo's template and modules declare these. The system's pickers need no access to storage,
+// a city needs no exact position, and no alert is scheduled for later.
+const UNUSED_PERMISSIONS = [
+  'ACCESS_FINE_LOCATION',
+  'READ_EXTERNAL_STORAGE',
+  'RECEIVE_BOOT_COMPLETED',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+/** AsyncStorage holds 6 MB on Android by default. Saved screens could fill that, and scoring could not be stored. */
+const withRoomToStore = (config) =>
+  withGradleProperties(config, (gradle) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    const others = gradle.modResults.filter((line) => line.key !== key);
+    return { ...gradle, modResults: [...others, { type: 'property', key, value: '200' }] };
+  });
+
+/** expo-notifications asks Apple for remote push, and Rinkday's alerts are local. */
+const withoutRemotePush = (config) =>
+  withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
 
 export default {
   name: 'Rinkday',
@@ -8,15 +35,25 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'app.rinkday' },
+  ios: {
+    bundleIdentifier: 'app.rinkday',
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSLocationDefaultAccuracyReduced: true,
+    },
+  },
   android: {
     package: 'app.rinkday',
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: ground },
     // The cache holds rosters and messages, which must not travel in a device backup.
     allowBackup: false,
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   platforms: ['ios', 'android'],
   plugins: [
+    // The first in this list has the last word.
+    withoutRemotePush,
+    withRoomToStore,
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: ground }],
     [
       'expo-calendar',
@@ -42,7 +79,8 @@ export default {
         motionUsagePermission: false,
       },
     ],
-    'expo-localization',
-    'expo-notifications',
+    // The texts are English, so a phone set to Arabic or Hebrew must not mirror the screens.
+    ['expo-localization', { supportsRTL: false }],
+    ['expo-notifications', { icon: './assets/notification.png' }],
   ],
 };

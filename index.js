@@ -8,6 +8,7 @@ import { createDeviceAlerts } from '@shared/adapters/deviceAlerts.js';
 import { connectFirebase, createFirebaseServices } from '@shared/adapters/firebaseServices.js';
 import { createFirestoreMediaStore } from '@shared/adapters/firestoreMediaStore.js';
 import { logCrashReporter } from '@shared/adapters/logCrashReporter.js';
+import { functionsUrlOf, REGION } from './functions/region.js';
 
 // Expo fills a variable in only where its name is written out.
 const [apiKey, projectId, appId] = requireSettings({
@@ -16,7 +17,11 @@ const [apiKey, projectId, appId] = requireSettings({
   EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
 });
 
-const firebase = connectFirebase({ apiKey, projectId, appId }, getReactNativePersistence(AsyncStorage));
+const firebase = connectFirebase(
+  { apiKey, projectId, appId },
+  getReactNativePersistence(AsyncStorage),
+  REGION,
+);
 
 const services = {
   ...deviceServices,
@@ -24,7 +29,7 @@ const services = {
   push: createDeviceAlerts(),
   media: createFirestoreMediaStore({ ...deviceServices, db: firebase.db }),
   crashReporter: logCrashReporter,
-  functionsUrl: `https://us-central1-${projectId}.cloudfunctions.net`,
+  functionsUrl: functionsUrlOf(projectId),
   serverSendsSms: false,
 };
 

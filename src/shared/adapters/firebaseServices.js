@@ -42,9 +42,13 @@ const signInAgain = (user, password) =>
     throwAsRefusal,
   );
 
-export function connectFirebase(options, persistence) {
+export function connectFirebase(options, persistence, region) {
   const app = initializeApp(options);
-  return { auth: initializeAuth(app, { persistence }), db: getFirestore(app), functions: getFunctions(app) };
+  return {
+    auth: initializeAuth(app, { persistence }),
+    db: getFirestore(app),
+    functions: getFunctions(app, region),
+  };
 }
 
 export const createFirebaseServices = ({ auth, db, functions }) => ({

@@ -1,0 +1,3 @@
+import { openApp } from './openApp.js';
+
+export const links = { endpoints: { open: openApp } };

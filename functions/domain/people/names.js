@@ -7,6 +7,8 @@ export function initialsOf(name) {
   return ends.map(([letter]) => `${letter.toUpperCase()}.`).join(' ');
 }
 
+export const firstNameOf = (user) => user.displayName.split(' ')[0];
+
 /** What a person's own team sees. */
 export const nameForTeam = (user) => (user.hideName ? initialsOf(user.displayName) : user.displayName);
 

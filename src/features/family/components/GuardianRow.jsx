@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { mayRemoveGuardian } from '@rinkday/domain';
+import { firstNameOf, mayRemoveGuardian } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Button, ListRow } from '@shared/components';
 import { askToConfirm } from '@shared/feedback';
 import { useGoBack } from '@shared/hooks';
 import { useProfile, useSession } from '@shared/session';
 import { useRemoveGuardian } from '../services/familyMutations.js';
-import { firstNameOf } from '../utils/firstNameOf.js';
 
 export function GuardianRow({ child, guardianId }) {
   const { t } = useTranslation('family');

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { firstNameOf } from '@rinkday/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Avatar, Icon, ListRow, RowGroup, Sheet, Text, Touchable } from '@shared/components';
 import { useFamily, useSession } from '@shared/session';
 import { radius, size, space } from '@shared/theme';
-import { firstNameOf } from '../utils/firstNameOf.js';
 
 // A long name must leave room for the tab's title.
 const WIDEST_SHARE = 0.28;

@@ -2,6 +2,7 @@ import {
   ACCOUNT_AGE,
   ADULT_AGE,
   dependsOnlyOn,
+  firstNameOf,
   GUARDIAN_LIMIT,
   hasAccount,
   mayBeHandedOver,
@@ -25,7 +26,6 @@ import { HideNameSwitch } from '../../components/HideNameSwitch.jsx';
 import { PersonHero } from '../../components/PersonHero.jsx';
 import { useDeleteChild } from '../../services/familyMutations.js';
 import { useFamilyMember } from '../../services/familyQueries.js';
-import { firstNameOf } from '../../utils/firstNameOf.js';
 import { GuardianInviteRow } from './components/GuardianInviteRow.jsx';
 
 function ChildDetails({ child, navigation }) {

@@ -1,11 +1,10 @@
-import { ADULT_AGE, handOverSchema } from '@rinkday/domain';
+import { ADULT_AGE, firstNameOf, handOverSchema } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { CodeSteps } from '@features/auth';
 import { QueryScreen } from '@shared/components';
 import { showToast } from '@shared/feedback';
 import { useHandOver } from '../../services/familyMutations.js';
 import { useFamilyMember } from '../../services/familyQueries.js';
-import { firstNameOf } from '../../utils/firstNameOf.js';
 
 export function HandOverScreen({ route: { params }, navigation }) {
   const { t } = useTranslation('family');

@@ -1,4 +1,4 @@
-import { childSchema } from '@rinkday/domain';
+import { childSchema, firstNameOf } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { PersonFields } from '@features/auth';
 import { Notice } from '@shared/components';
@@ -7,7 +7,6 @@ import { FormScreen, useSchemaForm } from '@shared/forms';
 import { useGoBack, useNewId } from '@shared/hooks';
 import { useFamily, useSession } from '@shared/session';
 import { useAddChild } from '../../services/familyMutations.js';
-import { firstNameOf } from '../../utils/firstNameOf.js';
 
 export function NewChildScreen() {
   const { t } = useTranslation('family');

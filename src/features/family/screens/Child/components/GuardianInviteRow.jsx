@@ -1,8 +1,7 @@
-import { formatCode, guardianInviteIsOpen } from '@rinkday/domain';
+import { firstNameOf, formatCode, guardianInviteIsOpen } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { useInviteGuardian, useRevokeGuardianInvite } from '@features/family/services/familyMutations.js';
 import { useGuardianInvite } from '@features/family/services/familyQueries.js';
-import { firstNameOf } from '@features/family/utils/firstNameOf.js';
 import { ListRow, OptionsMenu } from '@shared/components';
 import { copyText, showError } from '@shared/feedback';
 import { useNow } from '@shared/hooks';

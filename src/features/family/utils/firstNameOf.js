@@ -1,1 +1,0 @@
-export const firstNameOf = (person) => person.displayName.split(' ')[0];

@@ -128,3 +128,75 @@ test('a closed team link stops working, and reopens with a new code', async () =
   expect(await outcomeOf(redeem(invitee, code))).toBe('teams:refusal.invite.revoked');
   expect((await open()).code).not.toBe(code);
 });
+
+test('a retry with a corrected address replaces the invite that went to the wrong one', async () => {
+  const fields = { inviteId: randomUUID(), channel: 'email' };
+  const mistyped = await inviteTo(team, { ...fields, target: 'kia@example.test' });
+  const { code } = await inviteTo(team, { ...fields, target: invitee.email, role: 'coach' });
+
+  expect(await server.mailTo(invitee.email)).toMatchObject([{ text: expect.stringContaining(code) }]);
+  expect(await outcomeOf(redeem(invitee, mistyped.code))).toBe('teams:refusal.invite.unknown');
+  await redeem(invitee, code);
+  expect(await rolesOf(invitee)).toEqual(['coach']);
+});
+
+test('an invite shows the role of the spot that it claims, and later leads its user to the team', async () => {
+  const { spotId } = await addSpot(team, { typedName: 'Tall Kai', roles: ['coach'] });
+  const { code } = await inviteTo(team, { spotId });
+  const preview = (person) => person.call('teams.previewInvite', { code });
+  expect(await preview(invitee)).toMatchObject({ role: 'coach' });
+
+  await redeem(invitee, code);
+  expect(await preview(invitee)).toMatchObject({ hasJoined: true, team: { id: team.id } });
+  expect(await outcomeOf(preview(team.admin))).toBe('teams:refusal.invite.used');
+});
+
+test('only whoever asked to join takes the request back', async () => {
+  const teamId = team.id;
+  await redeem(invitee, (await team.admin.call('teams.openTeamLink', { teamId })).code);
+  await team.admin.call('teams.withdrawJoinRequest', { teamId });
+  expect(await server.readAll('joinRequests', 'teamId', teamId)).toHaveLength(1);
+  await invitee.call('teams.withdrawJoinRequest', { teamId });
+  expect(await server.readAll('joinRequests', 'teamId', teamId)).toEqual([]);
+});
+
+describe('an invite that is left over', () => {
+  const WITHDRAWN = { state: 'revoked', target: null };
+  const stored = ({ id }) => server.read(`invites/${id}`);
+  const onSpot = (caller, action, { spotId }, fields) =>
+    caller.call(`teams.${action}`, { teamId: team.id, spotId, ...fields });
+
+  test.each([
+    ['claimed', (spot) => joinTeam(team, invitee, spot)],
+    ['removed', (spot) => onSpot(team.admin, 'removeSpot', spot)],
+  ])('goes, with its address, when its spot is %s', async (_title, settle) => {
+    const spot = await addSpot(team, { typedName: 'Tall Kai' });
+    const invite = await inviteTo(team, { ...spot, channel: 'email', target: invitee.email });
+    await settle(spot);
+    expect(await stored(invite)).toMatchObject(WITHDRAWN);
+  });
+
+  test.each([
+    ['removeSpot', {}],
+    ['unlinkSpot', { typedName: 'Other Kai' }],
+    ['updateSpot', { position: 'F', roles: [] }],
+  ])('goes when its issuer is put out of office by %s', async (action, fields) => {
+    const ousted = await joinTeam(team, invitee, { role: 'admin' });
+    const [theirs, other] = [await inviteTo({ ...team, admin: ousted }), await inviteTo(team)];
+    await onSpot(team.admin, action, ousted, fields);
+    expect(await stored(theirs)).toMatchObject(WITHDRAWN);
+    expect((await stored(other)).state).toBe('pending');
+  });
+
+  test('outlasts an admin who leaves, but does not bring them back', async () => {
+    const first = await inviteTo(team, { role: 'admin' });
+    const spot = await redeem(invitee, first.code);
+    const { code } = await inviteTo({ ...team, admin: invitee });
+    server.clock.advance({ minutes: 1 });
+    await onSpot(invitee, 'leave', spot);
+
+    expect(await outcomeOf(redeem(invitee, first.code))).toBe('teams:refusal.invite.used');
+    expect(await outcomeOf(redeem(invitee, code))).toBe('teams:refusal.invite.outdated');
+    expect(await outcomeOf(redeem(await server.signUp(), code))).toBe('accepted');
+  });
+});

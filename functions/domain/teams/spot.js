@@ -39,6 +39,7 @@ export const newSpot = (fields) => ({
   roles: [],
   plays: true,
   status: 'active',
+  removedAt: null,
   ...fields,
 });
 

@@ -8,6 +8,7 @@ import {
   Refusal,
   shiftInstant,
 } from '@rinkday/domain';
+import { isEqual, pick } from 'es-toolkit';
 import { z } from 'zod';
 import {
   limitRate,
@@ -20,6 +21,7 @@ import {
 } from '../core/index.js';
 import { queueMail } from '../notifications/index.js';
 import { t } from './texts.js';
+import { WITHDRAWN } from './withdrawInvites.js';
 
 const MAILS_PER_DAY = { limit: 300, minutes: 24 * 60 };
 
@@ -53,20 +55,26 @@ async function mailInvite(context, invite, sendId) {
   });
 }
 
-/** Creates the invite and mails it. The caller has checked the permission. */
+/**
+ * Creates the invite and mails it. The caller has checked the permission. A retry with a corrected address or
+ * role gets a new code, so that the one sent before stops working.
+ */
 export async function issueInvite(context, { inviteId, ...fields }) {
   const { db, now, uid } = context;
   const { after: invite } = await reviseDoc(db.doc(`invites/${inviteId}`), async (existing) => {
-    if (existing) return requireThat(existing.teamId === fields.teamId);
+    if (existing) {
+      requireThat(existing.teamId === fields.teamId);
+      if (existing.state !== 'pending' || isEqual(pick(existing, Object.keys(fields)), fields)) return null;
+    }
     if (fields.spotId) {
       const spot = await requireDoc(db.doc(`memberships/${fields.spotId}`));
       requireThat(spot.teamId === fields.teamId);
       if (spot.userId || !isActive(spot)) throw new Refusal('teams:refusal.spotTaken');
     }
     await limitRate(context, ['invite', uid], MAILS_PER_DAY);
-    return newInvite(context, { ...fields, expiresAt: expiryFrom(now) });
+    return newInvite(context, { ...fields, issuedBy: uid, expiresAt: expiryFrom(now) });
   });
-  if (invite.state === 'pending') await mailInvite(context, invite, inviteId);
+  if (invite.state === 'pending') await mailInvite(context, invite, invite.code);
   return invite;
 }
 
@@ -103,7 +111,7 @@ export const inviteActions = {
   revokeInvite: {
     schema: z.object({ inviteId: idField }),
     async run(context, { inviteId }) {
-      await reviseInvite(context, inviteId, { state: 'revoked', target: null });
+      await reviseInvite(context, inviteId, WITHDRAWN);
     },
   },
 

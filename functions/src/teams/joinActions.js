@@ -1,17 +1,18 @@
-import {
-  idField,
-  inviteCodeSchema,
-  inviteHasExpired,
-  isActive,
-  redeemInviteSchema,
-  Refusal,
-  spotIsGranted,
-} from '@rinkday/domain';
+import { idField, inviteCodeSchema, inviteHasExpired, redeemInviteSchema, Refusal } from '@rinkday/domain';
 import { z } from 'zod';
-import { hashedId, limitRate, readDoc, readQuery, requireActsFor, requirePermission } from '../core/index.js';
-import { changePeople, readRoster } from '../people/index.js';
+import {
+  deleteAll,
+  hashedId,
+  limitRate,
+  readDoc,
+  readQuery,
+  requireActsFor,
+  requirePermission,
+} from '../core/index.js';
+import { changePeople, readGrantedIds } from '../people/index.js';
 import { notifyOfTeam } from './notifyOfTeam.js';
 import { findFormerSpot, seatPerson } from './seatPerson.js';
+import { withdrawInvitesTo } from './withdrawInvites.js';
 
 const CODE_TRIES = { limit: 30, minutes: 10 };
 
@@ -32,15 +33,13 @@ function requireUsable({ now }, invite, team) {
   if (team.archived) throw refuseCode('archived');
 }
 
-async function tellAdmins(context, team, news) {
-  const roster = await readRoster(context, team.id);
-  const admins = roster.filter((spot) => isActive(spot) && spotIsGranted(spot, 'manageTeam'));
-  await notifyOfTeam(context, team, { ...news, userIds: admins.map((spot) => spot.userId) });
-}
+/** Whether the account, or a child of it, still holds the spot that the invite was used for. */
+const hasJoinedBy = (access, invite) => invite.state === 'used' && access.spotIds.includes(invite.spotId);
 
 async function redeem(context, draft, invite, { forUserId: userId, plays }) {
   const { teamId } = invite;
-  if (invite.usedBy === userId) return { outcome: 'joined', spotId: invite.spotId };
+  if (invite.usedBy === userId && hasJoinedBy(await draft.get('access', context.uid), invite))
+    return { outcome: 'joined', spotId: invite.spotId };
   requireUsable(context, invite, await draft.get('teams', teamId));
 
   const requestId = hashedId(teamId, userId);
@@ -63,9 +62,11 @@ async function redeem(context, draft, invite, { forUserId: userId, plays }) {
     plays,
     spotId: invite.spotId,
     role: invite.role,
+    invitedAt: invite.createdAt,
   });
   // The address goes: from here on, the member's own privacy settings decide who sees it.
   draft.set('invites', { ...invite, state: 'used', usedBy: userId, spotId, target: null });
+  if (invite.spotId) await withdrawInvitesTo(draft, { id: spotId, teamId });
   draft.delete('joinRequests', requestId);
   return { outcome: 'joined', spotId };
 }
@@ -77,12 +78,14 @@ export const joinActions = {
       const { db } = context;
       const invite = await findInvite(context, code);
       const team = await readDoc(db.doc(`teams/${invite.teamId}`));
+      if (hasJoinedBy(context.access, invite)) return { team, hasJoined: true };
       requireUsable(context, invite, team);
-      const roster = invite.spotId && (await readDoc(db.doc(`publicRosters/${team.id}`)));
+      const spot = invite.spotId && (await readDoc(db.doc(`memberships/${invite.spotId}`)));
+      const roster = spot && (await readDoc(db.doc(`publicRosters/${team.id}`)));
       return {
         team,
-        role: invite.role,
-        spot: roster ? roster.spots[invite.spotId] : null,
+        role: invite.role ?? spot?.roles[0] ?? null,
+        spot: spot && roster.spots[spot.id],
         needsApproval: invite.channel === 'link',
       };
     },
@@ -97,9 +100,18 @@ export const joinActions = {
         ...(await redeem(context, draft, await draft.get('invites', id), choice)),
         team: await draft.get('teams', teamId),
       }));
-      await tellAdmins(context, team, { kind: outcome });
+      await notifyOfTeam(context, team, {
+        kind: outcome,
+        userIds: await readGrantedIds(context, teamId, 'manageTeam'),
+      });
       return { teamId, outcome, spotId };
     },
+  },
+
+  withdrawJoinRequest: {
+    schema: z.object({ teamId: idField }),
+    run: ({ db, uid }, { teamId }) =>
+      deleteAll(db.collection('joinRequests').where('askedBy', '==', uid).where('teamId', '==', teamId)),
   },
 
   answerJoinRequest: {

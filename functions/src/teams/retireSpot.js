@@ -1,5 +1,6 @@
 import { isActive } from '@rinkday/domain';
 import { refuseLastAdmin, whoRemains } from './rosterChecks.js';
+import { withdrawInvitesFrom, withdrawInvitesTo } from './withdrawInvites.js';
 
 /**
  * Takes a spot off the roster and keeps its history. The last admin must hand over first,
@@ -11,7 +12,9 @@ export async function retireSpot(context, draft, spot) {
     if (anyone && !anAdmin) await refuseLastAdmin(draft, spot.teamId);
     if (!anyone) draft.set('teams', { ...(await draft.get('teams', spot.teamId)), archived: true });
   }
-  const retired = { ...spot, status: 'removed' };
+  await withdrawInvitesTo(draft, spot);
+  await withdrawInvitesFrom(context, draft, spot);
+  const retired = isActive(spot) ? { ...spot, status: 'removed', removedAt: context.now } : spot;
   draft.set('memberships', retired);
   return retired;
 }

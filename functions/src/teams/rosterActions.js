@@ -13,12 +13,18 @@ import { changePeople } from '../people/index.js';
 import { notifyOfTeam } from './notifyOfTeam.js';
 import { retireSpot } from './retireSpot.js';
 import { refuseLastAdmin, requireRoom, requireSpot, whoRemains } from './rosterChecks.js';
+import { withdrawInvitesFrom } from './withdrawInvites.js';
 
 const spotRefSchema = z.object({ teamId: idField, spotId: idField });
 
 async function tellHolder(context, spot, news) {
   const team = await readDoc(context.db.doc(`teams/${spot.teamId}`));
   await notifyOfTeam(context, team, { ...news, userIds: [spot.userId] });
+}
+
+async function leaveOffice(context, draft, spot) {
+  if (!(await whoRemains(context, draft, spot)).anAdmin) await refuseLastAdmin(draft, spot.teamId);
+  await withdrawInvitesFrom(context, draft, spot);
 }
 
 export const rosterActions = {
@@ -43,8 +49,7 @@ export const rosterActions = {
       const { before, after } = await changePeople(context, async (draft) => {
         const spot = await requireSpot(draft, { teamId, spotId });
         const stepsDown = spot.roles.includes('admin') && !fields.roles.includes('admin');
-        if (stepsDown && !(await whoRemains(context, draft, spot)).anAdmin)
-          await refuseLastAdmin(draft, teamId);
+        if (stepsDown) await leaveOffice(context, draft, spot);
         // Only a name that an admin typed can be retyped; a person's own is theirs.
         const edited = { ...spot, ...fields, typedName: spot.typedName && (typedName ?? spot.typedName) };
         draft.set('memberships', edited);
@@ -88,7 +93,7 @@ export const rosterActions = {
         const spot = await requireSpot(draft, input);
         if (spot.userId === context.uid) throw new Refusal('teams:refusal.unlinkSelf');
         if (!spot.userId) return;
-        if (!(await whoRemains(context, draft, spot)).anAdmin) await refuseLastAdmin(draft, spot.teamId);
+        await leaveOffice(context, draft, spot);
         draft.set('memberships', { ...spot, userId: null, typedName });
       });
     },

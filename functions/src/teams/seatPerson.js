@@ -9,9 +9,13 @@ export async function findFormerSpot(draft, teamId, userId) {
   return spot;
 }
 
-/** Gives a person their one spot on a team: the one they claim, the one they once had, or a new one. */
-export async function seatPerson(context, draft, { teamId, userId, spotId, role, plays }) {
+/**
+ * Gives a person their one spot on a team: the one they claim, the one they once had, or a new one.
+ * An invite from before they left, by its `invitedAt`, does not bring them back.
+ */
+export async function seatPerson(context, draft, { teamId, userId, spotId, role, plays, invitedAt }) {
   const former = await findFormerSpot(draft, teamId, userId);
+  if (invitedAt && former?.removedAt > invitedAt) throw new Refusal('teams:refusal.invite.outdated');
   const roles = role ? [role] : [];
 
   if (spotId) {

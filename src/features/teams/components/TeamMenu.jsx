@@ -1,5 +1,5 @@
 import { useLinkTo, useNavigation } from '@react-navigation/native';
-import { can } from '@rinkday/domain';
+import { can, firstNameOf } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { OptionsMenu } from '@shared/components';
 import { askToConfirm } from '@shared/feedback';
@@ -27,9 +27,14 @@ export function TeamMenu({ team, moreOptions = [] }) {
   }
 
   function leaveOption(person) {
-    const label = person.id === uid ? t('menu.leave') : t('menu.leaveFor', { name: person.displayName });
+    const isSelf = person.id === uid;
+    const names = { name: firstNameOf(person), team: team.name };
+    const label = t(isSelf ? 'menu.leave' : 'menu.leaveFor', names);
     async function onPress() {
-      const question = { title: t('menu.leaveTitle', { team: team.name }), text: t('menu.leaveText') };
+      const question = {
+        title: t(isSelf ? 'menu.leaveTitle' : 'menu.leaveForTitle', names),
+        text: t('menu.leaveText'),
+      };
       if (!(await askToConfirm({ ...question, confirmLabel: label, destructive: true }))) return;
       leaveTeam.attempt({ teamId, spotId: spots[person.id] }, () => linkTo('/teams'));
     }

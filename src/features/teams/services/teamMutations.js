@@ -19,3 +19,4 @@ export const useCloseTeamLink = () => useAction('teams.closeTeamLink');
 export const useCheckInvite = () => useAction('teams.previewInvite');
 export const useRedeemInvite = () => useAction('teams.redeemInvite');
 export const useAnswerJoinRequest = () => useAction('teams.answerJoinRequest');
+export const useWithdrawJoinRequest = () => useAction('teams.withdrawJoinRequest');

@@ -7,7 +7,7 @@ import { RinkLines } from './components/RinkLines.jsx';
 
 export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation('auth');
-  const isInvited = useDeviceStore(({ heldPath }) => Boolean(heldPath?.includes('invite/')));
+  const isInvited = useDeviceStore(({ heldPath }) => /(invite|guardian)\//.test(heldPath));
   const footer = (
     <>
       {isInvited && <Notice icon="email-open-outline" text={t('invited')} />}

@@ -19,11 +19,16 @@ export function InvitesScreen({ route: { params }, navigation }) {
 
   return (
     <TeamGate teamId={params.teamId} permission="manageTeam" title={t('invite.pending')}>
-      {(team) => (
+      {(team, roster) => (
         <ScreenFrame title={t('invite.pending')} glow={[team.colorPrimary]}>
           <QueryView query={invites} empty={empty}>
             {(pending) => (
-              <LongList data={pending} renderRow={(invite) => <InviteRow team={team} invite={invite} />} />
+              <LongList
+                data={pending}
+                renderRow={(invite) => (
+                  <InviteRow team={team} invite={invite} spot={roster.byId[invite.spotId]} />
+                )}
+              />
             )}
           </QueryView>
         </ScreenFrame>

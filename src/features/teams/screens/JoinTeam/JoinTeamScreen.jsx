@@ -21,6 +21,15 @@ export function JoinTeamScreen({ route: { params }, navigation }) {
       </ScreenFrame>
     );
   }
+  if (preview.data?.hasJoined) {
+    const { id: teamId, name } = preview.data.team;
+    const action = { label: t('join.openTeam'), onPress: () => navigation.replace('Team', { teamId }) };
+    return (
+      <ScreenFrame title={t('join.title')}>
+        <BlankSlate icon="check" title={t('join.joinedTitle', { team: name })} action={action} />
+      </ScreenFrame>
+    );
+  }
   return (
     <QueryScreen title={t('join.title')} query={preview}>
       {(invite) => <JoinForm code={params.code} invite={invite} />}

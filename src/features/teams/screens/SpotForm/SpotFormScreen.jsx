@@ -19,10 +19,14 @@ import { useAddSpot, useUpdateSpot } from '../../services/teamMutations.js';
 function JerseyClash({ control, roster, spotId }) {
   const { t } = useTranslation('teams');
   const jersey = jerseyField.safeParse(useWatch({ control, name: 'jersey' })).data ?? null;
-  const names = jerseyClashes(roster.active, { id: spotId, jersey })
-    .map((spot) => spot.name)
-    .join(', ');
-  return names ? <Notice tone="warning" text={t('spot.jerseyTaken', { names, jersey })} /> : null;
+  const names = jerseyClashes(roster.active, { id: spotId, jersey }).map((spot) => spot.name);
+  if (names.length === 0) return null;
+  return (
+    <Notice
+      tone="warning"
+      text={t('spot.jerseyTaken', { names: names.join(', '), count: names.length, jersey })}
+    />
+  );
 }
 
 function SpotForm({ team, roster, spot, title, onSubmit, onDone }) {

@@ -1,17 +1,18 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy, uniq } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { Crest, ListRow, QueryView, RowGroup, ScreenFrame, ScrollBody, Tag } from '@shared/components';
 import { joinFacts } from '@shared/libs/joinFacts.js';
 import { useFamily, useSession } from '@shared/session';
 import { NoTeams } from '../../components/NoTeams.jsx';
 import { useJoinRequests, useMyTeams, useTeams } from '../../services/teamQueries.js';
+import { AwaitedTeamRow } from './components/AwaitedTeamRow.jsx';
 
 export function TeamsScreen({ navigation }) {
   const { t } = useTranslation('teams');
   const { uid, access } = useSession();
   const { dependents } = useFamily();
   const { data: requests = [] } = useJoinRequests('askedBy', uid);
-  const { data: awaited = [] } = useTeams([...new Set(requests.map((request) => request.teamId))]);
+  const { data: awaited = [] } = useTeams(uniq(requests.map((request) => request.teamId)));
 
   function standingIn(team) {
     const { roles, spots } = access.teams[team.id];
@@ -38,12 +39,7 @@ export function TeamsScreen({ navigation }) {
           />
         ))}
         {awaited.map((team) => (
-          <ListRow
-            key={team.id}
-            leading={<Crest team={team} size={52} />}
-            title={team.name}
-            subtitle={t('waiting')}
-          />
+          <AwaitedTeamRow key={team.id} team={team} />
         ))}
       </RowGroup>
       <RowGroup>

@@ -11,7 +11,7 @@ import { useServices } from '@shared/libs/services.js';
 
 const CHANNEL_ICONS = { email: 'email-outline', sms: 'message-text-outline', whatsapp: 'whatsapp' };
 
-export function InviteRow({ team, invite }) {
+export function InviteRow({ team, invite, spot }) {
   const { t } = useTranslation('teams');
   const { newId } = useServices();
   const handOver = useHandOverInvite(team);
@@ -39,7 +39,7 @@ export function InviteRow({ team, invite }) {
       icon={CHANNEL_ICONS[channel]}
       title={target}
       subtitle={joinFacts(
-        t(`role.${role ?? 'player'}`),
+        spot ? t('invite.claims', { name: spot.name }) : t(`role.${role ?? 'player'}`),
         formatCode(code),
         !hasExpired && t('invite.until', { day: formatDay(expiresAt) }),
       )}

@@ -66,7 +66,7 @@ export function JoinForm({ code, invite: { team, role, spot, needsApproval } }) 
             onPress={() => navigation.navigate('NewChild')}
           />
         )}
-        {isForSelf && STAFF_ROLES.includes(role) && (
+        {isForSelf && !spot && STAFF_ROLES.includes(role) && (
           <SwitchField form={form} name="plays" label={t('join.plays')} hint={t('spot.playsHint')} />
         )}
       </ScrollBody>

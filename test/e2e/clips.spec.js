@@ -1,6 +1,7 @@
+import { addClip } from '../../dev/builders/chat.js';
 import { daysFromToday, scheduleEvent } from '../../dev/builders/events.js';
 import { play, playGame } from '../../dev/builders/games.js';
-import { addSpot, foundTeam } from '../../dev/builders/teams.js';
+import { addSpot, foundTeam, joinTeam } from '../../dev/builders/teams.js';
 import { expect, test } from './support/fixtures.js';
 import { sampleVideo } from './support/sampleFiles.js';
 
@@ -70,4 +71,25 @@ test('clips show on the match, the profile and the schedule, and play in turn', 
   await phone.tap('Play highlights');
   await expect.poll(() => phone.page.evaluate(() => globalThis.playedToEnd.size)).toBe(2);
   await expect(phone.text('Clip 2 of 2')).toBeVisible();
+});
+
+test('a reported clip is removed by an admin, and the empty reel offers to add one', async ({
+  server,
+  openPhone,
+}) => {
+  const { team, gameId } = await arrange(server);
+  const uploader = await joinTeam(team, await server.signUp());
+  await addClip(server, { game: { id: gameId, teamIds: [team.id] }, team, uploader });
+  const phone = await openPhone(team.admin, `/games/${gameId}/clips`);
+  await phone.tap('More options');
+  await phone.tap('Report');
+  await phone.tap('Inappropriate content');
+  await expect(phone.text('Reported. Thank you.')).toBeVisible();
+
+  await phone.page.goto(`/teams/${team.id}/reports`);
+  await phone.tap('Remove clip');
+  await expect(phone.text('All clear')).toBeVisible();
+  await phone.page.goto(`/games/${gameId}/clips`);
+  await phone.tap('Add a clip');
+  await expect(phone.button('Choose a video')).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { leagueAudience, teamAudience } from '@rinkday/domain';
 import { addClip } from '../../dev/builders/chat.js';
 import { addGame } from '../../dev/builders/games.js';
 import { foundTeam, joinTeam } from '../../dev/builders/teams.js';
-import { castTeam, whoSucceeds } from '../support/cast.js';
+import { castTeam, MEMBERS, whoSucceeds } from '../support/cast.js';
 import { startTestServer } from './support/testServer.js';
 
 const LEAGUE_ID = 'night-league';
@@ -53,16 +53,50 @@ test('only players of the two teams stay tagged', async () => {
   ]);
 });
 
-test("a clip is removed by its uploader or their team's admin", async () => {
-  const cast = await castTeam(server);
-  const game = await addGame(server, { home: cast.team, away: cast.otherTeam });
-  async function remove(person) {
-    const clipId = await addClip(server, { game, team: cast.team, uploader: cast.player });
-    await person.call('clips.remove', { clipId });
-    await person.call('clips.remove', { clipId });
-    expect(await readClip(clipId)).toBeNull();
-  }
-  expect(await whoSucceeds(cast, remove)).toEqual(['player', 'admin']);
+describe('moderation', () => {
+  let cast;
+  let game;
+  beforeAll(async () => {
+    cast = await castTeam(server);
+    game = await addGame(server, { home: cast.team, away: cast.otherTeam });
+  });
+  const upload = () => addClip(server, { game, team: cast.team, uploader: cast.player });
+  const report = (person, clipId) => person.call('clips.report', { clipId, reason: 'inappropriate' });
+  const reportsOf = (clipId) => server.readAll('messageReports', 'clipId', clipId);
+
+  test("whoever sees a clip can report it to the admins of its uploader's team", async () => {
+    const clipId = await upload();
+    expect(await whoSucceeds(cast, (person) => report(person, clipId))).toEqual(MEMBERS);
+    expect(await reportsOf(clipId)).toMatchObject([
+      { teamId: cast.team.id, reasons: ['inappropriate'], message: { authorId: cast.player.id } },
+    ]);
+    expect(await server.notificationsOf(cast.admin)).toContainEqual(
+      expect.objectContaining({ kind: 'clipReported' }),
+    );
+
+    expect(await whoSucceeds(cast, (person) => person.call('clips.dismissReport', { clipId }))).toEqual([
+      'admin',
+    ]);
+    expect(await reportsOf(clipId)).toEqual([]);
+    expect(await readClip(clipId)).not.toBeNull();
+  });
+
+  test('a report ends with its clip', async () => {
+    const clipId = await upload();
+    await report(cast.coach, clipId);
+    await cast.admin.call('clips.remove', { clipId });
+    expect(await reportsOf(clipId)).toEqual([]);
+  });
+
+  test("a clip is removed by its uploader or their team's admin", async () => {
+    async function remove(person) {
+      const clipId = await upload();
+      await person.call('clips.remove', { clipId });
+      await person.call('clips.remove', { clipId });
+      expect(await readClip(clipId)).toBeNull();
+    }
+    expect(await whoSucceeds(cast, remove)).toEqual(['player', 'admin']);
+  });
 });
 
 test("a person's clips are in their export, and go with their account, as do their tags", async () => {

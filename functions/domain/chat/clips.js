@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idField, problem, Refusal } from '../common/index.js';
-import { can, isMember } from '../teams/index.js';
+import { isGranted, isMember } from '../teams/index.js';
 
 export const CLIP_LIMITS = { seconds: 60, megabytes: 200, players: 10 };
 
@@ -52,4 +52,4 @@ export const clipTeamIds = (access, game) =>
   game.teamIds.filter((teamId) => isMember(access, teamId) && !access.teams[teamId].archived);
 
 export const mayRemoveClip = (uid, access, clip) =>
-  clip.uploaderId === uid || can(access, clip.teamId, 'manageTeam');
+  clip.uploaderId === uid || isGranted(access, clip.teamId, 'manageTeam');

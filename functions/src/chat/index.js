@@ -5,6 +5,8 @@ import { moderationActions } from './moderationActions.js';
 import { eraseChatOf, exportChatOf } from './personalData.js';
 import { reviewThreadsOf } from './threads.js';
 
+export { fileReport, moderates, reportReasonField, reportRef } from './reports.js';
+
 export const chat = {
   actions: { ...directActions, ...blockActions, ...moderationActions },
   triggers: {

@@ -1,9 +1,7 @@
-import { idField, mayRemoveClip } from '@rinkday/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import { z } from 'zod';
-import { deleteAll, readDoc, readQuery, requireThat, writeAll } from '../core/index.js';
-import { eraseUpload } from '../media/index.js';
+import { deleteAll, readQuery, writeAll } from '../core/index.js';
 import { keepToTeam, publishClip } from './audience.js';
+import { clipActions } from './clipActions.js';
 
 const uploadedBy = (db, user) => db.collection('clips').where('uploaderId', '==', user.id);
 
@@ -17,19 +15,7 @@ async function untag(db, spotId) {
 }
 
 export const clips = {
-  actions: {
-    remove: {
-      schema: z.object({ clipId: idField }),
-      async run(context, { clipId }) {
-        const ref = context.db.doc(`clips/${clipId}`);
-        const clip = await readDoc(ref);
-        if (!clip) return;
-        requireThat(mayRemoveClip(context.uid, context.access, clip));
-        await eraseUpload(context, clip.storageKey, clip.uploaderId);
-        await ref.delete();
-      },
-    },
-  },
+  actions: clipActions,
   triggers: {
     publishClip: {
       onCreated: 'clips/{clipId}',

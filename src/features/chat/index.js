@@ -10,6 +10,7 @@ export { ChatTab } from './components/ChatTab.jsx';
 export { MessageButton, MessageIconButton } from './components/MessageButton.jsx';
 export { UnreadTile } from './components/UnreadTile.jsx';
 export { useHasUnsentMessages } from './hooks/useOutbox.js';
+export { useReportOption } from './hooks/useReportOption.js';
 export { useUnreadCount } from './hooks/useThreadList.js';
 export { MessagesScreen } from './screens/Messages/MessagesScreen.jsx';
 

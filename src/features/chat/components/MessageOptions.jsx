@@ -1,14 +1,15 @@
-import { isGranted, readThreadId, REPORT_REASONS } from '@rinkday/domain';
+import { isGranted, readThreadId } from '@rinkday/domain';
 import { noop } from 'es-toolkit/function';
 import { useTranslation } from 'react-i18next';
 import { OptionsSheet } from '@shared/components';
-import { askToChoose, askToConfirm, copyText, showToast } from '@shared/feedback';
+import { askToConfirm, copyText } from '@shared/feedback';
 import { useServices } from '@shared/libs/services.js';
 import { useSession } from '@shared/session';
 import { useBlockOption } from '../hooks/useBlockOption.js';
+import { useReportOption } from '../hooks/useReportOption.js';
 import { usePersonName } from '../hooks/useTeammates.js';
 import { useWriteTo } from '../hooks/useWriteTo.js';
-import { useRemoveMessage, useReportMessage } from '../services/chatMutations.js';
+import { useRemoval } from '../services/chatMutations.js';
 
 /** What the user can do with the message that they held. */
 export function MessageOptions({ threadId, message, teammates, onClose }) {
@@ -19,11 +20,11 @@ export function MessageOptions({ threadId, message, teammates, onClose }) {
   const name = usePersonName(authorId, teammates);
   const blockOption = useBlockOption(authorId, name);
   const writeTo = useWriteTo(authorId, name);
-  const removal = useRemoveMessage();
-  const reporting = useReportMessage();
-
   const { teamId } = readThreadId(threadId);
   const place = { threadId, messageId: message.id };
+  const removal = useRemoval(place);
+  const reportOption = useReportOption(place, teamId);
+
   const isOwn = authorId === uid;
   const isStored = !status || status === 'sent';
   const mayRemove = isStored && (isOwn || (teamId && isGranted(access, teamId, 'manageTeam')));
@@ -34,19 +35,10 @@ export function MessageOptions({ threadId, message, teammates, onClose }) {
     removal.attempt(place, () => isOwn && attachment && media.remove(attachment.storageKey).catch(noop));
   }
 
-  async function report() {
-    const reason = await askToChoose({
-      title: t('report.question'),
-      text: t(teamId ? 'report.toAdmins' : 'report.toOperator'),
-      choices: REPORT_REASONS.map((value) => ({ value, label: t(`report.reason.${value}`) })),
-    });
-    if (reason) reporting.attempt({ ...place, reason }, () => showToast(t('report.sent')));
-  }
-
   const options = [
     text && { label: t('action.copy'), icon: 'content-copy', onPress: () => copyText(text) },
     teamId && writeTo,
-    !isOwn && { label: t('report.action'), icon: 'flag-outline', onPress: report },
+    !isOwn && reportOption,
     blockOption,
     mayRemove && { label: t('action.delete'), icon: 'trash-can-outline', destructive: true, onPress: remove },
   ];

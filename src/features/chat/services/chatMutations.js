@@ -5,9 +5,12 @@ import { useServices } from '@shared/libs/services.js';
 import { useSession } from '@shared/session';
 import { markThreadRead, setThreadMuted } from './chatApi.js';
 
-export const useRemoveMessage = () => useAction('chat.removeMessage');
-export const useReportMessage = () => useAction('chat.report');
-export const useDismissReport = () => useAction('chat.dismissReport');
+// A place is a message's `{ threadId, messageId }` or a clip's `{ clipId }`.
+export const useRemoval = (place) => useAction(place.clipId ? 'clips.remove' : 'chat.removeMessage');
+export const useReport = (place) => useAction(place.clipId ? 'clips.report' : 'chat.report');
+export const useDismissReport = (place) =>
+  useAction(place.clipId ? 'clips.dismissReport' : 'chat.dismissReport');
+
 export const useSetBlocked = () => useAction('chat.setBlocked');
 
 /** If it fails, the messages simply stay unread. */

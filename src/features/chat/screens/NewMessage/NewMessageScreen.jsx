@@ -27,6 +27,7 @@ export function NewMessageScreen({ navigation }) {
           icon="account-group-outline"
           title={t('picker.emptyTitle')}
           text={t('picker.emptyText')}
+          action={{ label: t('people:search.title'), onPress: () => navigation.replace('PlayerSearch') }}
         />
       );
 

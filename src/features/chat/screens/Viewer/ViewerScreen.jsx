@@ -1,9 +1,34 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton, Missing, ScreenFrame, StoredImage, StoredVideo } from '@shared/components';
+import { BlankSlate, IconButton, Missing, ScreenFrame, StoredImage, StoredVideo } from '@shared/components';
+import { useMediaUrl } from '@shared/hooks';
 import { mediaKindOf } from '@shared/libs/media.js';
 import { useShareAttachment } from '../../hooks/useShareAttachment.js';
 import { Zoomable } from './components/Zoomable.jsx';
+
+function Photo({ storageKey }) {
+  const { t } = useTranslation('chat');
+  const { data: url, isPending, isError } = useMediaUrl(storageKey);
+  if (!url && !isPending) {
+    return (
+      <BlankSlate
+        icon="image-off-outline"
+        title={t('noPhoto')}
+        text={t(isError ? 'state.notSavedText' : 'refusal.fileMissing')}
+      />
+    );
+  }
+  return (
+    <Zoomable>
+      <StoredImage
+        storageKey={storageKey}
+        label={t('kind.image')}
+        contentFit="contain"
+        style={styles.photo}
+      />
+    </Zoomable>
+  );
+}
 
 /** A photo or a video on the whole screen. */
 export function ViewerScreen({ route: { params = {} } }) {
@@ -35,14 +60,7 @@ export function ViewerScreen({ route: { params = {} } }) {
       {kind === 'video' ? (
         <StoredVideo storageKey={storageKey} />
       ) : (
-        <Zoomable key={storageKey}>
-          <StoredImage
-            storageKey={storageKey}
-            label={t('kind.image')}
-            contentFit="contain"
-            style={styles.photo}
-          />
-        </Zoomable>
+        <Photo key={storageKey} storageKey={storageKey} />
       )}
     </ScreenFrame>
   );

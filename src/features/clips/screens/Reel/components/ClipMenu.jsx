@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { mayRemoveClip } from '@rinkday/domain';
 import { noop } from 'es-toolkit/function';
 import { useTranslation } from 'react-i18next';
+import { useReportOption } from '@features/chat';
 import { useRemoveClip } from '@features/clips/services/clipMutations.js';
 import { OptionsMenu } from '@shared/components';
 import { askToConfirm } from '@shared/feedback';
@@ -14,6 +15,7 @@ export function ClipMenu({ clip }) {
   const { media } = useServices();
   const { uid, access } = useSession();
   const removal = useRemoveClip();
+  const reportOption = useReportOption({ clipId: clip.id }, clip.teamId);
 
   async function remove() {
     const isSure = await askToConfirm({
@@ -32,6 +34,7 @@ export function ClipMenu({ clip }) {
       icon: 'scoreboard-outline',
       onPress: () => navigation.navigate('Match', { gameId: clip.gameId }, { pop: true }),
     },
+    clip.uploaderId !== uid && reportOption,
     mayRemoveClip(uid, access, clip) && {
       label: t('reel.delete'),
       icon: 'trash-can-outline',

@@ -261,7 +261,9 @@ service cloud.firestore {
     }
 
     match /charges/{chargeId} {
-      allow read: if holdsSpot(resource.data.spotId) || keepsKitty(resource.data.teamId);
+      allow read: if holdsSpot(resource.data.spotId)
+        || keepsKitty(resource.data.teamId)
+        || (isUser() && resource.data.spotId in access().formerSpots);
     }
 
     match /chargeSuggestions/{suggestionId} {

@@ -1,13 +1,13 @@
-import { groupBy, uniq } from 'es-toolkit/array';
+import { groupBy, partition, uniq } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 import { isActive, isExternal } from './spot.js';
 
 /**
  * An account's `access` document, which the security rules and the server both go by.
- * `spots` are the account's own and its dependents'; `teams` are those spots' teams, by id.
+ * `spots` are the account's own and its dependents'; `teams` are the active spots' teams, by id.
  */
 export function accessOf({ userId, spots, teams, dependentIds, organizerOf, provenEmail = null }) {
-  const active = spots.filter(isActive);
+  const [active, former] = partition(spots, isActive);
   const byTeam = mapValues(
     groupBy(active, (spot) => spot.teamId),
     (teamSpots, teamId) => ({
@@ -25,6 +25,8 @@ export function accessOf({ userId, spots, teams, dependentIds, organizerOf, prov
     teams: byTeam,
     memberTeamIds,
     spotIds: active.map((spot) => spot.id),
+    // Whose each was. They grant nothing but a sight of their charges.
+    formerSpots: Object.fromEntries(former.map((spot) => [spot.id, spot.userId])),
     dependentIds,
     organizerOf,
     leagueIds: uniq([...organizerOf, ...memberTeamIds.flatMap((teamId) => teams[teamId].leagueIds)]),

@@ -98,9 +98,9 @@ async function projectPerson({ now }, draft, id) {
     return;
   }
   const dependentIds = idsOf(await draft.find('users', 'guardianIds', 'array-contains', id));
-  const spots = (await forAll([id, ...dependentIds], (userId) => spotsOf(draft, userId))).filter(isActive);
+  const spots = await forAll([id, ...dependentIds], (userId) => spotsOf(draft, userId));
   // A child's teams count as the parent's, so that the coach can reach them.
-  const teamIds = uniq(spots.map((spot) => spot.teamId));
+  const teamIds = uniq(spots.filter(isActive).map((spot) => spot.teamId));
   draft.set('profiles', { id, ...profileOf(user, now) });
   draft.set('contacts', { id, ...contactOf(user, teamIds, now) });
   if (!hasAccount(user)) return;

@@ -1,3 +1,4 @@
+import { firstNameOf } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { UnreadTile } from '@features/chat';
 import { ComingUp, NextEvent } from '@features/events';
@@ -15,7 +16,7 @@ export function HomeScreen() {
   return (
     <ScreenFrame title={<Wordmark />}>
       <ScrollBody>
-        {!hasTeam && <NoTeams title={t('home.welcome', { name: user.displayName.split(' ')[0] })} />}
+        {!hasTeam && <NoTeams title={t('home.welcome', { name: firstNameOf(user) })} />}
         <NextEvent />
         <LiveGames />
         {hasTeam && (

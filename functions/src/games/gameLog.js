@@ -1,4 +1,4 @@
-import { EMPTY_LOG, replayLog, scorelineOf } from '@rinkday/domain';
+import { EMPTY_LOG, replayLog, scorelineOf, UNPLAYED } from '@rinkday/domain';
 import { compact, isEqual, omit, pick, uniq } from 'es-toolkit';
 import { dataOf, hashedId, readDoc, readQuery, requireDoc, reviseDoc } from '../core/index.js';
 
@@ -38,6 +38,12 @@ export async function changeLog(context, { gameId, changeId }, change) {
     };
   });
   return after ?? EMPTY_LOG;
+}
+
+/** Adds to `batch` what makes a game that has begun count for nothing. Its log stays. `announceResult` follows. */
+export function voidGame({ db }, batch, gameId) {
+  batch.update(db.doc(`games/${gameId}`), { ...UNPLAYED, state: 'cancelled' });
+  batch.update(logRef(db, gameId), { result: null, unannounced: gameId });
 }
 
 /** Tells the other features of the result, and again if it changed while they were listening. */

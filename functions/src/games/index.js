@@ -4,7 +4,7 @@ import { gameActions } from './gameActions.js';
 import { announceOverdue } from './gameLog.js';
 import { receiveEvent } from './receiveEvent.js';
 
-export { readSummary } from './gameLog.js';
+export { announceResult, readSummary, voidGame } from './gameLog.js';
 
 const naming = (db, collection, field, user) =>
   readQuery(db.collection(collection).where(field, 'array-contains', user.id));

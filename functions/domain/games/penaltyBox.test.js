@@ -1,7 +1,14 @@
 import { momentOf, play, replayScript } from '../../../test/support/scriptedGame.js';
 import { formatSeconds, GAME_PRESETS, previewGoal, situationAt } from './index.js';
 
-const CLASSES = { 2: 'minor', 4: 'doubleMinor', 5: 'major', 10: 'misconduct', 20: 'gameMisconduct' };
+const CLASSES = {
+  2: 'minor',
+  4: 'doubleMinor',
+  5: 'major',
+  10: 'misconduct',
+  20: 'gameMisconduct',
+  25: 'majorAndGame',
+};
 const at = (time) => (time.includes(' ') ? time : `1 ${time}`);
 
 /** `called('home')('X', '5+2', '3:00')` */
@@ -25,6 +32,7 @@ const strengthsOf = (lines, rules) => replayScript(lines, { rules }).goals.map((
 // prettier-ignore
 test.each([
   ['a minor counts down', [toA('X', '2', '5:00')], '5:48', '4-5 X 1:12'],
+  ['a major with a game misconduct is served as a major', [toA('X', '25', '5:00'), byB('6:00')], '6:00', '4-5 X 4:00'],
   ['a minor ends after two minutes', [toA('X', '2', '5:00')], '7:00', '5-5'],
   ['a power-play goal ends a minor', [toA('X', '2', '5:00'), byB('6:00')], '6:00', '5-5'],
   ['a shorthanded goal ends nothing', [toA('X', '2', '5:00'), byA('6:00')], '6:00', '4-5 X 1:00'],

@@ -4,6 +4,7 @@ export const SEVERITY_MINUTES = {
   benchMinor: 2,
   doubleMinor: 4,
   major: 5,
+  majorAndGame: 25,
   misconduct: 10,
   gameMisconduct: 20,
   match: 5,
@@ -23,7 +24,10 @@ export const COMMON_PENALTY_TYPES = typesOf(
   'tripping hooking slashing interference roughing holding highSticking',
 );
 
-/** The infractions of the IIHF rule book, each in the lightest class that it allows, the common ones first. */
+/**
+ * The infractions of the IIHF rule book, each in the lightest class that it allows, the common ones first.
+ * One that `sendsOff` comes with a game misconduct.
+ */
 export const PENALTY_TYPES = [
   ...COMMON_PENALTY_TYPES,
   ...typesOf('benchMinor', 'tooManyPlayers'),
@@ -43,8 +47,9 @@ export const PENALTY_TYPES = [
   ...typesOf(
     'major',
     `checkingFromBehind fighting suckerPunch headButting kicking slewFooting buttEnding spearing
-     blockerPunch dangerousAction`,
-  ),
+     blockerPunch
+    dangerousAction`,
+  ).map((type) => ({ ...type, sendsOff: true })),
   ...typesOf(
     'misconduct',
     `misconduct verbalAbuse officialsCrease shootingPuckAway abusiveLanguage inciting equipmentWarning

@@ -1,5 +1,5 @@
 import { forBothSides, otherSide, SIDES } from './game.js';
-import { gameTimeOf, isOvertime, periodStart } from './gameClock.js';
+import { clockToSeconds, gameTimeOf, isOvertime, periodStart } from './gameClock.js';
 import { shootoutOf } from './shootout.js';
 
 export const tally = (plays) => forBothSides((side) => plays.filter((play) => play.side === side).length);
@@ -17,11 +17,25 @@ function outcomeOf({ rules, goals, shootout }) {
 }
 
 /**
- * Where the game stands: its period and clock, the shootout, the game time played (`until`),
- * and its `outcome` once it has been played to the end. `marks` are the entries that belong to no team.
+ * A period's clock as it was last set. While it stands still, a play with a later time moves it on: a scorer
+ * may type times and never run it, and the shots that follow a goalie change must come after that change.
  */
-export function progressOf({ rules, needsWinner, marks, plays, goals, attempts }) {
-  const last = (...kinds) => marks.findLast(({ kind }) => kinds.includes(kind));
+function clockOf(entries, period) {
+  let shown = { clock: '00:00', runningSince: null };
+  for (const { kind, teamId, clock, runningSince = null, period: its } of entries) {
+    if (its !== period) continue;
+    const isLater = teamId && !shown.runningSince && clockToSeconds(clock) > clockToSeconds(shown.clock);
+    if (kind === 'clock' || isLater) shown = { clock, runningSince };
+  }
+  return shown;
+}
+
+/**
+ * Where the game stands: its period and clock, the shootout, the game time played (`until`),
+ * and its `outcome` once it has been played to the end.
+ */
+export function progressOf({ rules, needsWinner, entries, plays, goals, attempts }) {
+  const last = (...kinds) => entries.findLast(({ kind }) => kinds.includes(kind));
   const shootoutStart = last('shootoutStart');
   const shootout = shootoutStart || attempts.length > 0 ? shootoutOf(attempts, rules) : null;
   const outcome = outcomeOf({ rules, goals, shootout });
@@ -36,8 +50,7 @@ export function progressOf({ rules, needsWinner, marks, plays, goals, attempts }
     (last('periodEnd')?.period ?? 0) + 1,
     shootout ? (shootoutStart?.period ?? lastBeforeShootout) : (horn?.period ?? 1),
   );
-  const { clock = '00:00', runningSince = null } =
-    marks.findLast((mark) => mark.kind === 'clock' && mark.period === period) ?? {};
+  const { clock, runningSince } = clockOf(entries, period);
 
   function timePlayed() {
     if (end && outcome.decidedIn === 'OT') return goals.at(-1).time;

@@ -26,8 +26,8 @@ export function replayGame({ events, ...game }) {
   const sheets = sheetsOf(events);
   const { activeSheetId = [...sheets.keys()][0] } = game;
   const entries = standingEntries(eventsThrough(sheets, activeSheetId));
-  const marks = [...entries.values()].filter(({ teamId }) => !teamId);
-  const start = marks.findLast(({ kind }) => kind === 'gameStart');
+  const standing = [...entries.values()];
+  const start = standing.findLast(({ kind }) => kind === 'gameStart');
   // A friendly's settings can be agreed at the rink. A league's cannot.
   const rules = { ...DEFAULT_GAME_RULES, ...game.rules, ...(!game.leagueId && start?.rules) };
   const needsWinner = gameNeedsWinner({ ...game, rules });
@@ -40,10 +40,10 @@ export function replayGame({ events, ...game }) {
     outcome: played,
     until,
     ...progress
-  } = progressOf({ rules, needsWinner, marks, plays, goals: entered, attempts });
+  } = progressOf({ rules, needsWinner, entries: standing, plays, goals: entered, attempts });
 
   // A score that was entered by itself overrules the plays.
-  const result = marks.findLast((mark) => mark.kind === 'result' && (leaderOf(mark) || !needsWinner));
+  const result = standing.findLast((entry) => entry.kind === 'result' && (leaderOf(entry) || !needsWinner));
   const outcome = result
     ? { score: forBothSides((side) => result[side]), decidedIn: result.decidedIn }
     : played;

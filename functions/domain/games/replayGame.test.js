@@ -1,6 +1,6 @@
 import { GAME, play, replayScript, sheetOf } from '../../../test/support/scriptedGame.js';
 import { formatStat } from '../stats/index.js';
-import { GAME_PRESETS, gameResultSchema, nextSteps, replayGame } from './index.js';
+import { GAME_PRESETS, gameResultSchema, hasCurrentPeriod, nextStepOf, replayGame } from './index.js';
 
 const GOALIES = [play.goalie('home', '1 0:00', 'aho'), play.goalie('away', '1 0:00', 'doyle')];
 const HORN = play.gameEnd('3 20:00');
@@ -31,6 +31,13 @@ describe('goalies', () => {
     expect(formatStat('savePercentage', goalies.aho)).toBe('.900');
     expect(goalies.aho).toMatchObject({ shotsAgainst: 30, goalsAgainst: 3, seconds: 3510 });
     expect([shots.away, goals.at(-1).emptyNet]).toEqual([31, true]);
+  });
+
+  test('a shot after a goalie change with a typed time is the new goalie’s, though the clock never ran', () => {
+    const change = [GOALIES, play.goalie('home', '1 10:00', 'frost')];
+    const shot = play.shots('away', `1 ${replayScript(change).clock}`, 1);
+    expect(replayScript([...change, shot]).goalies).toMatchObject({ aho: { saves: 0 }, frost: { saves: 1 } });
+    expect(replayScript([...change, play.clock('1 9:00')]).clock).toBe('09:00');
   });
 
   test('the scorer’s word on an empty net counts, either way', () => {
@@ -134,18 +141,26 @@ describe('how a game ends', () => {
   });
 
   test.each([
-    ['in the first period', 'standard', [], ['endPeriod']],
-    ['with a lead', 'standard', [REGULATION, play.goal('home', '1 1:00')], ['finish']],
-    ['when level', 'standard', [REGULATION], ['overtime']],
-    ['after overtime', 'standard', [OVERTIME], ['shootout']],
-    ['during the shootout', 'standard', [OVERTIME, attempts('xo')], []],
-    ['after the shootout', 'standard', [OVERTIME, attempts('xo xo')], ['finish']],
-    ['after overtime', 'playoff', [OVERTIME], ['overtime']],
-    ['when level', 'beerLeague', [REGULATION], ['finish']],
-  ])('the next step %s of a %s game', (_title, preset, lines, steps) => {
-    expect(nextSteps(replayScript(lines, { leagueId: 'league', rules: GAME_PRESETS[preset] }))).toEqual(
-      steps,
-    );
+    ['in the first period', 'standard', [], 'endPeriod'],
+    ['with a lead', 'standard', [REGULATION, play.goal('home', '1 1:00')], 'finish'],
+    ['when level', 'standard', [REGULATION], 'overtime'],
+    ['after overtime', 'standard', [OVERTIME], 'shootout'],
+    ['during the shootout', 'standard', [OVERTIME, attempts('xo')], null],
+    ['after the shootout', 'standard', [OVERTIME, attempts('xo xo')], 'finish'],
+    ['after overtime', 'playoff', [OVERTIME], 'overtime'],
+    ['when level', 'beerLeague', [REGULATION], 'finish'],
+  ])('the next step %s of a %s game', (_title, preset, lines, step) => {
+    for (const leagueId of ['league', null])
+      expect(nextStepOf(replayScript(lines, { leagueId, rules: GAME_PRESETS[preset] }))).toBe(step);
+  });
+
+  test.each([
+    ['runningTime', 'second period', REGULATION.slice(0, 1), true],
+    ['runningTime', 'third period', REGULATION, false],
+    ['playoff', 'overtime', OVERTIME, true],
+    ['beerLeague', 'overtime', OVERTIME, false],
+  ])('whether %s settings can be taken up in the %s', (preset, _title, lines, fits) => {
+    expect(hasCurrentPeriod(GAME_PRESETS[preset], replayScript(lines))).toBe(fits);
   });
 
   test('a final score can stand alone, or overrule the plays without earning a shutout', () => {

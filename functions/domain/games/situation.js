@@ -44,13 +44,17 @@ export function previewGoal(summary, draft) {
   };
 }
 
-/** What the scorer can do next, the expected step first: endPeriod, overtime, shootout or finish. */
-export function nextSteps({ rules, period, score, shootout, needsWinner }) {
-  if (period < rules.periodSeconds.length && !shootout) return ['endPeriod'];
-  if (score.home !== score.away || shootout?.winner) return ['finish'];
-  if (shootout) return [];
+/** What the score and the settings call for: endPeriod, overtime, shootout, finish, or null in mid-shootout. */
+export function nextStepOf({ rules, period, score, shootout }) {
+  if (period < rules.periodSeconds.length && !shootout) return 'endPeriod';
+  if (score.home !== score.away || shootout?.winner) return 'finish';
+  if (shootout) return null;
+
   const repeatsOvertime = rules.shootoutRounds === 0 && !rules.tiesAllowed;
-  const overtimeIsNext = rules.overtimeSeconds > 0 && (repeatsOvertime || !isOvertime(rules, period));
-  const decider = overtimeIsNext ? 'overtime' : rules.shootoutRounds > 0 && 'shootout';
-  return [decider, !needsWinner && 'finish'].filter(Boolean);
+  if (rules.overtimeSeconds > 0 && (repeatsOvertime || !isOvertime(rules, period))) return 'overtime';
+  return rules.shootoutRounds > 0 ? 'shootout' : 'finish';
 }
+
+/** Whether other settings still have the period that is being played. */
+export const hasCurrentPeriod = (rules, { period, rules: current }) =>
+  !isOvertime(rules, period) || (isOvertime(current, period) && rules.overtimeSeconds > 0);

@@ -6,6 +6,7 @@ import { SIDES } from './game.js';
 
 const TERMS = {
   major: ['major'],
+  majorAndGame: ['major'],
   match: ['major'],
   minor: ['minor'],
   benchMinor: ['minor'],

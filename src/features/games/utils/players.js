@@ -1,4 +1,4 @@
-import { byJersey, isGoalie, isSpotId, jerseyOfPlayerId } from '@rinkday/domain';
+import { byJersey, isGoalie, isSpotId, jerseyOfPlayerId, numberedPlayerId } from '@rinkday/domain';
 import { compact, uniq } from 'es-toolkit/array';
 import { i18n } from '@shared/libs/i18n.js';
 
@@ -28,3 +28,15 @@ export const shortPlayerLabel = ({ jersey, name }) => (jersey === null ? name : 
 /** The ids of a team's players in `summary.players` or `summary.goalies`. */
 export const idsOnTeam = (lines, { teamId }) =>
   Object.keys(lines).filter((id) => lines[id].teamId === teamId);
+
+/** Those who dressed as goalies or have been in the net. A team with none gets one without a number. */
+export function goalieIdsOf(summary, bench) {
+  const known = [
+    ...summary.plays
+      .filter(({ kind, side, playerId }) => kind === 'goalieChange' && side === bench.side && playerId)
+      .map(({ playerId }) => playerId)
+      .reverse(),
+    ...idsOnTeam(summary.players, bench).filter((id) => playerOf(bench, id).isGoalie),
+  ];
+  return known.length > 0 ? known : [numberedPlayerId(bench.side)];
+}

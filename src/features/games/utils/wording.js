@@ -31,7 +31,7 @@ export const penaltyName = ({ penaltyTypeCode }) =>
   penaltyTypeCode ? t(`penaltyType.${penaltyTypeCode}`) : t('kind.penalty');
 
 export const describeSeverity = ({ severity, minutes }) =>
-  severity === 'penaltyShot' ? t('severity.penaltyShot') : t('penalty.minutes', { minutes });
+  t([`severity.${severity}`, 'penalty.minutes'], { minutes });
 
 /** What sets a goal apart: "Power play", "Empty net". */
 export const goalFacts = ({ strength, emptyNet, penaltyShot }) =>

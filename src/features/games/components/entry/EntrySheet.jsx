@@ -8,10 +8,10 @@ import { showToast } from '@shared/feedback';
 import { space } from '@shared/theme';
 import { useClockFace } from '../../hooks/useClockFace.js';
 import { useRecorder } from '../../hooks/useRecorder.js';
-import { idsOnTeam } from '../../utils/players.js';
+import { goalieIdsOf, idsOnTeam } from '../../utils/players.js';
 import { GoalFields } from './GoalFields.jsx';
 import { PenaltyFields } from './PenaltyFields.jsx';
-import { AttemptFields, GoalieFields, goalieIdsOf, ShooterFields } from './PlayerFields.jsx';
+import { AttemptFields, GoalieFields, ShooterFields } from './PlayerFields.jsx';
 import { TimeDialog } from './TimeDialog.jsx';
 
 const KINDS = {

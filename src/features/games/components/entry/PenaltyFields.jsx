@@ -7,6 +7,8 @@ import { PenaltySearch } from './PenaltySearch.jsx';
 
 const OFFERED_SEVERITIES = ['minor', 'doubleMinor', 'major', 'misconduct', 'gameMisconduct', 'penaltyShot'];
 
+const OFFERED_AS = { benchMinor: 'minor', majorAndGame: 'major' };
+
 function classFor(severity, playerId) {
   const isMinor = severity === 'minor' || severity === 'benchMinor';
   const minor = playerId ? 'minor' : 'benchMinor';
@@ -23,10 +25,15 @@ export function PenaltyFields({ match: { summary }, bench, playerIds, draft, onC
     major: formatSeconds(majorSeconds),
     misconduct: formatSeconds(misconductSeconds),
   };
+  const offered = OFFERED_AS[severity] ?? severity;
   const types = PENALTY_TYPES.filter(
     (type) => COMMON_PENALTY_TYPES.includes(type) || type.code === penaltyTypeCode,
   );
-  const pickType = (type) => onChange({ penaltyTypeCode: type.code, ...classFor(type.severity, playerId) });
+  const pickType = (type) =>
+    onChange({
+      penaltyTypeCode: type.code,
+      ...classFor(type.sendsOff ? 'majorAndGame' : type.severity, playerId),
+    });
 
   return (
     <>
@@ -57,9 +64,17 @@ export function PenaltyFields({ match: { summary }, bench, playerIds, draft, onC
       <Segments
         label={t('penalty.length')}
         options={OFFERED_SEVERITIES.map((value) => ({ value, label: t(`penalty.mark.${value}`) }))}
-        value={severity === 'benchMinor' ? 'minor' : severity}
+        value={offered}
         onChange={(value) => onChange(classFor(value, playerId))}
       />
+      {offered === 'major' && (
+        <Chip
+          role="checkbox"
+          label={t('penalty.sendsOff')}
+          selected={severity !== 'major'}
+          onPress={() => onChange(classFor(severity === 'major' ? 'majorAndGame' : 'major', playerId))}
+        />
+      )}
       <Text variant="caption" tone="muted">
         {t(`penalty.effect.${severity}`, lengths)}
       </Text>

@@ -32,7 +32,9 @@ export function PenaltySearch({ onPick, onDismiss }) {
             title={t(`penaltyType.${type.code}`)}
             trailing={
               <Text variant="caption" tone="muted">
-                {t('penalty.minutes', { minutes: type.defaultMinutes })}
+                {t(type.sendsOff ? 'severity.majorAndGame' : 'penalty.minutes', {
+                  minutes: type.defaultMinutes,
+                })}
               </Text>
             }
             onPress={() => pick(type)}

@@ -1,7 +1,6 @@
-import { numberedPlayerId } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { Segments } from '@shared/components';
-import { idsOnTeam, playerOf } from '../../utils/players.js';
+import { goalieIdsOf } from '../../utils/players.js';
 import { JerseyGrid } from './JerseyGrid.jsx';
 
 export function ShooterFields({ bench, playerIds, draft, onChange }) {
@@ -32,18 +31,6 @@ export function AttemptFields(props) {
       />
     </>
   );
-}
-
-/** Those who dressed as goalies or have been in the net. A team with none gets one without a number. */
-export function goalieIdsOf(summary, bench) {
-  const known = [
-    ...summary.plays
-      .filter(({ kind, side, playerId }) => kind === 'goalieChange' && side === bench.side && playerId)
-      .map(({ playerId }) => playerId)
-      .reverse(),
-    ...idsOnTeam(summary.players, bench).filter((id) => playerOf(bench, id).isGoalie),
-  ];
-  return known.length > 0 ? known : [numberedPlayerId(bench.side)];
 }
 
 export function GoalieFields({ match, bench, draft, onChange }) {

@@ -2,6 +2,7 @@ import { SIDES } from '@rinkday/domain';
 import { range } from 'es-toolkit/math';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
   BlankSlate,
   Button,
@@ -15,6 +16,8 @@ import {
   Sheet,
   Text,
 } from '@shared/components';
+import { space } from '@shared/theme';
+import { ClockNote } from '../../components/ClockNote.jsx';
 import { EntrySheet } from '../../components/entry/EntrySheet.jsx';
 import { glowOf } from '../../components/Scoreboard.jsx';
 import { ScorerGate } from '../../components/ScorerGate.jsx';
@@ -86,7 +89,15 @@ function Entries({ match }) {
       <SectionedList
         sections={sections}
         header={
-          <Segments label={t('entries.show')} options={filters} value={showsShots} onChange={setShowsShots} />
+          <View style={styles.header}>
+            <Segments
+              label={t('entries.show')}
+              options={filters}
+              value={showsShots}
+              onChange={setShowsShots}
+            />
+            {plays.length > 0 && <ClockNote />}
+          </View>
         }
         ListEmptyComponent={
           <BlankSlate icon="playlist-edit" title={t('entries.emptyTitle')} text={t('entries.emptyText')} />
@@ -123,3 +134,7 @@ export function GameEntriesScreen({ route }) {
     </ScorerGate>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: space.sm },
+});

@@ -1,6 +1,7 @@
-import { countedEvents, formatSeconds, revisionsOf, secondsInto, sideOf } from '@rinkday/domain';
+import { countedEvents, revisionsOf, sideOf } from '@rinkday/domain';
 import { compact } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
+import { useClockFace } from '@features/games/hooks/useClockFace.js';
 import { useRecorderName } from '@features/games/hooks/useRecorderName.js';
 import {
   describeAssists,
@@ -15,7 +16,7 @@ import { joinFacts } from '@shared/libs/joinFacts.js';
 // A mistaken Shot tap is undone all the time, and is nobody's news.
 const TOLD_KINDS = ['goal', 'penalty', 'goalieChange', 'shootoutAttempt', 'gameEnd', 'result'];
 
-function describeInFull(event, match) {
+function describeInFull(event, match, face) {
   const { game, summary, benches } = match;
   const { kind, period, assist1Id, assist2Id } = event;
   const bench = benches[sideOf(game, event.teamId)];
@@ -24,19 +25,18 @@ function describeInFull(event, match) {
     bench && kind === 'goal' && describeAssists({ assistIds: compact([assist1Id, assist2Id]) }, bench),
     ...goalFacts(event),
     event.severity && describeSeverity(event),
-    bench &&
-      period &&
-      `${periodName(summary.rules, period)} ${formatSeconds(secondsInto(summary.rules, event))}`,
+    bench && period && `${periodName(summary.rules, period)} ${face(event)}`,
   );
 }
 
 function RevisionRow({ match, revision: { recorderId, before, after } }) {
   const { t } = useTranslation('games');
   const name = useRecorderName(recorderId);
+  const { face } = useClockFace(match.summary.rules);
   const change = (before && after && 'corrected') || (after ? 'added' : 'removed');
   const versions = {
-    before: before && describeInFull(before, match),
-    after: after && describeInFull(after, match),
+    before: before && describeInFull(before, match, face),
+    after: after && describeInFull(after, match, face),
   };
   if (before?.kind === 'gameEnd') return <ListRow icon="restart" title={t('revisions.reopened', { name })} />;
   return (

@@ -1,8 +1,10 @@
-import { formatSeconds, isSpotId, secondsInto } from '@rinkday/domain';
+import { formatSeconds, isSpotId } from '@rinkday/domain';
 import { compact } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAddClip } from '@features/clips';
+import { ClockNote } from '@features/games/components/ClockNote.jsx';
+import { useClockFace } from '@features/games/hooks/useClockFace.js';
 import { playerLabel, playerOf } from '@features/games/utils/players.js';
 import {
   describeAssists,
@@ -16,12 +18,14 @@ import { joinFacts } from '@shared/libs/joinFacts.js';
 
 function PlayRow({ match: { summary, benches }, play, ...row }) {
   const bench = benches[play.side];
+  const { face } = useClockFace(summary.rules);
+  const time = play.clock && face(play);
   const leading = (
-    <View accessible role="img" aria-label={joinFacts(bench.team.name, play.clock)} style={styles.leading}>
+    <View accessible role="img" aria-label={joinFacts(bench.team.name, time)} style={styles.leading}>
       <Crest team={bench.team} size={28} />
-      {play.clock && (
+      {time && (
         <Text variant="small" tone="muted">
-          {formatSeconds(secondsInto(summary.rules, play))}
+          {time}
         </Text>
       )}
     </View>
@@ -125,7 +129,7 @@ export function Timeline({ match }) {
     ...(shootout?.attempts.length > 0 ? [{ title: t('period.shootout'), told: shootout.attempts }] : []),
   ];
 
-  return parts.map(({ title, told }) => (
+  const sections = parts.map(({ title, told }) => (
     <Section key={title} title={title}>
       {told.length === 0 ? (
         <Text variant="caption" tone="muted">
@@ -141,6 +145,12 @@ export function Timeline({ match }) {
       )}
     </Section>
   ));
+  return (
+    <>
+      {sections}
+      {plays.some(isTold) && <ClockNote />}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { countedEvents, SIDES, standingEntries } from '@rinkday/domain';
+import { isEqual } from 'es-toolkit/predicate';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { momentNow, stoppingClock } from '@features/games/hooks/useGameClock.js';
@@ -19,17 +20,22 @@ export function DeskMenu({ match: { game, log, summary, benches }, record }) {
   const opens = (screen) => () => navigation.navigate(screen, { gameId: game.id });
 
   function changeRules(rules) {
+    if (isEqual(rules, summary.rules)) return;
     const [startId = null] =
       [...standingEntries(countedEvents(log))].findLast(([, { kind }]) => kind === 'gameStart') ?? [];
     record([{ kind: 'gameStart', rules, replaces: startId }]);
   }
 
   async function finishNow() {
-    if (summary.needsWinner && summary.score.home === summary.score.away)
-      return showToast(t('problem.needsWinner'));
+    const isLevel = summary.score.home === summary.score.away;
+    if (summary.needsWinner && isLevel) return showToast(t('problem.needsWinner'));
     const question = {
       title: t('step.finishNowTitle'),
-      text: t('step.finishNowText'),
+      text: t(
+        isLevel && !summary.rules.tiesAllowed && !summary.shootout
+          ? 'step.finishNowTied'
+          : 'step.finishNowText',
+      ),
       confirmLabel: t('step.finish'),
     };
     if (await askToConfirm(question))
@@ -65,7 +71,9 @@ export function DeskMenu({ match: { game, log, summary, benches }, record }) {
           },
         ]}
       />
-      {openSheet === 'rules' && <RulesSheet rules={summary.rules} onSave={changeRules} onClose={close} />}
+      {openSheet === 'rules' && (
+        <RulesSheet rules={summary.rules} period={summary.period} onSave={changeRules} onClose={close} />
+      )}
       {dressing && (
         <DressedSheet
           bench={dressing}

@@ -71,7 +71,7 @@ export function ScoringDesk({ match }) {
       <FigureTable label={t('match.byPeriod')} table={periodTable(match)} strongColumn={-1} />
       <Controls match={match} record={record} />
       {winner && <Notice tone="good" text={t('shootout.won', { team: winner.team.name })} />}
-      <NextStep summary={match.summary} record={record} />
+      <NextStep match={match} record={record} />
     </ScoringFrame>
   );
 }

@@ -1,4 +1,4 @@
-import { DRESSED_LIMIT } from '@rinkday/domain';
+import { DRESSED_LIMIT, hasCurrentPeriod } from '@rinkday/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RulesEditor } from '@features/games/components/rules/GameRulesField.jsx';
@@ -21,11 +21,16 @@ function SavingSheet({ problem, onSave, ...sheet }) {
   return <Sheet footer={footer} {...sheet} />;
 }
 
-export function RulesSheet({ rules: current, onSave, onClose }) {
+export function RulesSheet({ rules: current, period = 1, onSave, onClose }) {
   const { t } = useTranslation('games');
   const [rules, setRules] = useState(current);
   return (
-    <SavingSheet title={t('rules.title')} onSave={() => onSave(rules)} onClose={onClose}>
+    <SavingSheet
+      title={t('rules.title')}
+      problem={!hasCurrentPeriod(rules, { rules: current, period }) && t('problem.periodMissing')}
+      onSave={() => onSave(rules)}
+      onClose={onClose}
+    >
       <RulesEditor rules={rules} onChange={setRules} />
     </SavingSheet>
   );

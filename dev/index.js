@@ -5,6 +5,7 @@ import { browserLocalPersistence, connectAuthEmulator, getReactNativePersistence
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { Platform } from 'react-native';
+import { create } from 'zustand';
 import { App } from '@app/App.js';
 import { deviceServices } from '@app/deviceServices.js';
 import { connectFirebase, createFirebaseServices } from '@shared/adapters/firebaseServices.js';
@@ -41,4 +42,12 @@ const services = {
 
 i18n.on('missingKey', (_languages, namespace, key) => console.error(`No text for ${namespace}:${key}`));
 
-registerRootComponent(() => <App services={services} />);
+// Lets a test end the app's listeners before it leaves the page.
+const useIsRunning = create(() => true);
+globalThis.quitApp = () => useIsRunning.setState(false);
+
+function DevApp() {
+  return useIsRunning() && <App services={services} />;
+}
+
+registerRootComponent(DevApp);

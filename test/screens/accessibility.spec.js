@@ -49,6 +49,7 @@ for (const person of tour) {
       ];
       faults.push(...[...new Set(found)].map((fault) => `${path} – ${fault}`));
     }
+    await phone.quit();
     expect(faults).toEqual([]);
   });
 }

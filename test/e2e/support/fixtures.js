@@ -23,15 +23,20 @@ export const test = base.extend({
   ],
 
   /** `openPhone(person, path, { standIns, ...contextOptions })` is another phone, signed in unless `person` is null. */
-  async openPhone({ browser }, provide) {
+  async openPhone({ browser, server }, provide) {
     const contexts = [];
     const errors = [];
-    await provide(async (person, path = '/', { standIns = {}, ...options } = {}) => {
+    const accountPaths = new Set();
+    await provide(async (person, path = '/', { standIns = {}, keepsAccount = false, ...options } = {}) => {
       const context = await browser.newContext(options);
       contexts.push(context);
       context.on('weberror', (failure) => errors.push(failure.error().stack));
       context.on('console', (message) => {
         if (message.type() === 'error' && !NETWORK_NOISE.test(message.text())) errors.push(message.text());
+      });
+      context.on('request', (request) => {
+        const uid = !keepsAccount && /%2Faccess%2F([\w-]+)/.exec(request.postData())?.[1];
+        if (uid) accountPaths.add(`access/${uid}`);
       });
       await context.addInitScript((controls) => (globalThis.standIns = controls), standIns);
       const phone = phoneOf(await context.newPage());
@@ -40,6 +45,8 @@ export const test = base.extend({
       return phone;
     });
     await Promise.all(contexts.map((context) => context.close()));
+    // Losing access ends the listeners that the closed pages left behind in the emulator.
+    await Promise.all([...accountPaths].map((path) => server.db.doc(path).delete()));
     expect(errors, 'console errors').toEqual([]);
   },
 });

@@ -1,12 +1,15 @@
 import { expect } from '@playwright/test';
 import { TEST_PASSWORD } from '../../../dev/backend/localServer.js';
+import { trackListeners } from './trackListeners.js';
 
 const isBackend = ({ protocol, port }) => protocol === 'http:' && port !== process.env.RINKDAY_PORT;
 
 /** A page with the few verbs that the tests speak in. Names match whole, and only what is in view counts. */
 export function phoneOf(page) {
   const role = (kind, name) => page.getByRole(kind, { name, exact: true });
+  const listeners = trackListeners(page);
   const phone = {
+    listeners,
     page,
     role,
     button: (name) => role('button', name),
@@ -25,6 +28,18 @@ export function phoneOf(page) {
       isReachable
         ? page.context().unroute(isBackend)
         : page.context().route(isBackend, (route) => route.abort()),
+
+    /** The emulator goes on serving a closed page's listeners, and each slows its writes. This ends them first. */
+    async quit() {
+      await page.evaluate(() => globalThis.quitApp());
+      await expect.poll(() => listeners.size, { intervals: [20] }).toBe(0);
+    },
+
+    /** Starts the app afresh on a link. */
+    async open(path) {
+      await phone.quit();
+      await page.goto(path);
+    },
 
     async pickFile(buttonName, file) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), phone.tap(buttonName)]);

@@ -5,6 +5,7 @@ import { events } from './events/index.js';
 import { finances } from './finances/index.js';
 import { games } from './games/index.js';
 import { leagues } from './leagues/index.js';
+import { links } from './links/index.js';
 import { media } from './media/index.js';
 import { notifications } from './notifications/index.js';
 import { stats } from './stats/index.js';
@@ -31,4 +32,5 @@ export const features = {
   transfer,
   media,
   notifications,
+  links,
 };

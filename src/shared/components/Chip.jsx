@@ -30,6 +30,7 @@ export function ChipRow({ scrolls = false, ...props }) {
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.bleed}
       contentContainerStyle={styles.line}

@@ -3,7 +3,7 @@ import BottomSheet, {
   BottomSheetFooter,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useEffect } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -50,14 +50,16 @@ export function Sheet({ title, header, footer, onClose, children }) {
   const insets = useSafeAreaInsets();
 
   useEffect(() => Keyboard.dismiss(), []);
+  // Android asks its newest listener first, so listening anew would take Back from a Dialog on top.
+  const closeOnBack = useEffectEvent(() => onClose());
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      closeOnBack();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   return (
     <Portal>

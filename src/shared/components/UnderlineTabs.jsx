@@ -9,6 +9,7 @@ export function UnderlineTabs({ options, value, onChange }) {
     <View className="border-line" style={styles.rule}>
       <ScrollView
         horizontal
+        keyboardShouldPersistTaps="handled"
         role="tablist"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.tabs}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 import { Button, Dialog } from '../components/index.js';
 import { radius, size, space } from '../theme/index.js';
@@ -7,6 +7,8 @@ import { useQuestionStore } from './questions.js';
 import { useToastStore } from './toasts.js';
 
 const TOAST_MS = 4500;
+
+const aboveKeyboard = () => Keyboard.isVisible() && { bottom: Keyboard.metrics().height };
 
 /** Draws what `askToConfirm`, `askToChoose` and `showToast` ask for. */
 export function FeedbackHost() {
@@ -40,7 +42,7 @@ export function FeedbackHost() {
             action={toast.action}
             onDismiss={() => useToastStore.setState({ toast: null })}
             style={styles.toast}
-            wrapperStyle={!toast.action && styles.untouchable}
+            wrapperStyle={[aboveKeyboard(), !toast.action && styles.untouchable]}
           >
             {toast.text}
           </Snackbar>

@@ -185,11 +185,13 @@ test('an article tells members and guardians once, when it is first published, a
   await enterLeague(league, cast.team);
   const article = { articleId: randomUUID(), leagueId: league.id, title: 'Playoff dates', body: 'Soon.' };
   const save = (fields) => league.organizer.call('leagues.saveArticle', { ...article, ...fields });
-  const timesTold = async (person) =>
-    (await server.notificationsOf(person)).filter(({ refId }) => refId === article.articleId).length;
+  const newsFor = async (person) =>
+    (await server.notificationsOf(person))
+      .filter(({ refId }) => refId === article.articleId)
+      .map(({ text }) => text);
 
   await save({ published: false });
-  expect(await timesTold(cast.player)).toBe(0);
+  expect(await newsFor(cast.player)).toEqual([]);
   await save({ published: true });
   const publishedAt = server.clock.now();
   server.clock.advance({ days: 1 });
@@ -199,5 +201,10 @@ test('an article tells members and guardians once, when it is first published, a
     body: 'In March.',
     publishedAt,
   });
-  expect(await Promise.all([cast.player, cast.guardian, cast.external].map(timesTold))).toEqual([1, 1, 0]);
+  const told = [`News from ${league.name}: Playoff dates`];
+  expect(await Promise.all([cast.player, cast.guardian, cast.external].map(newsFor))).toEqual([
+    told,
+    told,
+    [],
+  ]);
 });

@@ -21,6 +21,7 @@ export const articleActions = {
         await notifyOfLeague(context, league, {
           kind: 'articlePublished',
           key: [articleId],
+          words: { title: fields.title },
           teamIds: teamsOfLeague(league).map(({ id }) => id),
           refId: articleId,
           link: `/articles/${articleId}`,

@@ -9,5 +9,5 @@ export const t = createTexts({
   seriesWon: '{{team}} won the series against {{opponent}}',
   championNamed: '{{team}} are the {{season}} champions of {{league}}',
   rulingNeeded: 'A correction changed a series in {{league}} after the next round began. Decide what stands.',
-  articlePublished: '{{league}} published an article',
+  articlePublished: 'News from {{league}}: {{title}}',
 });

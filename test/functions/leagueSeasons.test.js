@@ -1,4 +1,5 @@
-import { countBy, range } from 'es-toolkit';
+import { teamsOfFixture } from '@rinkday/domain';
+import { countBy, partition, range } from 'es-toolkit';
 import { play, playGame } from '../../dev/builders/games.js';
 import {
   draftSchedule,
@@ -101,6 +102,59 @@ describe('publishing', () => {
   });
 });
 
+describe('two seasons of a league at once', () => {
+  const planAnother = ({ league, settings }, teamIds, fields) =>
+    planSeason(server, league, [], { teamIds, slots: settings.slots, ...fields });
+
+  test("share neither ice nor a team's day, and one's fixtures hold nothing of the other's", async () => {
+    const { season, teamIds } = await newSeason(4);
+    const cup = await planAnother(season, teamIds.slice(0, 2));
+    const [cupGame] = await publishStage(cup);
+    const playsInCup = (fixture) => teamsOfFixture(fixture).some((id) => cup.settings.teamIds.includes(id));
+
+    await draftSchedule(season);
+    const { fixtures } = (await season.read('schedules')).draft;
+    expect(fixtures.map(({ start }) => start)).not.toContain(cupGame.start);
+    expect(fixtures.filter(playsInCup).map(({ day }) => day)).not.toContain(cupGame.day);
+    expect(JSON.stringify(fixtures)).not.toContain(cupGame.gameId);
+
+    const [[busy], [free]] = partition(fixtures, playsInCup);
+    const moveFree = (time) => season.act('moveGame', { ...cupGame, time, fixtureId: free.id });
+    expect(await outcomeOf(moveFree(cupGame.time))).toBe('leagues:refusal.iceTaken');
+    await moveFree('10:00');
+    const swap = season.act('swapGames', { fixtureId: free.id, otherId: busy.id, editId: 'swap' });
+    expect(await outcomeOf(swap)).toBe('leagues:refusal.playsThatDay');
+  });
+
+  test('a game that comes back needs a new time when the other has taken its ice', async () => {
+    const { season, teamIds } = await newSeason(2);
+    const [fixture] = await publishStage(season);
+    await season.act('endSeason', { ended: true });
+    expect(await publishStage(await planAnother(season, teamIds))).toMatchObject([{ start: fixture.start }]);
+
+    await season.act('endSeason', { ended: false });
+    expect(await server.read(`games/${fixture.gameId}`)).toMatchObject({ state: 'scheduled', timeTbd: true });
+  });
+});
+
+test('a team that leaves and is let in again has its games back at once', async () => {
+  const { season, owls } = await newSeason(3);
+  const fixture = (await publishStage(season)).find((one) => teamsOfFixture(one).includes(owls.id));
+  await owls.admin.call('leagues.removeTeam', { leagueId: season.league.id, teamId: owls.id });
+  expect(await statesOf(fixture)).toEqual(OFF);
+  await enterLeague(season.league, owls);
+  expect(await statesOf(fixture)).toEqual(ON);
+});
+
+test('leaving after a season was ended hands nobody its title', async () => {
+  const { season, owls } = await newSeason(2, { stages: [{ type: 'playoffs', bestOf: 1 }] });
+  await publishStage(season);
+  await season.act('endSeason', { ended: true });
+  await owls.admin.call('leagues.removeTeam', { leagueId: season.league.id, teamId: owls.id });
+  await season.act('saveSeason', { ...season.settings, name: 'Spring' });
+  expect(await season.read('seasons')).toMatchObject({ name: 'Spring', championId: null });
+});
+
 test('a published game is postponed, called off, given new ice and forfeited, for both teams', async () => {
   const { season, owls } = await newSeason(2, { stages: [{ type: 'regular', rounds: 2 }] });
   const [fixture, other] = await publishStage(season);
@@ -157,7 +211,7 @@ test('a whole season, from groups to a champion, with games that finish at the s
     enterWin(
       season,
       fixture,
-      teamIds.find((teamId) => [fixture.homeTeamId, fixture.awayTeamId].includes(teamId)),
+      teamIds.find((teamId) => teamsOfFixture(fixture).includes(teamId)),
     );
 
   const groupGames = await publishStage(season);
@@ -214,6 +268,7 @@ describe('game 2 of a series won 2–0 is corrected', () => {
   test('once the final has begun, the organizer decides', async () => {
     const { season, winnerId, decider, final, correct, readSeries } = await reachTheFinal();
     await enterWin(season, final[0], winnerId);
+    expect(await server.readAll('statLines', 'gameId', final[0].gameId)).toHaveLength(2);
     await correct();
     expect(await readSeries()).toMatchObject([
       { ruling: 'pending', winnerId },
@@ -230,5 +285,12 @@ describe('game 2 of a series won 2–0 is corrected', () => {
       { teamBId: null, winsB: 0 },
     ]);
     expect([await statesOf(decider), await statesOf(final[1])]).toEqual([ON, OFF]);
+
+    // The game that was played counts nowhere, also when the same team earns its place again.
+    expect(await statesOf(final[0])).toEqual(OFF);
+    expect(await server.readAll('statLines', 'gameId', final[0].gameId)).toEqual([]);
+    await enterWin(season, decider, winnerId);
+    expect((await readSeries())[1]).toMatchObject({ teamBId: winnerId, winsB: 0 });
+    expect(await Promise.all((await seriesFixtures(season, '2-0')).map(statesOf))).toEqual([ON, ON, ON]);
   });
 });

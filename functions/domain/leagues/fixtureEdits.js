@@ -52,10 +52,10 @@ export function moveFixture(fixtures, fixtureId, ice, season, bookedElsewhere) {
   return rebook(fixtures, [moved], season, bookedElsewhere);
 }
 
-export function swapFixtures(fixtures, fixtureIds, season) {
+export function swapFixtures(fixtures, fixtureIds, season, bookedElsewhere) {
   const [a, b] = fixtureIds.map((fixtureId) => requireFixture(fixtures, fixtureId));
   const onIceOf = (fixture, other) => ({ ...fixture, ...pick(other, ICE_FIELDS) });
-  return rebook(fixtures, [onIceOf(a, b), onIceOf(b, a)], season);
+  return rebook(fixtures, [onIceOf(a, b), onIceOf(b, a)], season, bookedElsewhere);
 }
 
 export function flipFixture(fixtures, fixtureId) {

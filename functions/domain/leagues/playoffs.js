@@ -1,6 +1,7 @@
 import { groupBy } from 'es-toolkit/array';
 import { layOutBracket, seriesLeadsTo, seriesState } from './bracket.js';
 
+const precedes = (earlier, later) => later.round > earlier.round && seriesLeadsTo(earlier, later);
 const feeds = (earlier, later) => later.round === earlier.round + 1 && seriesLeadsTo(earlier, later);
 
 /** A team that has left the league loses the series that it was still in. */
@@ -15,7 +16,7 @@ function earnedState({ teamAId, teamBId, bestOf, isBye }, results, withdrawnIds)
 /**
  * Works the bracket out from the results, and fills the teams into its fixtures. Team A is the higher seed.
  *
- * When a correction takes a series from a team whose next one has begun, that team stays its winner and the
+ * When a correction takes a series from a team after a later one has begun, that team stays its winner and the
  * series' `ruling` is 'pending'. The organizer then lets it stand ('stands') or has it 'reopened'.
  */
 export function settlePlayoffs({
@@ -39,8 +40,8 @@ export function settlePlayoffs({
       before.teamAId === series.teamAId &&
       before.teamBId === series.teamBId;
     if (!isOverturned || before.ruling === 'reopened') return null;
-    const nextHasBegun = fixtures.some((fixture) => feeds(series, fixture.series) && hasBegun(fixture));
-    return nextHasBegun ? { winnerId: before.winnerId, ruling: before.ruling ?? 'pending' } : null;
+    const laterHasBegun = fixtures.some((fixture) => precedes(series, fixture.series) && hasBegun(fixture));
+    return laterHasBegun ? { winnerId: before.winnerId, ruling: before.ruling ?? 'pending' } : null;
   }
 
   for (const { contenderIds, ...place } of layOutBracket(seeds)) {

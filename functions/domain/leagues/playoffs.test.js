@@ -116,3 +116,13 @@ test('a team that leaves the league loses its series', () => {
   expect(series('1-0').winnerId).toBe('B');
   expect(cancelledOf(games('1-0'))).toEqual([false, true, true]);
 });
+
+test('a correction waits for a ruling also when the round between was a walkover', () => {
+  const { season, series, play } = startPlayoffs('12345', 1);
+  season.withdrawnIds = ['1'];
+  play('1-1', '4');
+  play('2-1', '2');
+  play('3-0', '4');
+  play('1-1', '5');
+  expect(series('1-1')).toMatchObject({ winnerId: '4', ruling: 'pending' });
+});

@@ -39,11 +39,14 @@ function settleBracket({ withdrawnIds }, stage, fixtures, { gameIdOf, resultOf, 
 const isOn = (fixture) => Boolean(fixture.gameId) && !fixture.cancelled;
 
 /** A game that comes on late, or comes back, needs a new time if its own has passed or was given away. */
-function lostItsIce(fixture, before, fixtures, { season, schedule, now }) {
+function lostItsIce(fixture, before, fixtures, { bookedElsewhere, season, schedule, now }) {
   const wasOn = isOn(before) && before.gameId === fixture.gameId;
   if (wasOn || !isOn(fixture)) return false;
   const hasPassed = fixture.start < now && fixture.start > schedule.stages[fixture.stageIndex].publishedAt;
-  return hasPassed || (before.cancelled && Boolean(findIceClash(fixture, fixtures, season)));
+  return (
+    hasPassed ||
+    (before.cancelled && Boolean(findIceClash(fixture, [...fixtures, ...bookedElsewhere], season)))
+  );
 }
 
 /**
@@ -51,7 +54,7 @@ function lostItsIce(fixture, before, fixtures, { season, schedule, now }) {
  * its state and its champion. Nothing is carried over but rulings, so a correction needs no path of its own.
  * `idOfGame(fixture)` names the game of a fixture whose two teams are known, and differs with the teams.
  */
-export function settleSeason({ season, schedule, idOfGame, liveGameIds = [], now }) {
+export function settleSeason({ season, schedule, idOfGame, liveGameIds = [], bookedElsewhere = [], now }) {
   const gameIdOf = (fixture) => (teamsOfFixture(fixture).length === 2 ? idOfGame(fixture) : null);
   function resultOf(fixture) {
     const result = schedule.results[gameIdOf(fixture)];
@@ -75,7 +78,8 @@ export function settleSeason({ season, schedule, idOfGame, liveGameIds = [], now
     .map((fixture, index, all) => ({
       ...fixture,
       timeTbd:
-        fixture.timeTbd || lostItsIce(fixture, schedule.fixtures[index], all, { season, schedule, now }),
+        fixture.timeTbd ||
+        lostItsIce(fixture, schedule.fixtures[index], all, { bookedElsewhere, season, schedule, now }),
     }));
   const ahead = sortBy(
     fixtures.filter(

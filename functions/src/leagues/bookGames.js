@@ -2,12 +2,20 @@ import { newGame, rulesOfStage, shiftInstant, teamsOfFixture } from '@rinkday/do
 import { keyBy, omit, pick } from 'es-toolkit';
 import { hashedId, readByIds } from '../core/index.js';
 import { stageEvents } from '../events/index.js';
+import { voidGame } from '../games/index.js';
 
 // A game is three documents, and with their index entries a commit may hold 10 MiB.
 const GAMES_PER_COMMIT = 150;
 
 const eventIdOf = (gameId, isHome) => hashedId('event', gameId, isHome);
 const eventIdsOf = (gameId) => [true, false].map((isHome) => eventIdOf(gameId, isHome));
+
+/** Differs with the fixture's teams. A pairing that is played again after its game was voided gets a new game. */
+export function gameIdIn({ salt, voidedIds }, { id, homeTeamId, awayTeamId }) {
+  let gameId = hashedId(salt, id, homeTeamId, awayTeamId);
+  while (voidedIds.includes(gameId)) gameId = hashedId(salt, gameId);
+  return gameId;
+}
 
 const whenAndWhere = (fixture) => pick(fixture, ['start', 'rink', 'timeTbd']);
 const fingerprintOf = (fixture) => hashedId(whenAndWhere(fixture), fixture.cancelled).slice(0, 12);
@@ -79,9 +87,12 @@ export async function bookGames(context, batch, { league, season, schedule }) {
 
   const booked = { ...schedule.booked };
   const plan = { create: [], edit: [] };
+  const voidedIds = [...schedule.voidedIds];
   for (const fixture of due) {
     const { gameId, cancelled, isUnpaired } = fixture;
     const ref = db.doc(`games/${gameId}`);
+    const editEvents = (fields) =>
+      plan.edit.push(...eventIdsOf(gameId).map((id) => ({ event: stored[id], ...fields })));
     if (isUnpaired) delete booked[gameId];
     else booked[gameId] = fingerprintOf(fixture);
 
@@ -92,11 +103,16 @@ export async function bookGames(context, batch, { league, season, schedule }) {
       const status = cancelled ? 'cancelled' : 'scheduled';
       const times = isUnpaired ? {} : eventTimes(season, fixture);
       batch.update(ref, { ...whenAndWhere(times), state: status });
-      plan.edit.push(...eventIdsOf(gameId).map((id) => ({ event: stored[id], ...times, status })));
+      editEvents({ ...times, status });
+    } else if (isUnpaired) {
+      voidGame(context, batch, gameId);
+      editEvents({ status: 'cancelled' });
+      voidedIds.push(gameId);
     }
   }
   return {
     booked,
+    voidedIds,
     isBehind: unbooked.length > due.length,
     eventChanges: await stageEvents(context, batch, plan),
   };

@@ -26,11 +26,14 @@ const scheduleAction = (schema, change) => ({
 });
 
 /** A swap or a flip undoes itself when sent twice, so each carries an `editId`. */
+const draftEditSchema = fixtureRefSchema.extend({ editId: idField });
+
 const draftEdit = (fields, edit) =>
-  scheduleAction(fixtureRefSchema.extend({ ...fields, editId: idField }), ({ season, schedule }, input) => {
+  scheduleAction(draftEditSchema.extend(fields), async ({ season, schedule }, input, context) => {
     const draft = requireFound(schedule.draft);
     if (draft.lastEditId === input.editId) return null;
-    return { draft: { ...draft, lastEditId: input.editId, fixtures: edit(draft.fixtures, input, season) } };
+    const fixtures = await edit(draft.fixtures, input, season, context);
+    return { draft: { ...draft, lastEditId: input.editId, fixtures } };
   });
 
 function requireUnplayed({ schedule, liveGameIds }, fixtureId) {
@@ -55,8 +58,8 @@ export const fixtureActions = {
     };
   }),
 
-  swapGames: draftEdit({ otherId: idField }, (fixtures, { fixtureId, otherId }, season) =>
-    swapFixtures(fixtures, [fixtureId, otherId], season),
+  swapGames: draftEdit({ otherId: idField }, async (fixtures, { fixtureId, otherId }, season, context) =>
+    swapFixtures(fixtures, [fixtureId, otherId], season, await readOtherIce(context, season)),
   ),
 
   flipSides: draftEdit({}, (fixtures, { fixtureId }) => flipFixture(fixtures, fixtureId)),

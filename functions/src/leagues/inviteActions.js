@@ -22,6 +22,7 @@ import {
 import { changePeople } from '../people/index.js';
 import { requireOrganizer } from './guards.js';
 import { notifyOfLeague } from './notifyOfLeague.js';
+import { reviseSeasonsOf } from './reviseSeason.js';
 import { admitTeam } from './teamActions.js';
 
 const CODE_TRIES = { limit: 30, minutes: 10 };
@@ -111,6 +112,7 @@ export const inviteActions = {
         draft.set('leagueInvites', used);
         return { league: stored, team: await ACCEPT[invite.purpose](context, draft, stored, used) };
       });
+      if (team) await reviseSeasonsOf(context, { leagueId, teamId: team.id });
       if (league) {
         await notifyOfLeague(context, league, {
           kind: team ? 'teamJoinedLeague' : 'organizerJoined',

@@ -1,10 +1,12 @@
 import { playsInLeague, settleSeason } from '@rinkday/domain';
-import { omit } from 'es-toolkit';
-import { hashedId, readDoc, readQuery, requireFound, reviseDoc } from '../core/index.js';
+import { difference, omit } from 'es-toolkit';
+import { readDoc, readQuery, requireFound, reviseDoc } from '../core/index.js';
 import { notifyOfEvents } from '../events/index.js';
-import { bookGames } from './bookGames.js';
+import { announceResult } from '../games/index.js';
+import { bookGames, gameIdIn } from './bookGames.js';
 import { requireOrganizer } from './guards.js';
 import { notifyOfOutcomes } from './notifyOfLeague.js';
+import { readOtherIce } from './otherIce.js';
 
 async function readAround({ db }, schedule) {
   const playing = db.collection('games').where('seasonId', '==', schedule.id).where('state', '==', 'live');
@@ -13,14 +15,12 @@ async function readAround({ db }, schedule) {
     readDoc(db.doc(`leagues/${schedule.leagueId}`)),
     readQuery(playing.select()),
   ]);
-  const withdrawnIds = requireFound(season).teamIds.filter((teamId) => !playsInLeague(league, teamId));
-  return {
-    league,
-    season: { ...season, withdrawnIds },
-    schedule,
-    liveGameIds: liveGames.map(({ id }) => id),
-  };
+  return { league, season: requireFound(season), schedule, liveGameIds: liveGames.map(({ id }) => id) };
 }
+
+/** A team that leaves after the season was ended has not withdrawn from it. */
+const withWithdrawals = (season, league, { ended }) =>
+  ended ? season : { ...season, withdrawnIds: season.teamIds.filter((id) => !playsInLeague(league, id)) };
 
 async function commitRevision(context, seasonId, change) {
   const { db, now } = context;
@@ -28,14 +28,15 @@ async function commitRevision(context, seasonId, change) {
   await reviseDoc(db.doc(`schedules/${seasonId}`), async (stored, batch) => {
     const before = await readAround(context, requireFound(stored));
     const changes = await change?.(before, batch);
-    const season = { ...before.season, ...changes?.season };
     const schedule = { ...stored, ...changes?.schedule };
-    const idOfGame = ({ id, homeTeamId, awayTeamId }) => hashedId(stored.salt, id, homeTeamId, awayTeamId);
+    const season = withWithdrawals({ ...before.season, ...changes?.season }, before.league, schedule);
+    const mayRestoreGames = stored.fixtures.some(({ cancelled }) => cancelled);
     const { fixtures, stages, state, championId } = settleSeason({
       ...before,
       season,
       schedule,
-      idOfGame,
+      idOfGame: (fixture) => gameIdIn(schedule, fixture),
+      bookedElsewhere: mayRestoreGames ? await readOtherIce(context, season) : [],
       now,
     });
 
@@ -47,8 +48,8 @@ async function commitRevision(context, seasonId, change) {
     const { eventChanges, ...progress } = await bookGames(context, batch, after);
     batch.set(db.doc(`seasons/${seasonId}`), omit(after.season, ['id']));
     batch.set(db.doc(`standings/${seasonId}`), { leagueId: stored.leagueId, stages });
-    revision = { before, after, eventChanges, isBehind: progress.isBehind };
-    return { ...after.schedule, ...progress };
+    revision = { before, after: { ...after, schedule: { ...after.schedule, ...progress } }, eventChanges };
+    return revision.after.schedule;
   });
   return revision;
 }
@@ -60,10 +61,12 @@ async function commitRevision(context, seasonId, change) {
  * follow in further ones. With `quietly`, the teams are not told of each new game.
  */
 export async function reviseSeason(context, seasonId, change, { quietly = false } = {}) {
-  const { before, after, eventChanges, isBehind } = await commitRevision(context, seasonId, change);
+  const { before, after, eventChanges } = await commitRevision(context, seasonId, change);
   if (!quietly) await notifyOfEvents(context, eventChanges);
   await notifyOfOutcomes(context, before, after);
-  return isBehind ? reviseSeason(context, seasonId, null, { quietly }) : after;
+  for (const gameId of difference(after.schedule.voidedIds, before.schedule.voidedIds))
+    await announceResult(context, gameId);
+  return after.schedule.isBehind ? reviseSeason(context, seasonId, null, { quietly }) : after;
 }
 
 /** `reviseSeason`, for the league's organizers only. */
@@ -88,6 +91,15 @@ export async function recordResult(context, { game: { id, seasonId } }) {
       results[id] = { homeGoals: score.home, awayGoals: score.away, decidedIn, powerPlays };
     return { schedule: { results } };
   });
+}
+
+/** Cancels or restores the games of a team that has left the league or come back. */
+export async function reviseSeasonsOf(context, { leagueId, teamId }) {
+  const entered = await readQuery(
+    context.db.collection('seasons').where('teamIds', 'array-contains', teamId),
+  );
+  for (const season of entered)
+    if (season.leagueId === leagueId && season.state !== 'finished') await reviseSeason(context, season.id);
 }
 
 /** Finishes any publishing that was cut short. */

@@ -43,6 +43,7 @@ async function createSeason({ db, now }, seasonId, fields) {
     fixtures: [],
     results: {},
     booked: {},
+    voidedIds: [],
     ended: false,
     isBehind: false,
   };

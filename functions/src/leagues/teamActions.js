@@ -19,7 +19,7 @@ import { readDoc, requirePermission, requireThat, reviseDoc } from '../core/inde
 import { changePeople } from '../people/index.js';
 import { requireOrganizer } from './guards.js';
 import { notifyOfLeague } from './notifyOfLeague.js';
-import { reviseSeason } from './reviseSeason.js';
+import { reviseSeasonsOf } from './reviseSeason.js';
 
 const COLORS_BY_CONTRAST = [
   'green',
@@ -109,6 +109,7 @@ export const teamActions = {
       await changePeople(context, async (draft) =>
         admitTeam(draft, await draft.get('leagues', leagueId), await draft.get('teams', teamId)),
       );
+      await reviseSeasonsOf(context, { leagueId, teamId });
     },
   },
 
@@ -118,20 +119,19 @@ export const teamActions = {
     async run(context, { leagueId, teamId }) {
       const { access } = context;
       requireThat(organizesLeague(access, leagueId) || isGranted(access, teamId, 'manageTeam'));
-      const { league, seasons } = await changePeople(context, async (draft) => {
+      const league = await changePeople(context, async (draft) => {
         const stored = await draft.get('leagues', leagueId);
-        if (!stored?.teams[teamId]) return { seasons: [] };
+        if (!stored?.teams[teamId]) return null;
         const team = await draft.get('teams', teamId);
-        const entered = (await draft.find('seasons', 'teamIds', 'array-contains', teamId)).filter(
-          (season) => season.leagueId === leagueId,
-        );
+        const seasons = await draft.find('seasons', 'teamIds', 'array-contains', teamId);
+        const hasSeason = seasons.some((season) => season.leagueId === leagueId);
         // Its seasons still show its name and crest.
-        const kept = entered.length > 0 && { [teamId]: leagueCardOf(team, 'left') };
+        const kept = hasSeason && { [teamId]: leagueCardOf(team, 'left') };
         draft.set('leagues', { ...stored, teams: { ...omit(stored.teams, [teamId]), ...kept } });
         draft.set('teams', { ...team, leagueIds: without(team.leagueIds, leagueId) });
-        return { league: stored, seasons: entered };
+        return stored;
       });
-      for (const { id, state } of seasons) if (state !== 'finished') await reviseSeason(context, id);
+      await reviseSeasonsOf(context, { leagueId, teamId });
       if (!league || !playsInLeague(league, teamId)) return;
       await notifyOfLeague(context, league, {
         kind: 'teamLeftLeague',

@@ -14,7 +14,8 @@ function fitted(text, write, fits) {
 
 /** EPC069-12, the code of a euro transfer. It carries a `creditorReference` or a free `reference`, never both. */
 export function epcPayload({ bic, payee, iban, amountMinor, purpose, creditorReference, reference }) {
-  const amount = `EUR${plainAmount(amountMinor, 'EUR')}`;
+  // The standard's own example writes 12.30 as 12.3.
+  const amount = `EUR${plainAmount(amountMinor, 'EUR').replace(/(\.[1-9])0$/, '$1')}`;
   const lines = [
     'BCD',
     bic ? '001' : '002',

@@ -11,7 +11,7 @@ const requestIn = (currency, details, charges = [ICE]) =>
   paymentRequest({ abbr: 'OWL', currency }, details, charges);
 
 describe('an EPC code', () => {
-  test('matches the published example, whose EUR12.3 it writes with both decimals', () => {
+  test('matches the published example', () => {
     const payload = epcPayload({
       bic: 'BHBLDEHHXXX',
       payee: 'Franz Mustermänn',
@@ -21,7 +21,7 @@ describe('an EPC code', () => {
       creditorReference: 'RF18539007547034',
     });
     expect(payload).toBe(
-      `BCD\n001\n1\nSCT\nBHBLDEHHXXX\nFranz Mustermänn\n${GERMAN}\nEUR12.30\nGDDS\nRF18539007547034`,
+      `BCD\n001\n1\nSCT\nBHBLDEHHXXX\nFranz Mustermänn\n${GERMAN}\nEUR12.3\nGDDS\nRF18539007547034`,
     );
   });
 
@@ -29,6 +29,15 @@ describe('an EPC code', () => {
     expect(requestIn('EUR', { payee: 'Ice Owls', iban: GERMAN }).payload).toBe(
       `BCD\n002\n1\nSCT\n\nIce Owls\n${GERMAN}\nEUR1250.00\n\n\nOWL 1001 Ice time`,
     );
+  });
+
+  test.each([
+    [1, 'EUR0.01'],
+    [10, 'EUR0.1'],
+    [1005, 'EUR10.05'],
+    [11000, 'EUR110.00'],
+  ])('writes %i cents as %s', (amountMinor, line) => {
+    expect(epcPayload({ amountMinor, reference: '' }).split('\n').at(-1)).toBe(line);
   });
 
   test('stays within 331 bytes by shortening the reference, in whole characters', () => {

@@ -43,7 +43,7 @@ rulesTable(arrange, [
   chargesRow(['player'], ['player']),
   chargesRow(['child'], ['guardian']),
   chargesRow(['external'], ['external']),
-  chargesRow(['removed'], []),
+  chargesRow(['removed'], ['removed']),
   chargesRow(['player', 'child'], []),
 
   ...serverOwned('ledgerEntries', KEEPERS, ({ entryId }) => `ledgerEntries/${entryId}`),

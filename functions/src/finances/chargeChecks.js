@@ -11,6 +11,6 @@ export async function requireOwnCharges({ access }, books, { teamId, chargeIds }
   requireThat(access.teams[teamId]);
   if (access.teams[teamId].archived) throw new Refusal('teams:refusal.archived');
   const charges = await books.require('charges', chargeIds);
-  requireThat(charges.every((charge) => access.spotIds.includes(charge.spotId)));
+  requireThat(charges.every(({ spotId }) => access.spotIds.includes(spotId) || spotId in access.formerSpots));
   return charges;
 }

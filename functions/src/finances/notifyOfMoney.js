@@ -1,18 +1,18 @@
-import { formatAmount, isActive, kittyKeepers, sumAmounts } from '@rinkday/domain';
+import { formatAmount, kittyKeepers, sumAmounts } from '@rinkday/domain';
 import { groupBy } from 'es-toolkit';
 import { notify } from '../notifications/index.js';
 import { readRoster } from '../people/index.js';
 import { t } from './texts.js';
 
 /**
- * Tells each member, once for each `key`, of their own among the charges. `kind` also names the text.
+ * Tells each member, past ones too, once for each `key`, of their own among the charges. `kind` also names the text.
  * Returns how many members have an account to be told on.
  */
 export async function tellDebtors(context, team, charges, { kind, key, ...options }) {
   if (charges.length === 0) return 0;
   const bySpot = groupBy(charges, (charge) => charge.spotId);
   const roster = await readRoster(context, team.id);
-  const debtors = roster.filter((spot) => bySpot[spot.id] && spot.userId && isActive(spot));
+  const debtors = roster.filter((spot) => bySpot[spot.id] && spot.userId);
 
   function tell(spot) {
     const own = bySpot[spot.id];

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { chargesToPay, sumAmounts } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@shared/components';
+import { Button, Notice } from '@shared/components';
 import { useSession } from '@shared/session';
 import { showAmount } from '../utils/showAmount.js';
 
@@ -12,7 +12,9 @@ export function PayButton({ charges }) {
   const { access } = useSession();
   const unpaid = chargesToPay(charges);
   const [{ teamId, currency }] = charges;
-  if (unpaid.length === 0 || access.teams[teamId].archived) return null;
+  if (unpaid.length === 0 || access.teams[teamId]?.archived) return null;
+  // Only those on a team can read its payment details.
+  if (!access.teams[teamId]) return <Notice text={t('pay.formerTeam')} />;
 
   return (
     <Button

@@ -5,5 +5,7 @@ export function useChildOnSpot() {
   const { access } = useSession();
   const { dependents } = useFamily();
   return ({ teamId, spotId }) =>
-    dependents.find(({ id }) => access.teams[teamId]?.spots[id] === spotId)?.displayName;
+    dependents.find(
+      ({ id }) => access.teams[teamId]?.spots[id] === spotId || access.formerSpots[spotId] === id,
+    )?.displayName;
 }

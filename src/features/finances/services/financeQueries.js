@@ -76,10 +76,11 @@ export const useReportedCharges = (teamId) =>
     source: (db) => reportedCharges(db, teamId),
   });
 
-/** The family's spots in groups that one query can take, with those of archived teams last. */
+/** The family's spots in groups that one query can take, with those of archived and former teams last. */
 function useSpotGroups() {
-  const teams = sortBy(Object.values(useSession().access.teams), [(team) => Number(team.archived)]);
-  const spotIds = teams.flatMap((team) => Object.values(team.spots));
+  const { access } = useSession();
+  const teams = sortBy(Object.values(access.teams), [(team) => Number(team.archived)]);
+  const spotIds = [...teams.flatMap((team) => Object.values(team.spots)), ...Object.keys(access.formerSpots)];
   return chunk(spotIds, SPOTS_PER_QUERY).map((group) => group.sort());
 }
 

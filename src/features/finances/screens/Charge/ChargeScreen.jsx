@@ -7,6 +7,7 @@ import { formatDate } from '@shared/libs/formatTime.js';
 import { useSession } from '@shared/session';
 import { AmountHero } from '../../components/AmountHero.jsx';
 import { ChargeTag } from '../../components/ChargeRow.jsx';
+import { PayButton } from '../../components/PayButton.jsx';
 import { useCanKeepKitty } from '../../hooks/useCanKeepKitty.js';
 import { useCharge } from '../../services/financeQueries.js';
 import { PayerActions } from './components/PayerActions.jsx';
@@ -54,6 +55,7 @@ export function ChargeScreen({ route: { params } }) {
               caption={charge.title}
             />
             {access.spotIds.includes(charge.spotId) && !team.archived && <PayerActions charge={charge} />}
+            {charge.spotId in access.formerSpots && <PayButton charges={[charge]} />}
             <ChargeFacts charge={charge} spot={roster.byId[charge.spotId]} />
             {canChange && <TreasurerActions charge={charge} />}
           </ScrollBody>

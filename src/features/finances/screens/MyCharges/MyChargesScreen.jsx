@@ -1,7 +1,8 @@
 import { awaitsPayment, totalsByCurrency } from '@rinkday/domain';
+import { uniq } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useMyTeams } from '@features/teams';
+import { useTeams } from '@features/teams';
 import { BlankSlate, ButtonRow, FigureTile, QueryView, ScreenFrame, SectionedList } from '@shared/components';
 import { combineQueries } from '@shared/data';
 import { useNow } from '@shared/hooks';
@@ -42,9 +43,10 @@ export function MyChargesScreen() {
   const now = useNow();
   const childOn = useChildOnSpot();
   const history = useMyClosedCharges();
-  const query = combineQueries([useMyOpenCharges(), useMyTeams(), { ...history, data: history.data ?? [] }]);
+  const query = combineQueries([useMyOpenCharges(), { ...history, data: history.data ?? [] }]);
+  const { data: teams = [] } = useTeams(uniq((query.data ?? []).flat().map(({ teamId }) => teamId)));
 
-  function renderCharges([open, teams, closed]) {
+  function renderCharges([open, closed]) {
     const whose = (charge) => joinFacts(teams.find(({ id }) => id === charge.teamId)?.name, childOn(charge));
     return (
       <SectionedList

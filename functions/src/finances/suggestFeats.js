@@ -37,8 +37,10 @@ async function takeBackFeats(context, team, lapsed, { state: gameState }) {
   }
 }
 
-export async function suggestFeats(context, { game, summary }) {
+export async function suggestFeats(context, { game, summary: scored }) {
   const { db } = context;
+  // A voided game keeps its log, and none of its feats.
+  const summary = game.state === 'cancelled' ? { state: game.state } : scored;
   const earlier = await readQuery(db.collection('chargeSuggestions').where('gameId', '==', game.id));
   for (const team of await readByIds(db.collection('teams'), game.teamIds)) {
     const lapsed = differenceBy(

@@ -63,10 +63,12 @@ test('a parent on a German phone pays each team in its own currency and its own 
   async function owe(name, currency, person, amountMinor, details) {
     const team = await foundTeam(founder, { name, currency });
     if (details) await manageKitty(team, 'savePaymentDetails', { payee: name, ...details });
-    await chargeMembers(team, [await joinTeam(team, person, { guardian: parent })], { amountMinor });
+    const { spotId } = await joinTeam(team, person, { guardian: parent });
+    await chargeMembers(team, [{ spotId }], { amountMinor });
+    return { teamId: team.id, spotId };
   }
   await owe('Eisbären', 'EUR', child, 125000, { iban: GERMAN_IBAN });
-  await owe('Sovy', 'CZK', child, 48050, { iban: CZECH_IBAN });
+  const sovy = await owe('Sovy', 'CZK', child, 48050, { iban: CZECH_IBAN });
   await owe('Owls', 'CAD', parent, 2500, { link: 'paypal.me/NAME' });
   await owe('Cranes', 'JPY', parent, 1000);
 
@@ -101,6 +103,12 @@ test('a parent on a German phone pays each team in its own currency and its own 
 
   await phone.tap('Pay 1.000 ¥');
   await expect(phone.text(/Pay the treasurer directly/)).toBeVisible();
+  await phone.tap('Back');
+
+  await founder.call('teams.removeSpot', sovy);
+  await expect(phone.text(/from a former team/)).toBeVisible();
+  await expect(phone.role('heading', 'Sovy · Zoé Tran')).toBeVisible();
+  await expect(phone.button(/^Ice time.*480,50/)).toBeVisible();
 });
 
 test('the ice bill is split among those who came, and mistakes are voided and reversed', async ({
@@ -114,6 +122,7 @@ test('the ice bill is split among those who came, and mistakes are voided and re
 
   const phone = await openPhone(team.admin, financesOf(team));
   await phone.tap('New charge');
+  await expect(phone.text(/^Nobody chosen yet/)).toBeVisible();
   await phone.type('Amount', '-100');
   await phone.tap('A total to split', 'radio');
   await phone.tap('Attendees…');
@@ -121,6 +130,7 @@ test('the ice bill is split among those who came, and mistakes are voided and re
   await phone.tap('Charge');
   await expect(phone.text('Enter an amount above zero.')).toBeVisible();
   await phone.type('Amount', '100,00');
+  await expect(phone.text(/3 chosen\s£33.33 or £33.34 each, £100.00 in all/)).toBeVisible();
   await phone.tap('Charge');
   await expect(phone.text('Members still owe £100.00')).toBeVisible();
 

@@ -41,7 +41,7 @@ describe('charging', () => {
       { amountMinor: 3333, number: 1003 },
     ]);
     expect(await kitty()).toMatchObject({ balanceMinor: 0, owed: { [player.spotId]: 3333 } });
-    expect(await newsFor(player, 'charged')).toEqual(['New charge from Ice Owls: Ice time, CA$33.33']);
+    expect(await newsFor(player, 'charged')).toEqual(['New charge from Ice Owls: Ice time, $33.33']);
   });
 
   test('refuses what is not an amount for everyone', async () => {
@@ -168,12 +168,21 @@ test("a reminder reaches a child's guardian once a day, and spares who has said 
 
   expect(await manageKitty(team, 'remind')).toEqual({ count: 1 });
   await manageKitty(team, 'remind');
-  const subject = 'Reminder from Ice Owls: CA$25.00 is open for 2 charges';
+  const subject = 'Reminder from Ice Owls: $25.00 is open for 2 charges';
   expect(await server.mailTo(guardian.email)).toMatchObject([{ subject }]);
   server.clock.advance({ days: 1 });
   await manageKitty(team, 'remind');
   expect(await newsFor(guardian, 'chargeReminder')).toEqual([subject, subject]);
   expect(await newsFor(player, 'chargeReminder')).toEqual([]);
+});
+
+test('someone who has left is still reminded, and told when their payment is recorded', async () => {
+  const ids = await chargeMembers(team, [player]);
+  await team.admin.call('teams.removeSpot', { teamId: team.id, spotId: player.spotId });
+  await manageKitty(team, 'remind');
+  await recordPayment(team, ids);
+  for (const kind of ['chargeReminder', 'paymentRecorded'])
+    expect(await newsFor(player, kind)).toHaveLength(1);
 });
 
 test("a person's export has only their own charges, and deleting them leaves the books whole", async () => {

@@ -29,11 +29,20 @@ const formatterFor = memoize((currency) => {
     minimumFractionDigits: decimals,
     maximumFractionDigits: decimals,
   };
-  return memoize((locale) => new Intl.NumberFormat(locale, options));
+  return memoize(
+    (locale) =>
+      new Intl.NumberFormat(locale ?? 'en', {
+        ...options,
+        currencyDisplay: locale ? 'symbol' : 'narrowSymbol',
+      }),
+  );
 });
 
-/** "€1,250.00": for people. */
-export const formatAmount = (amountMinor, currency, locale = 'en') =>
+/**
+ * "€1,250.00": for people. A `locale` marks the dollars that are foreign to it, as in "CA$35.00".
+ * Without one the sign is the team's own plain "$", for a text that is about that team alone.
+ */
+export const formatAmount = (amountMinor, currency, locale) =>
   formatterFor(currency)(locale).format(inMajorUnits(amountMinor, currency));
 
 /** Shares that add up to the total. The first ones carry what does not divide. */

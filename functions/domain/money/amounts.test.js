@@ -93,9 +93,19 @@ describe('a typed amount', () => {
   test('reads back whatever is shown', () => {
     holdsFor(anyAmount, anyCurrency, (amountMinor, currency) => {
       expect(parseAmount(plainAmount(amountMinor, currency), currency)).toBe(amountMinor);
-      expect(parseAmount(formatAmount(amountMinor, currency), currency)).toBe(amountMinor);
+      for (const locale of [undefined, 'en'])
+        expect(parseAmount(formatAmount(amountMinor, currency, locale), currency)).toBe(amountMinor);
     });
   });
+});
+
+test.each([
+  ['CAD', 'en-CA', '$35.00'],
+  ['CAD', 'en-US', 'CA$35.00'],
+  ['USD', 'en-CA', 'US$35.00'],
+  ['CAD', undefined, '$35.00'],
+])('%s in the locale %s shows as %s', (currency, locale, shown) => {
+  expect(formatAmount(3500, currency, locale)).toBe(shown);
 });
 
 test('amounts format and parse without formatToParts, as on Hermes', () => {

@@ -5,19 +5,25 @@ import { useTranslation } from 'react-i18next';
 import { showAmount } from '@features/finances/utils/showAmount.js';
 import { Text } from '@shared/components';
 
+function describeShares(bill, currency, t) {
+  const count = bill.spotIds.length;
+  if (count === 0) return t('bill.chooseHint');
+  if (!bill.amountMinor) return t('bill.amountHint');
+  const shares = sharesOfBill(bill);
+  const [most, least, total] = [shares[0], shares.at(-1), sum(shares)].map((amount) =>
+    showAmount(amount, currency),
+  );
+  return t(most === least ? 'bill.sameShare' : 'bill.unevenShare', { count, least, most, total });
+}
+
 /** What each will owe, and what that comes to. It is always there, so that the names below stay in place. */
 export function BillPreview({ control, currency }) {
   const { t } = useTranslation('finances');
   const [typed, split, spotIds] = useWatch({ control, name: ['amountMinor', 'split', 'spotIds'] });
-  const amountMinor = parseAmount(typed, currency) ?? 0;
-  const shares = sharesOfBill({ amountMinor, split, spotIds });
-  const [most, least, total] = [shares[0] ?? 0, shares.at(-1) ?? 0, sum(shares)].map((amount) =>
-    showAmount(amount, currency),
-  );
-  const each = t(most === least ? 'bill.sameShare' : 'bill.unevenShare', { least, most });
+  const shares = describeShares({ amountMinor: parseAmount(typed, currency), split, spotIds }, currency, t);
   return (
     <Text variant="caption" aria-live="polite">
-      {`${t('bill.chosen', { count: spotIds.length, total })}\n${each}`}
+      {`${t('bill.chosen', { count: spotIds.length })}\n${shares}`}
     </Text>
   );
 }

@@ -8,8 +8,8 @@ import { requireOrganizer } from './guards.js';
 export const leagueActions = {
   save: {
     schema: leagueSchema,
-    run: (context, { leagueId, ...fields }) =>
-      changePeople(context, async (draft) => {
+    async run(context, { leagueId, ...fields }) {
+      await changePeople(context, async (draft) => {
         const league = (await draft.get('leagues', leagueId)) ?? {
           id: leagueId,
           format: FORMAT_VERSION,
@@ -20,8 +20,10 @@ export const leagueActions = {
         };
         requireThat(league.organizerIds.includes(context.uid));
         draft.set('leagues', { ...league, ...fields });
-        return { leagueId };
-      }),
+      });
+      await context.announce('leagueEdited', { leagueId });
+      return { leagueId };
+    },
   },
 
   /** The last organizer can go only when no managed team is left, and that closes the league. */

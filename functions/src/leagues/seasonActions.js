@@ -112,6 +112,7 @@ export const seasonActions = {
       if (await readDoc(context.db.doc(`seasons/${seasonId}`)))
         await manageSeason(context, seasonId, (current) => editSeason(current, fields));
       else await createSeason(context, seasonId, fields);
+      await context.announce('leagueEdited', { leagueId: fields.leagueId });
       return { seasonId };
     },
   },

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addChild, shareChild } from '../../dev/builders/family.js';
-import { joinTeam } from '../../dev/builders/teams.js';
+import { foundTeam, joinTeam } from '../../dev/builders/teams.js';
 import { castTeam, USERS, whoSucceeds } from '../support/cast.js';
 import { codeFor, signInByCode } from './support/codes.js';
 import { outcomeOf, startTestServer } from './support/testServer.js';
@@ -151,4 +151,13 @@ describe('growing up', () => {
     expect(await signInByCode(server, email)).toBe(child.id);
     expect((await accessOf(parent)).dependentIds).toEqual([]);
   });
+});
+
+test('a retry corrects a new child’s birth date, until the child joins a team', async () => {
+  const guardian = await server.signUp();
+  const added = await addChild(guardian, { birthDate: '2015-05-09' });
+  await addChild(guardian, { userId: added.id, birthDate: '2017-05-09' });
+  await joinTeam(await foundTeam(guardian), added, { guardian });
+  await addChild(guardian, { userId: added.id, birthDate: '2010-05-09' });
+  expect(await server.read(`users/${added.id}`)).toMatchObject({ birthDate: '2017-05-09', age: 10 });
 });

@@ -21,6 +21,20 @@ describe('creating a team', () => {
     expect((await accessOf(founder)).teams[teamId]).toMatchObject({ level: 'member', roles: ['admin'] });
   });
 
+  test('a retry with corrections keeps them, for the team and for a player', async () => {
+    const team = await newTeam({ name: 'Ice Olws' });
+    const { spotId } = await addSpot(team, { typedName: 'Kia Meer' });
+    await foundTeam(team.admin, { teamId: team.id, name: 'Ice Owls' });
+    await addSpot(team, { spotId, typedName: 'Kai Meer' });
+    await addSpot(team, { spotId: team.admin.spotId, typedName: 'Not Dana' });
+
+    expect((await server.read(`teams/${team.id}`)).name).toBe('Ice Owls');
+    expect(await cardsOf(team)).toMatchObject({
+      [spotId]: { name: 'Kai Meer' },
+      [team.admin.spotId]: { name: 'Dana Voss', roles: ['admin'] },
+    });
+  });
+
   test("cannot take over another team's id", async () => {
     const team = await newTeam();
     expect(await outcomeOf(foundTeam(await server.signUp(), { teamId: team.id }))).toBe('refusal.notAllowed');

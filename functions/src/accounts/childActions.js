@@ -3,6 +3,7 @@ import {
   ADULT_AGE,
   childSchema,
   handOverSchema,
+  hasAccount,
   isMinor,
   mayBeHandedOver,
   Refusal,
@@ -28,6 +29,13 @@ async function openAccount({ auth, db }, uid, email) {
   if (!(await accountOrNull(auth.updateUser(uid, fields)))) await auth.createUser({ uid, ...fields });
 }
 
+/** A retry may carry corrections. Once the child has been on a team, the birth date is settled. */
+async function correctChild(context, draft, child, fields) {
+  requireThat(child.guardianIds.includes(context.uid));
+  const spots = await draft.find('memberships', 'userId', '==', child.id);
+  if (spots.length === 0 && !hasAccount(child)) addUser(context, draft, { ...child, ...fields });
+}
+
 export const childActions = {
   addChild: {
     schema: childSchema,
@@ -39,7 +47,7 @@ export const childActions = {
 
       await changePeople(context, async (draft) => {
         const existing = await draft.get('users', userId);
-        if (existing) return requireThat(existing.guardianIds.includes(uid));
+        if (existing) return correctChild(context, draft, existing, fields);
         // The id of someone who is signing up, or was deleted, must not become anyone's dependent.
         requireThat(!account && !(await draft.get('access', userId)));
         await requireFitGuardian(context, draft);

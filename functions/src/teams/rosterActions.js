@@ -34,9 +34,11 @@ export const rosterActions = {
       requirePermission(context, fields.teamId, 'manageTeam');
       await changePeople(context, async (draft) => {
         const existing = await draft.get('memberships', spotId);
-        if (existing) return requireThat(existing.teamId === fields.teamId);
-        await requireRoom(context, draft, fields.teamId);
-        draft.set('memberships', newSpot({ ...fields, id: spotId }));
+        if (existing) requireThat(existing.teamId === fields.teamId);
+        else await requireRoom(context, draft, fields.teamId);
+        // A retry may carry corrections, which count until someone claims the spot.
+        if (!existing || existing.typedName)
+          draft.set('memberships', newSpot({ ...existing, ...fields, id: spotId }));
       });
       return { spotId };
     },

@@ -74,5 +74,10 @@ export const newTeam = (fields) => ({
   searchTerms: searchTermsOf(fields),
 });
 
-/** "Ice Owls" → "OWL": teams go by their last word. */
-export const suggestAbbr = (name) => [...tidyText(name).split(' ').at(-1).toUpperCase()].slice(0, 3).join('');
+const SAYS_NOTHING = /^(ICE|HOCKEY|CLUB|TEAM|I?HC|\d+|I+|.)$/;
+
+/** "Ice Owls" → "OWL": teams go by their last word that tells them from others. */
+export function suggestAbbr(name) {
+  const words = tidyText(name).toUpperCase().split(' ');
+  return [...(words.findLast((word) => !SAYS_NOTHING.test(word)) ?? words.at(-1))].slice(0, 3).join('');
+}

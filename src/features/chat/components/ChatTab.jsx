@@ -39,6 +39,7 @@ export function ChatTab({ team }) {
         threadId={threadId}
         teammates={teammates}
         color={team.colorPrimary}
+        emptyTitle={t('thread.emptyTitle')}
         emptyText={t('thread.emptyTeam')}
       />
       <Composer threadId={threadId} closedNotice={team.archived && { text: t('thread.archived') }} />

@@ -1,5 +1,4 @@
 import { useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BlankSlate, QueryView, ScrollBody } from '@shared/components';
 import { useOutbox, useOutgoing } from '../hooks/useOutbox.js';
 import { useReading } from '../hooks/useReading.js';
@@ -11,8 +10,7 @@ import { MessageOptions } from './MessageOptions.jsx';
 const NONE = [];
 
 /** A thread's messages, followed by those still on their way. `color` is for the user's own. */
-export function Conversation({ threadId, emptyText, ...look }) {
-  const { t } = useTranslation('chat');
+export function Conversation({ threadId, emptyTitle, emptyText, ...look }) {
   const outbox = useOutbox();
   const outgoing = useOutgoing(threadId);
   const pages = useMessages(threadId);
@@ -31,7 +29,7 @@ export function Conversation({ threadId, emptyText, ...look }) {
   }, [outgoing, stored, outbox]);
 
   if (pages.error || rows.length === 0) {
-    const empty = <BlankSlate icon="message-outline" title={t('thread.emptyTitle')} text={emptyText} />;
+    const empty = <BlankSlate icon="message-outline" title={emptyTitle} text={emptyText} />;
     return (
       <ScrollBody>
         <QueryView query={pages} empty={empty} />

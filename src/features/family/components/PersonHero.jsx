@@ -10,7 +10,7 @@ export function PersonHero({ name, position, hand }) {
   return (
     <View style={styles.hero}>
       <Avatar name={name} size={88} />
-      <Text variant="display" role="heading" centered>
+      <Text variant="display" role="heading" centered style={styles.name}>
         {name}
       </Text>
       <Text tone="muted" centered>
@@ -22,4 +22,5 @@ export function PersonHero({ name, position, hand }) {
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: space.xs },
+  name: { maxWidth: '100%' },
 });

@@ -46,6 +46,7 @@ export function DeleteAccountScreen() {
           <Notice
             tone="warning"
             text={t('deletion.children', {
+              count: leavingChildren.length,
               names: leavingChildren.map((child) => child.displayName).join(', '),
             })}
           />

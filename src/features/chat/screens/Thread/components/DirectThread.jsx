@@ -49,7 +49,7 @@ export function DirectThread({ threadId }) {
         teammates={teammates}
         partnerId={child || hasGuardians ? null : otherId}
         color={brand.blue}
-        emptyText={t('thread.emptyDirect')}
+        emptyTitle={t('list.quiet')}
       />
       <DirectComposer threadId={threadId} otherId={otherId} />
     </ScreenFrame>

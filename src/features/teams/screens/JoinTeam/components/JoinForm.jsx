@@ -47,7 +47,7 @@ export function JoinForm({ code, invite: { team, role, spot, needsApproval } }) 
       <ScrollBody>
         <View style={styles.team}>
           <Crest team={team} size={96} />
-          <Text variant="display" role="heading" centered>
+          <Text variant="display" role="heading" centered style={styles.name}>
             {team.name}
           </Text>
           <Text tone="muted" centered>
@@ -76,4 +76,5 @@ export function JoinForm({ code, invite: { team, role, spot, needsApproval } }) 
 
 const styles = StyleSheet.create({
   team: { alignItems: 'center', gap: space.sm, paddingVertical: space.lg },
+  name: { maxWidth: '100%' },
 });

@@ -111,7 +111,7 @@ test('a photo, a video and a document are sent, and open after a restart', async
     { name: 'Ice times.txt', size: 14 },
   ]);
 
-  await phone.page.reload();
+  await phone.open(path);
   expect(await download(phone, 'Open Ice times.txt')).toEqual({
     name: 'Ice times.txt',
     content: 'Tuesdays 21:00',
@@ -199,7 +199,7 @@ test("a guardian is in their child's thread, and a minor without one is out of r
   await expect(coach.text('Camille Tran · guardian of Zoé Tran')).toBeVisible();
 
   const teen = await server.signUp({ birthDate: `${new Date().getUTCFullYear() - 17}-01-01` });
-  await coach.page.goto(`/messages/${directThreadId(dana.id, teen.id)}`);
+  await coach.open(`/messages/${directThreadId(dana.id, teen.id)}`);
   await expect(coach.text(/can't start a direct chat/)).toBeVisible();
 });
 

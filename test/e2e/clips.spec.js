@@ -59,10 +59,10 @@ test('clips show on the match, the profile and the schedule, and play in turn', 
   await phone.tap('Upload clip');
   await expect(phone.button(/^Play the clip/)).toHaveText([/7:12.*Ana Lind/, /50′/]);
 
-  await phone.page.goto(`/teams/${team.id}/players/${spotId}`);
+  await phone.open(`/teams/${team.id}/players/${spotId}`);
   await expect(phone.button(/^Play the clip/)).toHaveText([/7:12/]);
 
-  await phone.page.goto(`/teams/${team.id}?tab=events`);
+  await phone.open(`/teams/${team.id}?tab=events`);
   await phone.tap('Past', 'radio');
   await phone.page.evaluate(() => {
     globalThis.playedToEnd = new Set();
@@ -86,10 +86,10 @@ test('a reported clip is removed by an admin, and the empty reel offers to add o
   await phone.tap('Inappropriate content');
   await expect(phone.text('Reported. Thank you.')).toBeVisible();
 
-  await phone.page.goto(`/teams/${team.id}/reports`);
+  await phone.open(`/teams/${team.id}/reports`);
   await phone.tap('Remove clip');
   await expect(phone.text('All clear')).toBeVisible();
-  await phone.page.goto(`/games/${gameId}/clips`);
+  await phone.open(`/games/${gameId}/clips`);
   await phone.tap('Add a clip');
   await expect(phone.button('Choose a video')).toBeVisible();
 });

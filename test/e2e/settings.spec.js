@@ -19,7 +19,7 @@ test('Acceptance 12, privacy: with the name hidden, another team’s user sees o
   await kai.tap(/^Hide name/, 'switch');
 
   await expect(rival.role('heading', 'K. M.')).toBeVisible();
-  await rival.page.goto(`/people/${team.admin.id}`);
+  await rival.open(`/people/${team.admin.id}`);
   await expect(rival.role('heading', 'K. M.')).toBeVisible();
   await expect(rival.page.locator('body')).not.toContainText(/Meer|@example/);
 });
@@ -84,6 +84,19 @@ test('signing out with unsynced scoring warns first', async ({ server, openPhone
   await expect(phone.role('dialog', "Your scoring hasn't synced")).toBeVisible();
   await phone.tap('Stay signed in');
   await expect(phone.role('heading', 'Settings')).toBeVisible();
+});
+
+test('signing out with an unsent message warns first', async ({ server, openPhone }) => {
+  const team = await foundTeam(await server.signUp());
+  const phone = await openPhone(team.admin, `/teams/${team.id}?tab=chat`);
+  await phone.type('Message', 'Running late');
+  await phone.setOffline(true);
+  await phone.tap('Send');
+  await phone.tap('Back');
+
+  await openSettings(phone);
+  await phone.tap('Sign out');
+  await expect(phone.role('dialog', 'You have unsent messages')).toBeVisible();
 });
 
 const PROOFS = {

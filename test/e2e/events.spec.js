@@ -129,7 +129,7 @@ test('a friendly reaches the other team once it accepts', async ({ server, openP
   await expect(hosting.text(`Waiting for ${guest.name} to accept.`)).toBeVisible();
 
   const invited = await openPhone(guest.admin, '/calendar');
-  await expect(invited.role('heading', 'No ice time yet')).toBeVisible();
+  await expect(invited.role('heading', 'No ice time coming up')).toBeVisible();
   await invited.tap('Accept');
   await expect(invited.button(/at Ice Owls/)).toBeVisible();
   await expect(hosting.text(/Waiting for/)).toBeHidden();

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { attendeeIds, formOfEvent, NAMED_OPPONENT_ID } from '@rinkday/domain';
+import { range } from 'es-toolkit';
 import { answerEvent, eventForm, scheduleFriendly, scheduleWeekly } from '../../dev/builders/events.js';
 import { play, playGame } from '../../dev/builders/games.js';
 import { foundTeam } from '../../dev/builders/teams.js';
@@ -136,6 +137,28 @@ describe('a game against a name', () => {
   });
 });
 
+test.each([
+  [{ day: '2027-10-06' }, 'practice has moved from Tue 5 Oct to Wed 6 Oct at 21:00, Larch Arena'],
+  [{ rink: 'Fox Den', title: 'Skills' }, '“Skills” on Tue 5 Oct is now 21:00–22:15, Fox Den'],
+  [{ type: 'camp', endDay: '2027-10-08' }, 'the camp has changed. It is on Tue 5 Oct at 21:00, Larch Arena'],
+])('the news of %o says what changed', async (changes, text) => {
+  const event = await schedule();
+  await edit(event, changes);
+  expect((await newsOf(event, 'eventMoved'))[0].text).toBe(`Ice Owls: ${text}`);
+});
+
+test('a time stays to be decided on another day, and once decided the event does not last all day', async () => {
+  const event = await schedule({ startTime: '12:00' });
+  await changeEvents(server.contextFor(), { edit: [{ event, timeTbd: true }] });
+  await edit(await reread(event), { day: '2027-10-06' });
+  const moved = await reread(event);
+  expect(moved.timeTbd).toBe(true);
+  expect(formOfEvent(moved)).toMatchObject({ day: '2027-10-06', startTime: '12:00', endTime: '13:00' });
+
+  await edit(moved, { startTime: '21:00', endTime: '22:00' });
+  expect(await reread(event)).toMatchObject({ timeTbd: false, end: '2027-10-07T02:00:00.000Z' });
+});
+
 describe('a friendly against a team in the app', () => {
   const newOpponent = async (name = 'Pond Herons') => foundTeam(cast.stranger, { name });
   const answer = (team, event, accept) =>
@@ -148,6 +171,22 @@ describe('a friendly against a team in the app', () => {
     for (const text of ['etoi', ' LES  étoiles ', 'nord'])
       expect(await find(text)).toMatchObject([{ name: 'Les Étoiles du Nord' }]);
     expect(await find('ice owls')).toEqual([]);
+  });
+
+  test('finds it among any number of namesakes that leagues added and nobody runs', async () => {
+    const { id } = await newOpponent('Crowded Kings');
+    const { searchTerms } = await server.read(`teams/${id}`);
+    const namesakes = range(9).map((index) => server.db.doc(`teams/-namesake-${index}`));
+    await Promise.all(namesakes.map((ref) => ref.set({ searchTerms, archived: false, createdBy: null })));
+    const found = await cast.coach.call('events.findOpponents', { teamId: cast.team.id, text: 'crowded' });
+    expect(found).toMatchObject([{ id }]);
+  });
+
+  test('follows its name while the request is open', async () => {
+    const guest = await newOpponent();
+    const event = await schedule({ type: 'friendly', opponentTeamId: guest.id });
+    await guest.admin.call('teams.update', { ...guest, teamId: guest.id, name: 'Lake Herons' });
+    expect(await reread(event)).toMatchObject({ opponentName: 'Lake Herons', revision: 1 });
   });
 
   test('reaches its calendar only once it accepts', async () => {
@@ -192,7 +231,7 @@ describe('a friendly against a team in the app', () => {
     expect(await gameOf(hostEvent)).toMatchObject({ ...moved, state: 'cancelled', homeTeamId: cast.team.id });
     expect(await whoHeard(hostEvent, 'eventCancelled')).toEqual(['coach', 'admin']);
     const [{ text }] = await newsOf(hostEvent, 'eventCancelled');
-    expect(text).toBe('Ice Owls: Game vs Lake Herons on Wed 6 Oct at 21:00 is cancelled');
+    expect(text).toBe('Ice Owls: the game against Lake Herons on Wed 6 Oct at 21:00 is cancelled');
   });
 });
 

@@ -174,6 +174,9 @@ describe('reminders', () => {
     expect(await heardBy(-25)).toEqual([]);
     expect(await heardBy(-24)).toEqual(['guardian', 'treasurer']);
     expect(await heardBy(-1)).toEqual(['guardian', 'treasurer']);
+
+    await cast.coach.call('events.update', { ...formOfEvent(event), day: '2027-10-12' });
+    expect(await heardBy(6 * 24)).toEqual(['guardian', 'guardian', 'treasurer', 'treasurer']);
   });
 });
 

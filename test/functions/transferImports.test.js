@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { answerOf } from '@rinkday/domain';
-import { answerEvent } from '../../dev/builders/events.js';
+import { answerOf, formOfEvent } from '@rinkday/domain';
+import { answerEvent, scheduleEvent } from '../../dev/builders/events.js';
 import { addSpot, foundTeam, joinTeam } from '../../dev/builders/teams.js';
 import { importFile, importInput } from '../../dev/builders/transfer.js';
 import { castTeam, whoSucceeds } from '../support/cast.js';
@@ -174,6 +174,19 @@ describe('a schedule', () => {
     expect(events).toMatchObject([{ start: '2027-12-05T00:00:00.000Z' }]);
     expect(answerOf(events[0], team.admin.spotId)).toBe('in');
     expect((await server.read(`games/${events[0].gameId}`)).start).toBe(events[0].start);
+  });
+
+  test('an event that it puts back on gives its open place to the waitlist', async () => {
+    const team = await newTeam();
+    const event = await scheduleEvent(server, team, { day: '2027-11-20', capacity: 1 });
+    const second = await addSpot(team, { typedName: 'Sam Berg' });
+    await answerEvent(event, team.admin, 'in');
+    await answerEvent(event, second, 'waiting', { by: team.admin });
+    await team.admin.call('events.cancel', { eventId: event.id });
+    await team.admin.call('events.update', { ...formOfEvent(event), capacity: 2 });
+
+    await importFile(team, 'schedule', `Date,Time,Type,Rinkday ID\n2027-11-21,21:00,Practice,${event.id}`);
+    expect(answerOf((await eventsOf(team))[0], second.spotId)).toBe('in');
   });
 
   test('an open question stops the import', async () => {

@@ -25,6 +25,8 @@ export function clashingIds(entries) {
 
 /** How the event is named in another calendar. `t` knows `entry.*`, and what `eventName` needs. */
 export function calendarTitle(event, team, t) {
-  const kind = !isCancelled(event) && event.timeTbd ? 'tbd' : event.status;
-  return t(`entry.${kind}`, { team: team.name, event: eventName(event, t) });
+  const kind = event.opponentName && !event.title ? 'game' : 'other';
+  const title = t(`entry.${kind}`, { team: team.name, event: eventName(event, t) });
+  if (isCancelled(event)) return t('entry.cancelled', { title });
+  return event.timeTbd ? t('entry.tbd', { title }) : title;
 }

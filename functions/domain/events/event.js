@@ -5,6 +5,8 @@ export const EVENT_TYPES = ['practice', 'game', 'friendly', 'tournament', 'camp'
 /** Queries rely on it: whatever is still going on began at most this long ago. */
 export const EVENT_DAYS_LIMIT = 31;
 
+export const USUAL_EVENT_LENGTH = { hours: 1 };
+
 export const hasGame = ({ type }) => type === 'game' || type === 'friendly';
 export const isCancelled = ({ status }) => status === 'cancelled';
 
@@ -54,6 +56,9 @@ export function newEvent(fields) {
 
 /** From then on the sign-ups are a record of who came. */
 export const underWayAt = (event) => (event.timeTbd ? event.end : event.start);
+
+export const isOnNow = (event, now) =>
+  !isCancelled(event) && !event.result && underWayAt(event) <= now && now < event.end;
 
 export const signUpsCloseAt = (event) => event.deadline ?? underWayAt(event);
 

@@ -17,7 +17,7 @@ import {
   wholeNumberField,
 } from '../common/index.js';
 import { ROSTER_LIMIT } from '../teams/index.js';
-import { EVENT_DAYS_LIMIT, EVENT_TYPES, hasGame } from './event.js';
+import { EVENT_DAYS_LIMIT, EVENT_TYPES, hasGame, USUAL_EVENT_LENGTH } from './event.js';
 import { weeklyDays } from './recurrence.js';
 
 export const SERIES_SCOPES = ['one', 'following'];
@@ -81,7 +81,9 @@ const AS_TYPED = ['type', 'title', 'rink', 'deadlineHours', 'capacity', 'goalieC
 
 /** An event as its form shows it, on the wall clock of its time zone. */
 export function formOfEvent(event) {
-  const { start, end, timeZone } = event;
+  const { start, timeZone } = event;
+  // Until its time is decided an event fills the day, which is no length to carry over to the time chosen.
+  const end = event.timeTbd ? shiftInstant(start, USUAL_EVENT_LENGTH) : event.end;
   const times = {
     day: dayOf(start, timeZone),
     startTime: timeOf(start, timeZone),

@@ -1,10 +1,12 @@
-import { hasGame, newEvent, shiftInstant, signUpsCloseAt } from '@rinkday/domain';
+import { hasGame, newEvent, shiftInstant, signUpsCloseAt, spotIdsAnswering } from '@rinkday/domain';
 import { isEqual, keyBy, omit, pick, pickBy } from 'es-toolkit';
 import { hashedId, readByIds, readWhereIn, wasCreated } from '../core/index.js';
 import { notifyOfEvents } from './notifyOfEvents.js';
+import { reviseSignUps } from './reviseSignUps.js';
 import { stageGames } from './stageGames.js';
 
 const SHARED_WITH_OPPONENT = ['start', 'end', 'timeTbd', 'rink', 'status'];
+const OPENS_PLACES = ['capacity', 'goalieCapacity', 'status', 'start'];
 const REMINDER_HOURS = [24, 2];
 
 const changedFields = ({ before, after }) => pickBy(after, (value, field) => !isEqual(value, before[field]));
@@ -56,7 +58,7 @@ async function planEdits(context, { edit, cancel, restore }) {
 
 /**
  * The one way to schedule. Adds the writes to `writer`, a batch or a transaction, and resolves to the
- * changes as `{ before, after }`, for `notifyOfEvents` once they are committed. Sign-ups stay as they are.
+ * changes as `{ before, after }`, for `settleEvents` once they are committed. Sign-ups stay as they are.
  *
  * - `create`: fields for `newEvent`. An id that exists is skipped.
  * - `edit`: each `{ event, ...fields }`, with the stored event. One that changes nothing is skipped.
@@ -78,13 +80,31 @@ export async function stageEvents(context, writer, { create = [], edit = [], can
   return changes;
 }
 
-/** Does what `stageEvents` describes in one commit, and tells the teams. */
+// Where places are limited, someone may have joined the waitlist since the event was read.
+const mayHaveWaitlist = (event) =>
+  event.capacity !== null || event.goalieCapacity !== null || spotIdsAnswering(event, 'waiting').length > 0;
+
+const mayOpenPlaces = ({ before, after }) =>
+  mayHaveWaitlist(before) && OPENS_PLACES.some((field) => before[field] !== after[field]);
+
+const movesOwnGame = ({ before, after }) => after.gameId && !after.seasonId && before.start !== after.start;
+
+/** What follows the commit of `stageEvents`: the teams are told, unless `quietly`, and waitlists move up. */
+export async function settleEvents(context, changes, { quietly = false } = {}) {
+  if (!quietly) await notifyOfEvents(context, changes);
+  const edits = changes.filter(({ before }) => before);
+  await Promise.all(
+    edits.filter(mayOpenPlaces).map(({ after }) => reviseSignUps(context, after.id, (event) => event)),
+  );
+  const gameIds = edits.filter(movesOwnGame).map(({ after }) => after.gameId);
+  if (gameIds.length > 0) await context.announce('gamesMoved', { gameIds });
+}
+
+/** Stages, commits and settles a plan. */
 export async function changeEvents(context, plan) {
   const batch = context.db.batch();
   const changes = await stageEvents(context, batch, plan);
   if (!(await wasCreated(batch.commit()))) return [];
-  await notifyOfEvents(context, changes);
-  const moved = changes.filter(({ before, after }) => before?.gameId && before.start !== after.start);
-  await context.announce('gamesMoved', { gameIds: moved.map(({ after }) => after.gameId) });
+  await settleEvents(context, changes);
   return changes;
 }

@@ -1,4 +1,5 @@
 import { otherSide, sideOf } from '@rinkday/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 import { readDoc, readQuery, writeAll } from '../core/index.js';
 
 function resultFor(game, teamId) {
@@ -20,10 +21,14 @@ export async function copyResult({ db }, announced) {
   );
 }
 
+/** The new revision makes phone calendars and feeds follow. */
 export async function copyOpponentName({ db }, { before, after }) {
   if (before.name === after.name) return;
   const events = db.collection('events');
-  await writeAll(db, await readQuery(events.where('opponentTeamId', '==', after.id)), (batch, { id }) =>
-    batch.update(events.doc(id), { opponentName: after.name }),
+  const naming = await Promise.all(
+    ['opponentTeamId', 'invitedTeamId'].map((field) => readQuery(events.where(field, '==', after.id))),
+  );
+  await writeAll(db, naming.flat(), (batch, { id }) =>
+    batch.update(events.doc(id), { opponentName: after.name, revision: FieldValue.increment(1) }),
   );
 }

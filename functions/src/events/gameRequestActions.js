@@ -2,8 +2,8 @@ import { foldText, hasGame, idField, Refusal } from '@rinkday/domain';
 import { pick } from 'es-toolkit';
 import { z } from 'zod';
 import { hashedId, limitRate, readDoc, readQuery, requireDoc, requirePermission } from '../core/index.js';
-import { stageEvents } from './changeEvents.js';
-import { managesEvents, notifyOfEvent, notifyOfEvents } from './notifyOfEvents.js';
+import { settleEvents, stageEvents } from './changeEvents.js';
+import { managesEvents, notifyOfEvent } from './notifyOfEvents.js';
 
 const MOST_MATCHES = 8;
 const SHOWN_IN_SEARCH = ['id', 'name', 'abbr', 'colorPrimary', 'colorSecondary', 'logoKey', 'timeZone'];
@@ -53,7 +53,9 @@ export const gameRequestActions = {
       requirePermission(context, teamId, 'manageEvents');
       await limitRate(context, ['findOpponents', context.uid], { limit: 120, minutes: 10 });
       const named = context.db.collection('teams').where('searchTerms', 'array-contains', foldText(text));
-      const teams = await readQuery(named.where('archived', '==', false).limit(MOST_MATCHES));
+      const teams = await readQuery(
+        named.where('archived', '==', false).where('createdBy', '!=', null).limit(MOST_MATCHES),
+      );
       return teams.filter((team) => canBeInvited(team, teamId)).map((team) => pick(team, SHOWN_IN_SEARCH));
     },
   },
@@ -84,7 +86,7 @@ export const gameRequestActions = {
 
       const { after: hosted } = changes.find(({ before }) => before);
       const kind = accept ? 'gameAccepted' : 'gameDeclined';
-      await notifyOfEvents(context, changes);
+      await settleEvents(context, changes);
       await notifyOfEvent(context, hosted, { kind, key: [hosted.revision], concerns: managesEvents });
     },
   },

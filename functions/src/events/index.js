@@ -7,7 +7,7 @@ import { reminderActions, sendDueReminders } from './reminders.js';
 import { scheduleActions } from './scheduleActions.js';
 import { signUpActions } from './signUpActions.js';
 
-export { changeEvents, stageEvents } from './changeEvents.js';
+export { changeEvents, settleEvents, stageEvents } from './changeEvents.js';
 export { notifyOfEvents } from './notifyOfEvents.js';
 
 export const events = {

@@ -1,16 +1,9 @@
-import {
-  eventName,
-  inZone,
-  isActive,
-  isCancelled,
-  isExternal,
-  meansToCome,
-  spotIsGranted,
-} from '@rinkday/domain';
+import { isActive, isCancelled, isExternal, meansToCome, spotIsGranted } from '@rinkday/domain';
 import { groupBy, isEqual, pick, sortBy } from 'es-toolkit';
 import { readDoc } from '../core/index.js';
 import { notify } from '../notifications/index.js';
 import { readRoster } from '../people/index.js';
+import { describeEvent, describeMove } from './describeEvent.js';
 import { t } from './texts.js';
 
 // News that must reach a closed app.
@@ -27,19 +20,8 @@ const MAILED = [
 ];
 const WHEN_AND_WHERE = ['start', 'end', 'timeTbd', 'rink'];
 
-function describe(event) {
-  const start = inZone(event.start, event.timeZone).setLocale('en-US');
-  const when = { day: start.toFormat('ccc d LLL'), time: start.toFormat('HH:mm') };
-  return {
-    event: eventName(event, t),
-    when: t(event.timeTbd ? 'dayOnly' : 'dayAndTime', when),
-    where: event.rink ? t('where', { rink: event.rink }) : '',
-    opponent: event.opponentName,
-  };
-}
-
 /** Tells those of the event's team for whom `concerns(spot)` holds. `kind` also names the text. */
-export async function notifyOfEvent(context, event, { kind, concerns, key, count = 1, ...options }) {
+export async function notifyOfEvent(context, event, { kind, concerns, key, count = 1, words, ...options }) {
   const [team, roster] = await Promise.all([
     readDoc(context.db.doc(`teams/${event.teamId}`)),
     readRoster(context, event.teamId),
@@ -50,7 +32,7 @@ export async function notifyOfEvent(context, event, { kind, concerns, key, count
     topic: 'schedule',
     kind,
     refId: event.id,
-    text: t(kind, { ...describe(event), team: team.name, count }),
+    text: t(kind, { ...describeEvent(event), ...words, team: team.name, count }),
     link: count === 1 ? `/events/${event.id}` : '/calendar',
     byMail: MAILED.includes(kind),
     ...options,
@@ -79,17 +61,15 @@ export async function notifyOfEvents(context, changes) {
 
   await Promise.all(
     groups.map((group) => {
-      const kind = kindOf(group[0]);
-      const events = sortBy(
-        group.map(({ after }) => after),
-        ['start'],
-      );
+      const [first] = sortBy(group, [({ after }) => after.start]);
+      const kind = kindOf(first);
       const hears = kind === 'eventCancelled' ? countsOn : sees;
-      return notifyOfEvent(context, events[0], {
+      return notifyOfEvent(context, first.after, {
         kind,
-        key: [events[0].revision],
-        count: events.length,
-        concerns: (spot) => events.some((event) => hears(event, spot)),
+        key: [first.after.revision],
+        count: group.length,
+        words: kind === 'eventMoved' && describeMove(first),
+        concerns: (spot) => group.some(({ after }) => hears(after, spot)),
       });
     }),
   );

@@ -1,4 +1,4 @@
-import { idField, isCancelled, pendingSpots, Refusal, signUpsCloseAt } from '@rinkday/domain';
+import { dayOf, idField, isCancelled, pendingSpots, Refusal, signUpsCloseAt } from '@rinkday/domain';
 import { z } from 'zod';
 import { readDoc, readQuery, reviseDoc } from '../core/index.js';
 import { readRoster } from '../people/index.js';
@@ -35,8 +35,10 @@ export async function sendDueReminders(context) {
   const due = await readQuery(db.collection('events').where('remindAt', '<=', now).limit(REMINDERS_PER_RUN));
   for (const event of due) {
     const { archived } = await readDoc(db.doc(`teams/${event.teamId}`));
-    if (!archived && !isCancelled(event) && now < signUpsCloseAt(event))
-      await askPending(context, event, ['automatic']);
+    const closing = signUpsCloseAt(event);
+    // Only an event that was put off to another day is asked about again.
+    if (!archived && !isCancelled(event) && now < closing)
+      await askPending(context, event, ['automatic', dayOf(event.start, event.timeZone)]);
     await reviseDoc(
       db.doc(`events/${event.id}`),
       ({ remindAt }) => remindAt === event.remindAt && { remindAt: null },

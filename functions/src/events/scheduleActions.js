@@ -9,6 +9,7 @@ import {
   occurrencesOf,
   Refusal,
   SERIES_SCOPES,
+  timeOf,
 } from '@rinkday/domain';
 import { pick } from 'es-toolkit';
 import { z } from 'zod';
@@ -16,11 +17,9 @@ import { hashedId, readQuery, requireDoc, requirePermission } from '../core/inde
 import { changeEvents } from './changeEvents.js';
 import { requireEvent } from './eventChecks.js';
 import { invitationFields, notifyInvitedTeams } from './gameRequestActions.js';
-import { reviseSignUps } from './reviseSignUps.js';
 
 // The league decides when, where and against whom; the team keeps its own sign-up terms.
 const OPEN_IN_A_SEASON = ['deadlineHours', 'capacity', 'goalieCapacity', 'note'];
-const OPENS_PLACES = ['capacity', 'goalieCapacity', 'status', 'start'];
 
 const scopedSchema = z.object({ eventId: idField, scope: z.enum(SERIES_SCOPES).default('one') });
 
@@ -36,19 +35,11 @@ function editedFields(event, form) {
   if (event.seasonId) return pick(fields, OPEN_IN_A_SEASON);
   if (hasGame(form) !== hasGame(event)) throw new Refusal('events:refusal.typeFixed', { field: 'type' });
   const agreed = event.opponentTeamId ? pick(event, ['opponentName', 'isHome']) : {};
-  return { ...fields, ...agreed, timeTbd: event.timeTbd && fields.start === event.start };
+  const timeTbd = event.timeTbd && form.startTime === timeOf(event.start, event.timeZone);
+  return { ...fields, ...agreed, timeTbd };
 }
 
-async function reschedule(context, plan) {
-  const changes = await changeEvents(context, plan);
-  const roomier = changes.filter(
-    ({ before, after }) => before && OPENS_PLACES.some((field) => before[field] !== after[field]),
-  );
-  await Promise.all([
-    notifyInvitedTeams(context, changes),
-    ...roomier.map(({ after }) => reviseSignUps(context, after.id, (event) => event)),
-  ]);
-}
+const reschedule = async (context, plan) => notifyInvitedTeams(context, await changeEvents(context, plan));
 
 const statusAction = (change) => ({
   schema: scopedSchema,

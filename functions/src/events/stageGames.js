@@ -1,5 +1,5 @@
 import { isCancelled, NAMED_OPPONENT_ID, newGame, Refusal } from '@rinkday/domain';
-import { isEqual, keyBy, pick, uniqBy } from 'es-toolkit';
+import { isEqual, keyBy, pick, pickBy, uniqBy } from 'es-toolkit';
 import { readByIds } from '../core/index.js';
 
 const SIDE_FIELDS = ['homeTeamId', 'awayTeamId', 'teamIds'];
@@ -31,6 +31,12 @@ function gameUpdate(game, event) {
   return details;
 }
 
+/** Writes only what differs, so that an edit at the opening face-off cannot put the game back to scheduled. */
+function stageUpdate(writer, ref, game, event) {
+  const fields = pickBy(gameUpdate(game, event), (value, field) => !isEqual(value, game[field]));
+  if (Object.keys(fields).length > 0) writer.update(ref, fields);
+}
+
 /** What an invited team sees of the game until it accepts. */
 function stageRequest({ db }, writer, { before, after }) {
   const ref = db.doc(`gameRequests/${after.id}`);
@@ -59,7 +65,7 @@ export async function stageGames(context, writer, changes) {
 
   for (const event of events) {
     const game = stored[event.gameId];
-    if (game) writer.update(games.doc(game.id), gameUpdate(game, event));
+    if (game) stageUpdate(writer, games.doc(game.id), game, event);
     else writer.create(games.doc(event.gameId), gameOf(event));
   }
   own.forEach((change) => stageRequest(context, writer, change));

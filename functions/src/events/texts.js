@@ -2,14 +2,30 @@ import { createTexts } from '../core/index.js';
 
 export const t = createTexts({
   type: { practice: 'Practice', game: 'Game', friendly: 'Friendly', tournament: 'Tournament', camp: 'Camp' },
-  name: { home: 'Game vs {{opponent}}', away: 'Game at {{opponent}}' },
+  name: { home: 'vs {{opponent}}', away: 'at {{opponent}}' },
+  inSentence: {
+    titled: '“{{title}}”',
+    against: 'the game against {{opponent}}',
+    against_new: 'a game against {{opponent}}',
+    practice: 'practice',
+    game: 'the game',
+    game_new: 'a game',
+    friendly: 'the friendly',
+    friendly_new: 'a friendly',
+    tournament: 'the tournament',
+    tournament_new: 'a tournament',
+    camp: 'the camp',
+    camp_new: 'a camp',
+  },
   dayAndTime: '{{day}} at {{time}}',
   dayOnly: '{{day}} (time to be decided)',
   where: ', {{rink}}',
 
-  eventCreated_one: 'New for {{team}}: {{event}} on {{when}}',
+  eventCreated_one: 'New for {{team}}: {{newEvent}} on {{when}}',
   eventCreated_other: 'New for {{team}}: {{count}} events, the first on {{when}}',
-  eventMoved_one: '{{team}}: {{event}} is now on {{when}}{{where}}',
+  eventMoved_one: '{{team}}: {{event}} has moved from {{formerDay}} to {{when}}{{where}}',
+  eventMoved_sameDay_one: '{{team}}: {{event}} on {{day}} is now {{time}}–{{endTime}}{{where}}',
+  eventMoved_otherwise_one: '{{team}}: {{event}} has changed. It is on {{when}}{{where}}',
   eventMoved_other: '{{team}}: {{count}} events have changed. The first is now on {{when}}{{where}}',
   eventCancelled_one: '{{team}}: {{event}} on {{when}} is cancelled',
   eventCancelled_other: '{{team}}: {{count}} events are cancelled, the first on {{when}}',
@@ -28,8 +44,9 @@ export const t = createTexts({
   gameDeclined: '{{opponent}} declined the game with {{team}} on {{when}}',
 
   entry: {
-    scheduled: '{{team}}: {{event}}',
-    tbd: '{{team}}: {{event}} (time to be decided)',
-    cancelled: 'Cancelled – {{team}}: {{event}}',
+    game: '{{team}} {{event}}',
+    other: '{{team}}: {{event}}',
+    tbd: '{{title}} (time to be decided)',
+    cancelled: 'Cancelled – {{title}}',
   },
 });

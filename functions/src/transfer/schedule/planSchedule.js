@@ -1,10 +1,17 @@
-import { dayOf, hasGame, instantAt, isCancelled, shiftInstant, timeOf } from '@rinkday/domain';
+import {
+  dayOf,
+  hasGame,
+  instantAt,
+  isCancelled,
+  shiftInstant,
+  timeOf,
+  USUAL_EVENT_LENGTH,
+} from '@rinkday/domain';
 import { pick, pickBy } from 'es-toolkit';
 import { plainKey } from '../cells/index.js';
 import { countedRemark, findRepeats, remark, skippedRow } from '../preview/index.js';
 import { eventKey, matchEvents } from './matchEvents.js';
 
-const USUAL_LENGTH = { hours: 1 };
 const UNDECIDED_OPPONENT = 'TBD';
 const TEXT_FIELDS = ['title', 'opponentName', 'rink', 'note'];
 const SHOWN_FIELDS = ['type', 'start', 'end', 'timeTbd', 'isHome', ...TEXT_FIELDS, 'status'];
@@ -13,7 +20,8 @@ const SHOWN_FIELDS = ['type', 'start', 'end', 'timeTbd', 'isHome', ...TEXT_FIELD
 function timesOf({ day, start, end }, { timeZone }, event) {
   if (!start)
     return { start: instantAt(day, '12:00', event?.timeZone ?? timeZone), end: null, timeTbd: true };
-  const length = event && !event.timeTbd ? Date.parse(event.end) - Date.parse(event.start) : USUAL_LENGTH;
+  const length =
+    event && !event.timeTbd ? Date.parse(event.end) - Date.parse(event.start) : USUAL_EVENT_LENGTH;
   return { start, end: end ?? shiftInstant(start, length), timeTbd: false };
 }
 

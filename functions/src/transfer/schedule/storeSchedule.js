@@ -1,7 +1,7 @@
 import { idField, shiftDay, shiftInstant } from '@rinkday/domain';
 import { compact, difference, omit, pick } from 'es-toolkit';
 import { readByIds, readQuery } from '../../core/index.js';
-import { notifyOfEvents, stageEvents } from '../../events/index.js';
+import { settleEvents, stageEvents } from '../../events/index.js';
 
 // How far beyond a file's first and last day an event may have stood before it moved.
 const REACH_DAYS = 120;
@@ -64,6 +64,6 @@ export async function writeSchedule(context, team, plan) {
     const edit = edited.map((event) => ({ event, ...edits.get(event.id) }));
     return { rows: planned, changes: await stageEvents(context, transaction, { create, edit }) };
   });
-  await notifyOfEvents(context, changes);
+  await settleEvents(context, changes);
   return rows;
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Tag, Text, Touchable } from '@shared/components';
 import { radius, size, space } from '@shared/theme';
 import { answerLabel, useAnswer } from '../hooks/useAnswer.js';
+import { useWithSentAnswers } from '../store/sentAnswers.js';
 
 const TONES = { in: 'good', waiting: 'warning', out: 'danger', pending: 'muted' };
 const CHOSEN = { in: 'bg-goodWash border-good', out: 'bg-dangerWash border-danger' };
@@ -14,7 +15,8 @@ export function AnswerTag({ event, spot }) {
 }
 
 /** In and Out at the end of a row. `about` says for a screen reader whose answer it is, and to what. */
-export function AnswerPills({ event, spot, about }) {
+export function AnswerPills({ event: stored, spot, about }) {
+  const event = useWithSentAnswers(stored, spot.id);
   const { t } = useTranslation('events');
   const give = useAnswer(event, spot);
   const current = answerOf(event, spot.id);

@@ -1,4 +1,4 @@
-import { dayOf, eventName, hasGame, inZone, isCancelled, suggestAbbr, underWayAt } from '@rinkday/domain';
+import { dayOf, eventName, hasGame, inZone, isCancelled, isOnNow, suggestAbbr } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTeam } from '@features/teams';
@@ -17,8 +17,8 @@ import { Headcount } from './Headcount.jsx';
 const EVENING_FROM_HOUR = 17;
 
 function whenOf(event, now, t) {
-  const { start, end, timeZone, timeTbd } = event;
-  if (underWayAt(event) <= now && now < end) return t('when.now');
+  const { start, timeZone, timeTbd } = event;
+  if (isOnNow(event, now)) return t('when.now');
   const isToday = dayOf(start, timeZone) === dayOf(now, timeZone);
   const isTonight = isToday && !timeTbd && inZone(start, timeZone).hour >= EVENING_FROM_HOUR;
   return `${isTonight ? t('when.tonight') : formatNearDay(start, now, timeZone)} ${startTimeOf(event)}`;
@@ -58,7 +58,7 @@ export function EventCard({ event, team, players, onPress }) {
   // Without a ring, the team's own crest would melt into its card.
   const ringed = { ...team, colorSecondary: team.colorSecondary ?? teamPaint(team.colorPrimary).ink };
   const crest = event.opponentName ? (opponent ?? { abbr: suggestAbbr(event.opponentName) }) : ringed;
-  const kind = t(`${onPress && now < underWayAt(event) ? 'next' : 'type'}.${event.type}`);
+  const kind = t(`${onPress ? 'next' : 'type'}.${event.type}`);
   const Summary = onPress ? Touchable : View;
 
   return (

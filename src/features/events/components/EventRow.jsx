@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { answerOf, attendeeIds, daysOf, eventName, isCancelled, underWayAt } from '@rinkday/domain';
+import { answerOf, attendeeIds, daysOf, eventName, isCancelled, isOnNow, underWayAt } from '@rinkday/domain';
 import { isEqual } from 'es-toolkit/predicate';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +47,7 @@ function standingOf(event, player, t) {
   return event.answers[player.id] ? <AnswerTag event={event} spot={player} /> : undefined;
 }
 
-function AgendaRow({ row: { event: stored, team, player, clashes }, now, Mark }) {
+function AgendaRow({ row: { event: stored, team, isOnlyTeam, player, clashes }, now, Mark }) {
   const event = useWithSentAnswers(stored);
   const { t } = useTranslation('events');
   const { access } = useSession();
@@ -67,9 +67,9 @@ function AgendaRow({ row: { event: stored, team, player, clashes }, now, Mark })
       subtitle={
         <>
           {joinFacts(
-            startTimeOf(event),
+            isOnNow(event, now) ? t('when.now') : startTimeOf(event),
             days.length > 1 && t('when.days', { count: days.length }),
-            team.name,
+            isOnlyTeam ? event.rink?.split(',')[0] : team.name,
           )}
           {clashes && !hasBegun && <Text variant="label" tone="warning">{`\n${t('clash')}`}</Text>}
         </>

@@ -44,7 +44,7 @@ export const playersAmong = (people, uid, event, roster) =>
       .map((spot) => ({ ...spot, firstName: id === uid ? null : displayName.split(' ')[0] })),
   );
 
-/** Turns a query of the teams' events into one of `{ event, team, players, clashes }`. */
+/** Turns a query of the teams' events into one of `{ event, team, isOnlyTeam, players, clashes }`. */
 export function useAgenda(teamIds, eventsQuery) {
   const { uid } = useSession();
   const { people } = useShownPeople();
@@ -57,6 +57,7 @@ export function useAgenda(teamIds, eventsQuery) {
   const entries = data[0].map((event) => ({
     event,
     team: teams[event.teamId],
+    isOnlyTeam: teamIds.length === 1,
     players: playersAmong(people, uid, event, rosters[event.teamId]),
   }));
   const clashing = clashingIds(entries);

@@ -3,7 +3,6 @@ import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-quer
 import { useLiveQuery } from '@shared/data';
 import { useServices } from '@shared/libs/services.js';
 import { useSession } from '@shared/session';
-import { useWithSentAnswers } from '../store/sentAnswers.js';
 import * as api from './eventApi.js';
 import { eventKeys } from './eventKeys.js';
 
@@ -43,7 +42,7 @@ export function useEvent(eventId) {
   const lists = useQueryClient().getQueriesData({ queryKey: eventKeys.lists, type: 'active' });
   const { data, error, refetch, isFetching } = useLiveQuery(eventQueries.event(eventId));
   const listed = isFetching && lists.flatMap(([, events]) => events ?? []).find(({ id }) => id === eventId);
-  return { data: useWithSentAnswers(listed || data), error, refetch };
+  return { data: listed || data, error, refetch };
 }
 
 const notesBySpot = (notes) => Object.fromEntries(notes.map(({ spotId, note }) => [spotId, note]));

@@ -1,4 +1,5 @@
-import { answerOf } from '@rinkday/domain';
+import { answerOf, meansToCome } from '@rinkday/domain';
+import { useMemo } from 'react';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -13,15 +14,28 @@ export function showAsSent(answer) {
   return () => useStore.setState(({ sent }) => ({ sent: sent.filter((other) => other !== answer) }));
 }
 
-/** The event with the answers that were tapped and have not come back from the server yet. */
-export function useWithSentAnswers(event) {
-  const isUnconfirmed = ({ eventId, spotId, state }) =>
-    eventId === event?.id && state !== answerOf(event, spotId);
-  const unconfirmed = useStore(useShallow(({ sent }) => sent.filter(isUnconfirmed)));
-  if (unconfirmed.length === 0) return event;
-  const answers = unconfirmed.map(({ spotId, state, position }) => [
+// Joining the waitlist can end in a place.
+const isConfirmed = (event, { spotId, state }) =>
+  state === 'waiting' ? meansToCome(event, spotId) : state === answerOf(event, spotId);
+
+function withAnswers(event, sent) {
+  if (sent.length === 0) return event;
+  const answers = sent.map(({ spotId, state, position }) => [
     spotId,
     { state, position, turn: LAST_IN_LINE },
   ]);
   return { ...event, answers: { ...event.answers, ...Object.fromEntries(answers) } };
+}
+
+/**
+ * The event with the answers that were tapped and have not come back from the server yet.
+ * With `onlySpotId`, another player's answer draws nothing again.
+ */
+export function useWithSentAnswers(event, onlySpotId) {
+  const isAwaited = (answer) =>
+    answer.eventId === event.id &&
+    answer.spotId === (onlySpotId ?? answer.spotId) &&
+    !isConfirmed(event, answer);
+  const awaited = useStore(useShallow(({ sent }) => sent.filter(isAwaited)));
+  return useMemo(() => withAnswers(event, awaited), [event, awaited]);
 }

@@ -9,6 +9,7 @@ import {
   spotIdsAnswering,
 } from '@rinkday/domain';
 import { compact } from 'es-toolkit/array';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SpotRow } from '@features/teams';
@@ -22,6 +23,7 @@ import { EventCard } from '../../components/EventCard.jsx';
 import { EventGate } from '../../components/EventGate.jsx';
 import { playersAmong } from '../../hooks/useAgenda.js';
 import { useAnswerNotes } from '../../services/eventQueries.js';
+import { useWithSentAnswers } from '../../store/sentAnswers.js';
 import { AnswerNotes } from './components/AnswerNotes.jsx';
 import { EventFacts } from './components/EventFacts.jsx';
 import { EventLinks } from './components/EventLinks.jsx';
@@ -39,7 +41,7 @@ function signUpsOf(event, roster) {
   };
 }
 
-function EventDetail({ event, team, roster }) {
+const EventDetail = memo(function EventDetail({ event, team, roster }) {
   const { t } = useTranslation('events');
   const { uid, access } = useSession();
   const now = useNow();
@@ -98,13 +100,18 @@ function EventDetail({ event, team, roster }) {
       />
     </ScreenFrame>
   );
+});
+
+/** A tap on In or Out draws its own buttons first. The lists, in which a row changes its place, follow. */
+function DeferredDetail({ event, ...loaded }) {
+  return <EventDetail {...loaded} event={useDeferredValue(useWithSentAnswers(event))} />;
 }
 
 export function EventScreen({ route: { params } }) {
   const { t } = useTranslation('events');
   return (
     <EventGate eventId={params.eventId} title={t('detail.title')}>
-      {(loaded) => <EventDetail {...loaded} />}
+      {(loaded) => <DeferredDetail key={params.eventId} {...loaded} />}
     </EventGate>
   );
 }

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../data/index.js';
 import { brand, size, space } from '../theme/index.js';
+import { AfterFirstFrame } from './AfterFirstFrame.jsx';
 import { Glow } from './Glow.jsx';
 import { Notice } from './Notice.jsx';
 import { ScreenHeader, TabHeaderContext } from './ScreenHeader.jsx';
@@ -31,7 +32,9 @@ export function ScreenFrame({ title, actions, glow = [brand.blue], footer, syncs
             style={styles.banner}
           />
         )}
-        <View style={styles.fill}>{children}</View>
+        <View style={styles.fill}>
+          <AfterFirstFrame>{children}</AfterFirstFrame>
+        </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>

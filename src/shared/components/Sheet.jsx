@@ -9,17 +9,20 @@ import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space, useColors } from '../theme/index.js';
+import { AfterFirstFrame } from './AfterFirstFrame.jsx';
 import { IconButton } from './IconButton.jsx';
 import { Text } from './Text.jsx';
 
 const SLIDE = { duration: 180 };
 
+// Only catches taps: the scrim is drawn at once, before the sheet has been measured.
 const Backdrop = (props) => (
   <BottomSheetBackdrop
     {...props}
     accessible={false}
     accessibilityRole={null}
     accessibilityLabel={null}
+    opacity={0}
     appearsOnIndex={0}
     disappearsOnIndex={-1}
   />
@@ -63,39 +66,41 @@ export function Sheet({ title, header, footer, onClose, children }) {
 
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
-        <FooterContext value={footer}>
-          <BottomSheet
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            enablePanDownToClose
-            animationConfigs={SLIDE}
-            topInset={insets.top + space.section}
-            backdropComponent={Backdrop}
-            backgroundComponent={Background}
-            handleComponent={Handle}
-            footerComponent={footer ? Footer : undefined}
-            onClose={onClose}
-          >
-            <BottomSheetScrollView>
-              <View style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
-                <View style={styles.top}>
-                  <View style={styles.fill}>
-                    {header ?? (
-                      <Text variant="title" role="heading">
-                        {title}
-                      </Text>
-                    )}
+      <View role="dialog" aria-modal aria-label={title} className="bg-scrim" style={StyleSheet.absoluteFill}>
+        <AfterFirstFrame>
+          <FooterContext value={footer}>
+            <BottomSheet
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              enablePanDownToClose
+              animationConfigs={SLIDE}
+              topInset={insets.top + space.section}
+              backdropComponent={Backdrop}
+              backgroundComponent={Background}
+              handleComponent={Handle}
+              footerComponent={footer ? Footer : undefined}
+              onClose={onClose}
+            >
+              <BottomSheetScrollView>
+                <View style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
+                  <View style={styles.top}>
+                    <View style={styles.fill}>
+                      {header ?? (
+                        <Text variant="title" role="heading">
+                          {title}
+                        </Text>
+                      )}
+                    </View>
+                    <IconButton icon="close" tone="muted" label={t('action.close')} onPress={onClose} />
                   </View>
-                  <IconButton icon="close" tone="muted" label={t('action.close')} onPress={onClose} />
+                  {children}
+                  {footer && <View style={styles.footerRoom} />}
                 </View>
-                {children}
-                {footer && <View style={styles.footerRoom} />}
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </FooterContext>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </FooterContext>
+        </AfterFirstFrame>
       </View>
     </Portal>
   );

@@ -1,3 +1,4 @@
+export { AfterFirstFrame } from './AfterFirstFrame.jsx';
 export { Avatar } from './Avatar.jsx';
 export { BlankSlate } from './BlankSlate.jsx';
 export { Button } from './Button.jsx';

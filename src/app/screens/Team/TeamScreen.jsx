@@ -7,7 +7,7 @@ import { FinancesTab } from '@features/finances';
 import { StatsTab } from '@features/stats';
 import { RosterTab, TeamMenu, TeamNotice, TeamTitle, useTeam } from '@features/teams';
 import { useTransferOptions } from '@features/transfer';
-import { QueryView, ScreenFrame, UnderlineTabs } from '@shared/components';
+import { AfterFirstFrame, QueryView, ScreenFrame, UnderlineTabs } from '@shared/components';
 import { useSession } from '@shared/session';
 
 const Roster = ({ team }) => <RosterTab team={team} SpotAction={MessageIconButton} />;
@@ -48,7 +48,9 @@ export function TeamScreen({ route: { params }, navigation }) {
               />
             )}
             <TeamNotice team={team} />
-            <Content team={team} />
+            <AfterFirstFrame key={value}>
+              <Content team={team} />
+            </AfterFirstFrame>
           </>
         )}
       </QueryView>

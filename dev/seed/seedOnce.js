@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createLocalServer } from '../backend/localServer.js';
 import { seedChat } from './chat.js';
 import { seedEvents } from './events.js';
@@ -24,11 +25,19 @@ const STEPS = [
   seedStats,
 ];
 
-export async function seedClub(server) {
+async function seedClub(server) {
   const club = {};
   for (const step of STEPS) Object.assign(club, await step(server, club));
   return club;
 }
+
+/** A copy of the demo club under other addresses, for a backend that may have one already. */
+export const seedAnotherClub = (server) =>
+  seedClub({
+    ...server,
+    signUp: ({ email = 'skater@rinkday.test', ...profile }) =>
+      server.signUp({ ...profile, email: `${randomUUID().slice(0, 6)}.${email}` }),
+  });
 
 /** Seeds the demo club, unless there are accounts already. */
 export async function seedOnce() {

@@ -13,7 +13,7 @@ import { portsFrom, PROJECT_ID } from '../../dev/ports.js';
 import { createLocalMediaStore } from '../../dev/standIns/localMediaStore.js';
 import { phoneShelf } from '../../dev/standIns/phoneShelf.js';
 import { silentPush } from '../../dev/standIns/silentPush.js';
-import { callEmulatorAs } from './callEmulator.js';
+import { callEmulatorAs } from '../support/callEmulator.js';
 import { DEAD_END, tour } from './tour.js';
 
 // The real one reads the scheme from the native build.

@@ -6,15 +6,11 @@ import { fromRoot } from '../../dev/backend/paths.js';
 import { addChild } from '../../dev/builders/family.js';
 import { draftSchedule, inviteToLeague, planSeason } from '../../dev/builders/leagues.js';
 import { inviteTo } from '../../dev/builders/teams.js';
-import { seedClub } from '../../dev/seed/seedOnce.js';
+import { seedAnotherClub } from '../../dev/seed/seedOnce.js';
 import { readDoc, readQuery } from '../../functions/src/core/index.js';
 
 const server = createLocalServer();
-const freshAddress = (email) => `${randomUUID().slice(0, 6)}.${email ?? 'skater@rinkday.test'}`;
-const club = await seedClub({
-  ...server,
-  signUp: (profile) => server.signUp({ ...profile, email: freshAddress(profile.email) }),
-});
+const club = await seedAnotherClub(server);
 const { people, teams, children, events, games, seasons } = club;
 
 const find = (collection, field, value) =>
@@ -33,7 +29,10 @@ const teen = await addChild(people.parent, {
   displayName: 'Noa Tran',
   birthDate: `${new Date().getFullYear() - 17}-06-01`,
 });
-const halfway = await server.auth.createUser({ email: freshAddress(), password: TEST_PASSWORD });
+const halfway = await server.auth.createUser({
+  email: `${randomUUID()}@rinkday.test`,
+  password: TEST_PASSWORD,
+});
 
 const team = `/teams/${teams.owls.id}`;
 const league = `/leagues/${club.league.id}`;

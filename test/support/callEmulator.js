@@ -3,7 +3,7 @@ import { json } from 'node:stream/consumers';
 import { createMockUserToken } from '@firebase/util';
 import { portsFrom, PROJECT_ID } from '../../dev/ports.js';
 
-/** `callServer` for Jest, whose Expo presets replace `fetch` with a mock. */
+/** `callServer` over HTTP. It does without `fetch`, which Expo's Jest presets replace with a mock. */
 export const callEmulatorAs = (uid) => async (name, input) => {
   const [feature, action] = name.split('.');
   const url = `http://127.0.0.1:${portsFrom(process.env.RINKDAY_PORT).functions}/${PROJECT_ID}/us-central1/rinkday-${feature}`;

@@ -1,16 +1,22 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { isOpenForScoring, isScorer, scorelineOf } from '@rinkday/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/shallow';
 import { ListRow, RowGroup, Section } from '@shared/components';
 import { useNow } from '@shared/hooks';
+import { isDenied } from '@shared/libs/errors.js';
 import { useSession } from '@shared/session';
 import { useGameSummaries } from '../hooks/useMatch.js';
 import { useGame, useWeekGames } from '../services/gameQueries.js';
 import { isUnsent, useQueuedItems, useScoringStore } from '../store/scoringQueue.js';
 import { GameRow } from './GameRow.jsx';
+import { RefusedNotice } from './SyncNotices.jsx';
 
 const NEAR_MS = 3 * 60 * 60 * 1000;
+
+// An organizer may have a whole round on one night.
+const SHOWN_AT_FIRST = 3;
 
 const unsyncedGameIds = ({ games }) => Object.keys(games).filter((gameId) => games[gameId].some(isUnsent));
 
@@ -36,11 +42,12 @@ function LiveGame({ game, note }) {
 /** This phone knows more of the game than the server does. */
 function UnsyncedGame({ gameId }) {
   const { t } = useTranslation('games');
-  const { data: game } = useGame(gameId);
+  const { data: game, error } = useGame(gameId);
   const [known] = useGameSummaries(game ? [game] : []);
   const count = useQueuedItems(gameId).filter(isUnsent).length;
-  if (!known) return null;
-  const scoreline = isOpenForScoring(game) && scorelineOf(known.summary);
+  if (isDenied(error) || game === null) return <RefusedNotice gameId={gameId} reason="sync.gone" />;
+  if (!game) return null;
+  const scoreline = known && isOpenForScoring(game) && scorelineOf(known.summary);
   return <LiveGame game={{ ...game, ...scoreline }} note={t('sync.unsent', { count })} />;
 }
 
@@ -48,6 +55,7 @@ function UnsyncedGame({ gameId }) {
 export function LiveGames() {
   const { t } = useTranslation('games');
   const { uid, access } = useSession();
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const now = Date.parse(useNow());
   // Home stays mounted beneath the scoring screen, and must not be drawn again at each tap there.
   const isFocused = useIsFocused();
@@ -56,17 +64,20 @@ export function LiveGames() {
     game.state === 'scheduled' &&
     Math.abs(Date.parse(game.start) - now) < NEAR_MS &&
     isScorer(access, uid, game);
-  const games = useWeekGames().filter(
-    (game) => !unsyncedIds.includes(game.id) && (game.state === 'live' || isDue(game)),
-  );
+  const games = useWeekGames()
+    .flat()
+    .filter((game) => !unsyncedIds.includes(game.id) && (game.state === 'live' || isDue(game)));
   if (games.length + unsyncedIds.length === 0) return null;
 
   return (
-    <Section title={t('home.title')}>
+    <Section
+      title={t('home.title')}
+      action={games.length > shown && { label: t('action.showMore'), onPress: () => setShown(Infinity) }}
+    >
       {unsyncedIds.map((gameId) => (
         <UnsyncedGame key={gameId} gameId={gameId} />
       ))}
-      {games.map((game) => (
+      {games.slice(0, shown).map((game) => (
         <LiveGame key={game.id} game={game} />
       ))}
     </Section>

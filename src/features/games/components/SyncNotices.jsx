@@ -12,9 +12,12 @@ export function reasonNotToScore(game) {
   return game.state === 'cancelled' ? 'refusal.cancelled' : 'refusal.notScorer';
 }
 
-function RefusedNotice({ game, count }) {
+/** The entries of a game that the server refused, if there are any. `reason` names a string. */
+export function RefusedNotice({ gameId, reason }) {
   const { t } = useTranslation('games');
   const queue = useScoringStore((store) => store.queue);
+  const count = useQueuedItems(gameId).filter(({ status }) => status === 'refused').length;
+  if (count === 0) return null;
 
   async function resolve() {
     const choice = await askToChoose({
@@ -25,10 +28,10 @@ function RefusedNotice({ game, count }) {
         { value: 'discardUnsent', label: t('sync.discard', { count }), destructive: true },
       ],
     });
-    if (choice) await queue[choice](game.id);
+    if (choice) await queue[choice](gameId);
   }
 
-  const text = t('sync.refused', { count, reason: t(reasonNotToScore(game)) });
+  const text = t('sync.refused', { count, reason: t(reason) });
   return <Notice tone="danger" text={text} action={{ label: t('sync.resolve'), onPress: resolve }} />;
 }
 
@@ -65,11 +68,11 @@ function SetAsideNotice({ match: { game, log, summary }, sheet: { sheetId, recor
 export function SyncNotices({ match }) {
   const { uid, access } = useSession();
   const { game, log } = match;
-  const refused = useQueuedItems(game.id).filter(({ status }) => status === 'refused');
+
   const sheets = isScorer(access, uid, game) && !game.locked ? setAsideSheets(log) : [];
   return (
     <>
-      {refused.length > 0 && <RefusedNotice game={game} count={refused.length} />}
+      <RefusedNotice gameId={game.id} reason={reasonNotToScore(game)} />
       {sheets.map((sheet) => (
         <SetAsideNotice key={sheet.sheetId} match={match} sheet={sheet} />
       ))}

@@ -5,10 +5,11 @@ export const gameDoc = (db, gameId) => doc(db, 'games', gameId);
 
 export const gameLogDoc = (db, gameId) => doc(db, 'gameLogs', gameId);
 
-export const gamesBetween = (db, teamId, from, to) =>
+/** A team's or a league's. */
+export const gamesBetween = (db, { teamId, leagueId }, from, to) =>
   query(
     collection(db, 'games'),
-    where('teamIds', 'array-contains', teamId),
+    teamId ? where('teamIds', 'array-contains', teamId) : where('leagueId', '==', leagueId),
     where('start', '>=', from),
     where('start', '<', to),
   );

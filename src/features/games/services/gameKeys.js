@@ -2,5 +2,5 @@ export const gameKeys = {
   game: (gameId) => ['games', 'game', gameId],
   log: (gameId) => ['games', 'log', gameId],
   weeks: ['games', 'week'],
-  week: (teamId) => [...gameKeys.weeks, teamId],
+  week: (scope) => [...gameKeys.weeks, scope],
 };

@@ -1,12 +1,16 @@
 import { shiftInstant } from '@rinkday/domain';
-import { sortBy, uniqBy } from 'es-toolkit/array';
+import { partition, sortBy, uniqBy } from 'es-toolkit/array';
 import { useLiveQueries, useLiveQuery } from '@shared/data';
 import { useSession } from '@shared/session';
 import { gameDoc, gameLogDoc, gamesBetween } from './gameApi.js';
 import { gameKeys } from './gameKeys.js';
 
 export const useGame = (gameId) =>
-  useLiveQuery({ queryKey: gameKeys.game(gameId), source: (db) => gameDoc(db, gameId) });
+  useLiveQuery({
+    queryKey: gameKeys.game(gameId),
+    source: (db) => gameDoc(db, gameId),
+    enabled: Boolean(gameId),
+  });
 
 export const logQuery = (gameId) => ({
   queryKey: gameKeys.log(gameId),
@@ -16,9 +20,9 @@ export const logQuery = (gameId) => ({
 const daysFromNow = (days) => shiftInstant(new Date().toISOString(), { days });
 
 // The dates are no part of the key, so that tomorrow, with no signal, the saved list is still found.
-const weekQuery = (teamId) => ({
-  queryKey: gameKeys.week(teamId),
-  source: (db) => gamesBetween(db, teamId, daysFromNow(-1), daysFromNow(8)),
+const weekQuery = (scope) => ({
+  queryKey: gameKeys.week(scope),
+  source: (db) => gamesBetween(db, scope, daysFromNow(-1), daysFromNow(8)),
 });
 
 const inStartOrder = (queries) =>
@@ -30,6 +34,14 @@ const inStartOrder = (queries) =>
     ['start'],
   );
 
-/** The games of the user's teams from yesterday to a week ahead, as far as they have loaded. */
-export const useWeekGames = () =>
-  useLiveQueries(useSession().access.memberTeamIds.map(weekQuery), inStartOrder);
+/** The games from yesterday to a week ahead, as far as they have loaded: `[of own teams, others organized]`. */
+export function useWeekGames() {
+  const { memberTeamIds, organizerOf } = useSession().access;
+  const scopes = [
+    ...memberTeamIds.map((teamId) => ({ teamId })),
+    ...organizerOf.map((leagueId) => ({ leagueId })),
+  ];
+  return partition(useLiveQueries(scopes.map(weekQuery), inStartOrder), ({ teamIds }) =>
+    teamIds.some((teamId) => memberTeamIds.includes(teamId)),
+  );
+}

@@ -1,11 +1,14 @@
 import { answerEvent } from '../../dev/builders/events.js';
-import { play, playGame } from '../../dev/builders/games.js';
+import { addGame, play, playGame } from '../../dev/builders/games.js';
+import { foundLeague, nameTeams } from '../../dev/builders/leagues.js';
 import { joinTeam } from '../../dev/builders/teams.js';
 import { expect, test } from './support/fixtures.js';
 import { friendlyTonight, rowOf, setClock } from './support/rink.js';
 
 const BANNER = 'Offline – changes will sync';
 const SYNCED = { timeout: 45_000 };
+
+const isSaved = (text) => Object.entries(localStorage).some((entry) => entry.join().includes(text));
 
 async function eventsOnServer(server, game) {
   const { docs } = await server.db.collection(`games/${game.id}/events`).orderBy('seq').get();
@@ -57,7 +60,7 @@ test('Acceptance 5, live goal: a power-play goal with two assists reaches scoreb
   for (const cells of ['Rusty Blades 1 1/1 0', '#8 Tom Reyes 0 1 1 0 0', '#3 Rex Moran 0 1 1 0 0']) {
     await expect(rowOf(fan, cells)).toBeVisible();
   }
-  await fan.page.goto(`/teams/${blades.id}?tab=stats`);
+  await fan.open(`/teams/${blades.id}?tab=stats`);
   for (const line of [/Tom Reyes.*Assists 1/, /Rex Moran.*Assists 1/])
     await expect(fan.button(line)).toBeVisible();
 });
@@ -88,7 +91,6 @@ test('a whole game is scored from a cold start on Wi-Fi that leads nowhere, with
   for (const jersey of [11, 31])
     await answerEvent(hostEvent, { spotId: owls.spotIds[jersey] }, 'in', { by: owls.admin });
   const phone = await openPhone(owls.admin);
-  const isSaved = (text) => Object.entries(localStorage).some((entry) => entry.join().includes(text));
   for (const text of ['Fay Chen', 'Jules Roy', '"RUS"', '"ofGame"', '"games","game"'])
     await phone.page.waitForFunction(isSaved, text);
 
@@ -126,6 +128,36 @@ test('a whole game is scored from a cold start on Wi-Fi that leads nowhere, with
   expect((await eventsOnServer(server, game)).map(({ kind }) => kind).join(' ')).toBe(
     'dressed goalieChange dressed gameStart clock shot shot shot clock goal periodEnd periodEnd gameEnd',
   );
+});
+
+test('an organizer on neither team starts a game with no signal, and a small phone shows every button', async ({
+  server,
+  openPhone,
+}) => {
+  const league = await foundLeague(await server.signUp());
+  const [home, ...visitors] = await nameTeams(league, ['Ice Owls', 'Pond Herons', 'Rusty Blades']);
+  const games = await Promise.all(
+    visitors.map((away) => addGame(server, { home, away, leagueId: league.id, timeZone: 'UTC' })),
+  );
+  const phone = await openPhone(league.organizer);
+  for (const { id, awayTeamId } of games) {
+    for (const key of [`"game","${id}"`, `"team","${awayTeamId}"`, `"roster","${awayTeamId}"`])
+      await phone.page.waitForFunction(isSaved, key);
+  }
+
+  await phone.setServerReachable(false);
+  await phone.page.setViewportSize({ width: 360, height: 640 });
+  await phone.page.reload();
+  await expect(phone.button('Score this game')).toHaveCount(2);
+  await phone.tap(/Rusty Blades/);
+  for (const name of ['Score this game', 'Start game', 'Shot, Rusty Blades, 0 so far']) await phone.tap(name);
+  for (const part of [
+    phone.text(BANNER),
+    phone.text('0 – 0'),
+    phone.button('Shot, Rusty Blades, 1 so far'),
+    phone.button('End period'),
+  ])
+    await expect(part).toBeInViewport({ ratio: 1 });
 });
 
 test('a named scorekeeper takes a game over, and decides it in a shootout', async ({ server, openPhone }) => {

@@ -21,7 +21,7 @@ const typesOf = (severity, codes) =>
 
 export const COMMON_PENALTY_TYPES = typesOf(
   'minor',
-  'tripping hooking slashing interference roughing holding highSticking',
+  'tripping hooking slashing interference highSticking roughing holding',
 );
 
 /**

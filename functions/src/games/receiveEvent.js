@@ -1,15 +1,8 @@
-import {
-  extendLog,
-  isActive,
-  lastOnSheet,
-  readGameEvent,
-  setAsideSheets,
-  spotIsGranted,
-} from '@rinkday/domain';
+import { extendLog, lastOnSheet, readGameEvent, setAsideSheets } from '@rinkday/domain';
 import { compact } from 'es-toolkit';
 import { warn } from 'firebase-functions/logger';
 import { readDoc, readQuery } from '../core/index.js';
-import { readRoster } from '../people/index.js';
+import { readGrantedIds } from '../people/index.js';
 import { checkPlayers } from './checkPlayers.js';
 import { announceResult, changeLog, readLog } from './gameLog.js';
 import { notifyOfGame } from './notifyOfGame.js';
@@ -46,10 +39,7 @@ const copyIntoLog = (context, change, arrivals) =>
 
 async function findChoosers(context, game) {
   if (game.leagueId) return (await readDoc(context.db.doc(`leagues/${game.leagueId}`))).organizerIds;
-  const roster = await readRoster(context, game.teamIds[0]);
-  return roster
-    .filter((spot) => isActive(spot) && spotIsGranted(spot, 'scoreGames'))
-    .map(({ userId }) => userId);
+  return readGrantedIds(context, game.teamIds[0], 'scoreGames');
 }
 
 async function tellOfSetAside(context, gameId, log, sheets) {

@@ -3,28 +3,30 @@ import { StyleSheet, View } from 'react-native';
 import { Crest, Text } from '@shared/components';
 import { space } from '@shared/theme';
 
-const TeamBadge = memo(function TeamBadge({ team }) {
+const TeamBadge = memo(function TeamBadge({ team, nameLines }) {
   return (
     <View style={styles.team}>
       <Crest team={team} size={52} />
-      <Text variant="label" centered numberOfLines={2}>
-        {team.name}
-      </Text>
+      {nameLines > 0 && (
+        <Text variant="label" centered numberOfLines={nameLines}>
+          {team.name}
+        </Text>
+      )}
     </View>
   );
 });
 
 /** Both teams, with the score between them, or else `children`. */
-export function Scoreboard({ benches, score, children }) {
+export function Scoreboard({ benches, score, nameLines = 2, children }) {
   return (
-    <View style={styles.board}>
-      <TeamBadge team={benches.home.team} />
+    <View style={[styles.board, nameLines === 0 && styles.middle]}>
+      <TeamBadge team={benches.home.team} nameLines={nameLines} />
       {score ? (
         <Text variant="score" aria-live="polite">{`${score.home} – ${score.away}`}</Text>
       ) : (
         <View style={styles.middle}>{children}</View>
       )}
-      <TeamBadge team={benches.away.team} />
+      <TeamBadge team={benches.away.team} nameLines={nameLines} />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { EMPTY_LOG, extendLog, replayLog, teamIdOn } from '@rinkday/domain';
 import { useMemo } from 'react';
+import { shallow } from 'zustand/shallow';
 import { useRoster } from '@features/teams';
 import { combineQueries, useLiveQueries, useLiveQuery } from '@shared/data';
 import { logQuery, useGame } from '../services/gameQueries.js';
@@ -10,11 +11,23 @@ import { realTeamIdOn, useGameTeam } from './useGameTeam.js';
  * The server's log with this phone's own events, or null while it is unknown. A game that has not begun,
  * or that began on this phone, needs no word from the server.
  */
-function logWithQueued(game, stored, queued = []) {
-  const events = queued.filter(({ status }) => status !== 'refused').map(({ event }) => event);
+function logWithOwn(game, stored, events) {
   const beganHere = events.length > 0 && events[0].kind !== 'takeOver';
   if (stored === undefined && game.score && !beganHere) return null;
   return extendLog(stored ?? EMPTY_LOG, events);
+}
+
+const lastReplays = new WeakMap();
+
+/** `{ game, log, summary }`, or null. All screens that show a game share one replay for each change to it. */
+function replayOf(game, stored, queued = []) {
+  const events = queued.filter(({ status }) => status !== 'refused').map(({ event }) => event);
+  const sources = [stored, ...events];
+  if (!shallow(lastReplays.get(game)?.sources, sources)) {
+    const log = logWithOwn(game, stored, events);
+    lastReplays.set(game, { sources, replay: log && { game, log, summary: replayLog(game, log) } });
+  }
+  return lastReplays.get(game).replay;
 }
 
 function useBench(game, side) {
@@ -35,12 +48,9 @@ export function useMatch(gameId) {
   const [home, away] = [useBench(game, 'home'), useBench(game, 'away')];
   const benches = useMemo(() => ({ home, away }), [home, away]);
 
-  const data = useMemo(() => {
-    if (!game) return game;
-    const log = isQueueOpen && logWithQueued(game, stored, queued);
-    return log ? { game, log, benches, summary: replayLog(game, log) } : undefined;
-  }, [game, stored, queued, isQueueOpen, benches]);
-  return { data, error, refetch };
+  const replay = game && isQueueOpen && replayOf(game, stored, queued);
+  const match = useMemo(() => (replay ? { ...replay, benches } : undefined), [replay, benches]);
+  return { data: game && match, error, refetch };
 }
 
 const dataOnly = (queries) => queries.map(({ data }) => data);
@@ -52,12 +62,5 @@ export function useGameSummaries(games) {
     dataOnly,
   );
   const queued = useScoringStore((store) => store.games);
-  return useMemo(
-    () =>
-      games.flatMap((game, index) => {
-        const log = logWithQueued(game, logs[index], queued[game.id]);
-        return log ? [{ game, summary: replayLog(game, log) }] : [];
-      }),
-    [games, logs, queued],
-  );
+  return games.flatMap((game, index) => replayOf(game, logs[index], queued[game.id]) ?? []);
 }

@@ -1,7 +1,7 @@
 import { previewGoal, STRENGTHS } from '@rinkday/domain';
 import { compact, xor } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, Segments, Text } from '@shared/components';
+import { Chip, ChipRow, Notice, Segments, Text } from '@shared/components';
 import { playerOf, shortPlayerLabel } from '../../utils/players.js';
 import { JerseyGrid } from './JerseyGrid.jsx';
 
@@ -13,6 +13,10 @@ export function GoalFields({ match: { summary, benches }, bench, playerIds, draf
   const derived = previewGoal(summary, { ...draft, strength: null });
   const { strength, ended } = previewGoal(summary, draft);
   const emptyNet = draft.emptyNet ?? derived.emptyNet;
+
+  const hasPenaltysTime =
+    strength === 'even' &&
+    summary.penalties.some(({ period, clock }) => period === draft.period && clock === draft.clock);
 
   function credit(playerId) {
     // A fourth player takes the place of the second assist.
@@ -48,6 +52,7 @@ export function GoalFields({ match: { summary, benches }, bench, playerIds, draf
           onPress={() => onChange({ penaltyShot: !draft.penaltyShot })}
         />
       </ChipRow>
+      {hasPenaltysTime && <Notice tone="warning" text={t('goal.sameTime')} />}
       {ended && (
         <Text variant="caption" tone="muted">
           {ended.playerId

@@ -1,16 +1,17 @@
 import { numberedPlayerId, wholeNumberField } from '@rinkday/domain';
 import { selectionAsync } from 'expo-haptics';
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { Dialog, Icon, Text, Touchable } from '@shared/components';
 import { SubmitButton, TextField, useSchemaForm } from '@shared/forms';
-import { radius, space } from '@shared/theme';
+import { radius } from '@shared/theme';
 import { useSteadyCallback } from '../../hooks/useSteadyCallback.js';
 import { playerLabel, playersOf } from '../../utils/players.js';
 
 const MOST_IN_FOUR_COLUMNS = 12;
+const ROW_HEIGHT = 68;
 const numberSchema = z.object({ jersey: wholeNumberField(0, 99) });
 
 function NumberDialog({ bench, onPick, onDismiss }) {
@@ -42,36 +43,30 @@ function NumberDialog({ bench, onPick, onDismiss }) {
 
 const Tile = memo(function Tile({ value, width, figure, icon, caption, mark, onPick, ...props }) {
   const tone = mark ? 'onSelected' : 'ink';
+  const words = typeof mark === 'string' ? mark : caption;
   return (
-    <View style={[styles.cell, { width }]}>
-      <Touchable
-        className={mark ? 'border-selected bg-selected' : 'border-line bg-wash'}
-        style={styles.tile}
-        onPress={() => {
-          selectionAsync();
-          onPick(value);
-        }}
-        {...props}
-      >
-        {icon ? (
-          <Icon name={icon} size={28} tone={tone} />
-        ) : (
-          <Text variant="figure" tone={tone}>
-            {figure}
-          </Text>
-        )}
-        {Boolean(caption) && (
-          <Text variant="small" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-            {caption}
-          </Text>
-        )}
-        {typeof mark === 'string' && (
-          <Text variant="overline" tone={tone} maxFontSizeMultiplier={1} style={styles.mark}>
-            {mark}
-          </Text>
-        )}
-      </Touchable>
-    </View>
+    <Touchable
+      className={mark ? 'border-selected bg-selected' : 'border-line bg-wash'}
+      style={[styles.tile, { width }]}
+      onPress={() => {
+        selectionAsync();
+        onPick(value);
+      }}
+      {...props}
+    >
+      {icon ? (
+        <Icon name={icon} size={28} tone={tone} />
+      ) : (
+        <Text variant="figure" tone={tone}>
+          {figure}
+        </Text>
+      )}
+      {Boolean(words) && (
+        <Text variant="small" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {words}
+        </Text>
+      )}
+    </Touchable>
   );
 });
 
@@ -79,15 +74,21 @@ const Tile = memo(function Tile({ value, width, figure, icon, caption, mark, onP
 const surnameOf = (name) => (name?.endsWith('.') ? name : name?.split(' ').at(-1));
 
 /**
- * A team's jerseys to tap, and a tile for any other number. `markOf(playerId)` is falsy, true, or a letter or
- * two for the corner. With `nobody` (`{ label, icon }`) there is a tile that picks null.
+ * A team's jerseys to tap, and a tile for any other number. `markOf(playerId)` is falsy, true, or a word in
+ * place of the name. With `nobody` (`{ label, icon }`) there is a tile that picks null.
  */
 export function JerseyGrid({ bench, playerIds, markOf, nobody, onPick }) {
   const { t } = useTranslation('games');
   const [isAdding, setAdding] = useState(false);
   const pick = useSteadyCallback(onPick);
   const players = playersOf(bench, playerIds);
-  const width = players.length + (nobody ? 2 : 1) > MOST_IN_FOUR_COLUMNS ? '20%' : '25%';
+  const count = players.length + (nobody ? 2 : 1);
+  const columns = count > MOST_IN_FOUR_COLUMNS ? 5 : 4;
+  const width = `${100 / columns - 2}%`;
+  // The tiles are most of a sheet, so they are drawn while it slides in.
+  const isDrawn = useDeferredValue(true, false);
+  if (!isDrawn) return <View style={[styles.grid, { height: Math.ceil(count / columns) * ROW_HEIGHT }]} />;
+
   const choice = (id, label) => ({
     width,
     role: 'checkbox',
@@ -103,7 +104,7 @@ export function JerseyGrid({ bench, playerIds, markOf, nobody, onPick }) {
       {players.map((player) => (
         <Tile
           key={player.id}
-          figure={player.jersey ?? '–'}
+          figure={player.jersey ?? [...player.name][0]}
           caption={surnameOf(player.name)}
           {...choice(player.id, playerLabel(player))}
         />
@@ -129,15 +130,14 @@ export function JerseyGrid({ bench, playerIds, markOf, nobody, onPick }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
-  cell: { padding: 3 },
   tile: {
-    flexGrow: 1,
-    minHeight: 62,
+    minHeight: ROW_HEIGHT - 6,
+    marginVertical: 3,
+    marginHorizontal: '0.98%',
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 2,
     borderWidth: 1,
     borderRadius: radius.control,
   },
-  mark: { position: 'absolute', top: 1, right: space.xs },
 });

@@ -26,9 +26,9 @@ export function PenaltyFields({ match: { summary }, bench, playerIds, draft, onC
     misconduct: formatSeconds(misconductSeconds),
   };
   const offered = OFFERED_AS[severity] ?? severity;
-  const types = PENALTY_TYPES.filter(
-    (type) => COMMON_PENALTY_TYPES.includes(type) || type.code === penaltyTypeCode,
-  );
+  const chosen = PENALTY_TYPES.find(({ code }) => code === penaltyTypeCode);
+  // A rare call stands alone, which brings its length into view on a small phone.
+  const types = !chosen || COMMON_PENALTY_TYPES.includes(chosen) ? COMMON_PENALTY_TYPES : [chosen];
   const pickType = (type) =>
     onChange({
       penaltyTypeCode: type.code,
@@ -68,12 +68,15 @@ export function PenaltyFields({ match: { summary }, bench, playerIds, draft, onC
         onChange={(value) => onChange(classFor(value, playerId))}
       />
       {offered === 'major' && (
-        <Chip
-          role="checkbox"
-          label={t('penalty.sendsOff')}
-          selected={severity !== 'major'}
-          onPress={() => onChange(classFor(severity === 'major' ? 'majorAndGame' : 'major', playerId))}
-        />
+        <ChipRow>
+          <Chip
+            role="checkbox"
+            icon={severity === 'major' ? 'plus' : 'check'}
+            label={t('penalty.sendsOff')}
+            selected={severity !== 'major'}
+            onPress={() => onChange(classFor(severity === 'major' ? 'majorAndGame' : 'major', playerId))}
+          />
+        </ChipRow>
       )}
       <Text variant="caption" tone="muted">
         {t(`penalty.effect.${severity}`, lengths)}

@@ -23,11 +23,12 @@ export function MatchMenu({ match, mayScore }) {
     <OptionsMenu
       title={t('match.title')}
       options={[
-        summary.state !== 'scheduled' && {
-          label: t('scoresheet.share'),
-          icon: 'file-pdf-box',
-          onPress: () => sharing.sharePdf(scoresheetOf(match)).catch(showError),
-        },
+        summary.state !== 'scheduled' &&
+          game.state !== 'cancelled' && {
+            label: t('scoresheet.share'),
+            icon: 'file-pdf-box',
+            onPress: () => sharing.sharePdf(scoresheetOf(match)).catch(showError),
+          },
         mayScore &&
           isFinal && { label: t('scoring.open.final'), icon: 'playlist-edit', onPress: opens('Scoring') },
         mayScore &&
@@ -39,7 +40,7 @@ export function MatchMenu({ match, mayScore }) {
             onPress: opens('Scorekeepers'),
           },
         organizesGame(access, game) &&
-          isFinal && {
+          game.state === 'final' && {
             label: t(locked ? 'match.unlock' : 'match.lock'),
             icon: locked ? 'lock-open-outline' : 'lock-outline',
             onPress: () =>

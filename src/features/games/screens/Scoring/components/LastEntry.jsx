@@ -1,4 +1,5 @@
 import { countedEvents, lastUndoable, undoing } from '@rinkday/domain';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useClockFace } from '@features/games/hooks/useClockFace.js';
@@ -7,7 +8,7 @@ import { Button, Text, Touchable } from '@shared/components';
 import { radius, size, space } from '@shared/theme';
 
 /** The newest entry, to take back or to tap and complete, such as with a shot's shooter. */
-export function LastEntry({ match, record, onOpen }) {
+export const LastEntry = memo(function LastEntry({ match, record, onOpen }) {
   const { t } = useTranslation('games');
   const { log, summary } = match;
   const { face } = useClockFace(summary.rules);
@@ -40,7 +41,7 @@ export function LastEntry({ match, record, onOpen }) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

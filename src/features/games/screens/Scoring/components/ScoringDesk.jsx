@@ -1,81 +1,83 @@
-import { SIDES } from '@rinkday/domain';
-import { useState } from 'react';
+import { createContext, memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { EntrySheet } from '@features/games/components/entry/EntrySheet.jsx';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FigureTable } from '@features/games/components/FigureTable.jsx';
-import { momentNow, stoppingClock } from '@features/games/hooks/useGameClock.js';
+import { glowOf, Scoreboard } from '@features/games/components/Scoreboard.jsx';
+import { SyncNotices } from '@features/games/components/SyncNotices.jsx';
 import { useRecorder } from '@features/games/hooks/useRecorder.js';
-import { useSteadyCallback } from '@features/games/hooks/useSteadyCallback.js';
 import { periodTable } from '@features/games/utils/tables.js';
-import { Notice } from '@shared/components';
+import { Notice, ScreenFrame, Text } from '@shared/components';
 import { space } from '@shared/theme';
 import { ClockCard } from './ClockCard.jsx';
+import { Controls } from './Controls.jsx';
 import { DeskMenu } from './DeskMenu.jsx';
-import { LastEntry } from './LastEntry.jsx';
 import { NextStep } from './NextStep.jsx';
-import { ScoringFrame } from './ScoringFrame.jsx';
-import { ShootoutPad, TeamPad } from './TeamPad.jsx';
 
-/** The buttons and the sheet that they open, apart from the rest so that opening it draws nothing else again. */
-function Controls({ match, record }) {
+// On a shorter screen first the team names give way, then the goals by period, so that no button needs a scroll.
+const HEIGHT_FOR_ALL = 760;
+const HEIGHT_FOR_PERIODS = 700;
+
+// The match goes past the frame, whose header and glow a tap then need not draw again.
+const DeskContext = createContext(null);
+
+const Menu = () => <DeskMenu {...useContext(DeskContext)} />;
+
+function Desk() {
+  const { t } = useTranslation('games');
+  const { match, record } = useContext(DeskContext);
   const { summary, benches } = match;
-  // Kept as an element, so that an open sheet is not drawn again at each word from the server.
-  const [sheet, setSheet] = useState(null);
-  const open = (entry) =>
-    setSheet(
-      <EntrySheet
-        key={`${entry.kind} ${entry.side}`}
-        match={match}
-        entry={entry}
-        onClose={() => setSheet(null)}
-      />,
-    );
-
-  const onTap = useSteadyCallback((action, side) => {
-    const { teamId } = benches[side];
-    const moment = momentNow(summary);
-    if (action === 'shot') return record([{ kind: 'shot', teamId, ...moment }]);
-    if (summary.shootout) return record([{ kind: 'shootoutAttempt', teamId, scored: action === 'goal' }]);
-
-    open({ kind: action, side, ...moment });
-    // A goal or a penalty comes with a whistle. A goalie can change on the fly.
-    const stopsPlay = !summary.rules.runningTime && action !== 'goalieChange';
-    if (summary.runningSince && stopsPlay) record(stoppingClock(summary));
-  });
-
+  const { top, bottom } = useSafeAreaInsets();
+  const height = useWindowDimensions().height - top - bottom;
+  const compact = height < HEIGHT_FOR_ALL;
+  const winner = benches[summary.shootout?.winner];
   return (
     <>
-      <LastEntry match={match} record={record} onOpen={open} />
-      <View style={styles.pads}>
-        {SIDES.map((side) =>
-          summary.shootout ? (
-            <ShootoutPad key={side} bench={benches[side]} shootout={summary.shootout} onTap={onTap} />
-          ) : (
-            <TeamPad key={side} bench={benches[side]} shots={summary.shots[side]} onTap={onTap} />
-          ),
-        )}
-      </View>
-      {sheet}
+      <SyncNotices match={match} />
+      <Scoreboard benches={benches} score={summary.score} nameLines={compact ? 0 : 1} />
+      {summary.shootout ? (
+        <Text variant="heading" role="heading" centered>
+          {t('period.shootout')}
+        </Text>
+      ) : (
+        <ClockCard match={match} record={record} />
+      )}
+      {height >= HEIGHT_FOR_PERIODS && (
+        <FigureTable label={t('match.byPeriod')} table={periodTable(match)} strongColumn={-1} />
+      )}
+      <Controls match={match} record={record} compact={compact} />
+      {winner && <Notice tone="good" text={t('shootout.won', { team: winner.team.name })} />}
+      <NextStep match={match} record={record} />
     </>
   );
 }
 
-export function ScoringDesk({ match }) {
+const DeskFrame = memo(function DeskFrame({ benches }) {
   const { t } = useTranslation('games');
-  const record = useRecorder(match.game.id);
-  const winner = match.benches[match.summary.shootout?.winner];
   return (
-    <ScoringFrame match={match} actions={<DeskMenu match={match} record={record} />}>
-      {!match.summary.shootout && <ClockCard match={match} record={record} />}
-      <FigureTable label={t('match.byPeriod')} table={periodTable(match)} strongColumn={-1} />
-      <Controls match={match} record={record} />
-      {winner && <Notice tone="good" text={t('shootout.won', { team: winner.team.name })} />}
-      <NextStep match={match} record={record} />
-    </ScoringFrame>
+    <ScreenFrame title={t('scoring.title')} glow={glowOf(benches)} actions={<Menu />} syncsOffline>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <Desk />
+      </ScrollView>
+    </ScreenFrame>
+  );
+});
+
+export function ScoringDesk({ match }) {
+  const record = useRecorder(match.game.id);
+  return (
+    <DeskContext value={{ match, record }}>
+      <DeskFrame benches={match.benches} />
+    </DeskContext>
   );
 }
 
 const styles = StyleSheet.create({
-  pads: { flexGrow: 1, flexDirection: 'row', gap: space.sm },
+  content: {
+    flexGrow: 1,
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
+  },
 });

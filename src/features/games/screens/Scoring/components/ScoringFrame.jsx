@@ -1,30 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { glowOf, Scoreboard } from '@features/games/components/Scoreboard.jsx';
 import { SyncNotices } from '@features/games/components/SyncNotices.jsx';
-import { ScreenFrame } from '@shared/components';
-import { space } from '@shared/theme';
+import { ScreenFrame, ScrollBody } from '@shared/components';
 
-/** The scoring screen from the first face-off on. It is tighter than others, so that no button needs a scroll. */
-export function ScoringFrame({ match, children, ...frame }) {
+/** The scoring screen while there is nothing to record: someone else is scoring, or the game is over. */
+export function ScoringFrame({ match, footer, children }) {
   const { t } = useTranslation('games');
   return (
-    <ScreenFrame title={t('scoring.title')} glow={glowOf(match.benches)} syncsOffline {...frame}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+    <ScreenFrame title={t('scoring.title')} glow={glowOf(match.benches)} footer={footer} syncsOffline>
+      <ScrollBody>
         <SyncNotices match={match} />
         <Scoreboard benches={match.benches} score={match.summary.score} />
         {children}
-      </ScrollView>
+      </ScrollBody>
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: space.sm,
-    paddingHorizontal: space.gutter,
-    paddingTop: space.xs,
-    paddingBottom: space.md,
-  },
-});

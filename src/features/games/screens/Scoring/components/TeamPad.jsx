@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, TeamGradient, Text, Touchable } from '@shared/components';
 import { radius, space } from '@shared/theme';
 
+const RARE_KEY_ICONS = { penalty: 'whistle-outline', goalieChange: 'swap-horizontal' };
+
 const Words = ({ children, ...props }) => (
   <Text numberOfLines={1} maxFontSizeMultiplier={1.3} {...props}>
     {children}
@@ -26,7 +28,15 @@ const GoalKey = memo(function GoalKey({ bench: { side, team }, onTap }) {
   );
 });
 
-const PlainKey = memo(function PlainKey({ bench: { side, team }, action, label, icon, count, onTap }) {
+const PlainKey = memo(function PlainKey({
+  bench: { side, team },
+  action,
+  label,
+  icon,
+  count,
+  stacked,
+  onTap,
+}) {
   const { t } = useTranslation('games');
   const name = t('entry.line', { what: label, who: team.name });
   return (
@@ -34,10 +44,10 @@ const PlainKey = memo(function PlainKey({ bench: { side, team }, action, label, 
       aria-label={count === undefined ? name : t('scoring.soFar', { name, count })}
       onPress={() => onTap(action, side)}
       className="border border-line bg-card"
-      style={[styles.key, icon ? styles.small : styles.large]}
+      style={[styles.key, icon ? styles.small : styles.large, stacked && styles.stacked]}
     >
       {icon && <Icon name={icon} />}
-      <Words variant={icon ? 'strong' : 'title'}>{label}</Words>
+      <Words variant={(stacked && 'label') || (icon ? 'strong' : 'title')}>{label}</Words>
       {count !== undefined && (
         <Words variant="figure" tone="muted">
           {count}
@@ -48,17 +58,26 @@ const PlainKey = memo(function PlainKey({ bench: { side, team }, action, label, 
 });
 
 /** One team's column of buttons. `onTap(action, side)` says which was pressed. */
-export function TeamPad({ shots, ...key }) {
+export const TeamPad = memo(function TeamPad({ shots, compact, ...key }) {
   const { t } = useTranslation('games');
+  const rareKeys = Object.entries(RARE_KEY_ICONS).map(([action, icon]) => (
+    <PlainKey
+      key={action}
+      action={action}
+      label={t(`kind.${action}`)}
+      icon={icon}
+      stacked={compact}
+      {...key}
+    />
+  ));
   return (
     <View style={styles.pad}>
       <GoalKey {...key} />
       <PlainKey action="shot" label={t('kind.shot')} count={shots} {...key} />
-      <PlainKey action="penalty" label={t('kind.penalty')} icon="whistle-outline" {...key} />
-      <PlainKey action="goalieChange" label={t('kind.goalieChange')} icon="swap-horizontal" {...key} />
+      {compact ? <View style={styles.pair}>{rareKeys}</View> : rareKeys}
     </View>
   );
-}
+});
 
 /** The same column during a shootout, under the team's attempts so far. */
 export function ShootoutPad({ shootout, ...key }) {
@@ -99,6 +118,8 @@ const styles = StyleSheet.create({
   },
   large: { flexGrow: 2, flexBasis: 0, minHeight: 60 },
   small: { flexGrow: 1.2, flexBasis: 0, minHeight: 48 },
+  pair: { flexDirection: 'row', gap: space.xs },
+  stacked: { minHeight: 56, flexDirection: 'column', gap: 0 },
   attempts: {
     minHeight: 60,
     flexDirection: 'row',

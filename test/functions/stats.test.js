@@ -139,6 +139,21 @@ test('a league game counts in its season or its playoffs, and once in the year a
   ]);
   expect(totals.record.games).toBe(3);
   expect(totals.players[team.centre]).toMatchObject({ games: 3, goals: 7 });
+
+  const latestNames = async () =>
+    seasonsOf(await totalsOf(team)).map(({ name, leagueName }) => [name, leagueName]);
+  await team.admin.call('leagues.saveSeason', { ...season.settings, name: 'Cup' });
+  expect(await latestNames()).toEqual([
+    ['2027–28', null],
+    ['Cup', 'North'],
+    ['Cup', 'North'],
+  ]);
+  await team.admin.call('leagues.save', {
+    ...(await server.read(`leagues/${league.id}`)),
+    leagueId: league.id,
+    name: 'South',
+  });
+  expect((await latestNames()).at(-1)).toEqual(['Cup', 'South']);
 });
 
 test('a game whose date was corrected leaves its former year', async () => {

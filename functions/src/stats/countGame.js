@@ -2,18 +2,11 @@ import { NO_TEAM_TOTALS, recordOfSeasons, seasonsOfGame, statLineOf, sumYears } 
 import { compact, isNull, keyBy, mapValues, omitBy, uniq, without } from 'es-toolkit';
 import { readDoc, reviseDoc } from '../core/index.js';
 import { readSummary } from '../games/index.js';
+import { readLeagueNames } from './leagueNames.js';
 import { stageCareers, stageSeasons } from './stageTotals.js';
 
 // A phone adds games in progress to all-time totals, and only a recent game can be in both.
 const RECENT_GAMES = 20;
-
-async function readLeagueNames({ db }, { leagueId, seasonId }) {
-  if (!seasonId) return {};
-  const [league, season] = await Promise.all(
-    [`leagues/${leagueId}`, `seasons/${seasonId}`].map((path) => readDoc(db.doc(path))),
-  );
-  return { name: season?.name, leagueName: league?.name };
-}
 
 /** What the game adds to the team as things stand now, whatever the announcement said. */
 async function readResult(context, gameId, teamId) {

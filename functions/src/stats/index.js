@@ -1,6 +1,7 @@
 import { NO_CAREER, linesOfSpot } from '@rinkday/domain';
 import { readByIds, readQuery } from '../core/index.js';
 import { countGame } from './countGame.js';
+import { followLeagueNames } from './leagueNames.js';
 
 async function exportCareer(db, career) {
   const { id: spotId, teamId, years } = { ...NO_CAREER, ...career };
@@ -17,6 +18,8 @@ async function exportCareer(db, career) {
 export const stats = {
   on: {
     gameResultChanged: (context, { game }) => countGame(context, game),
+
+    leagueEdited: followLeagueNames,
 
     async gamesMoved(context, { gameIds }) {
       const games = await readByIds(context.db.collection('games'), gameIds);

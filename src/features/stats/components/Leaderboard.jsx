@@ -16,11 +16,8 @@ export function NoLeaders({ reason }) {
   return <BlankSlate icon="podium" title={t(`empty.${reason}Title`)} text={t(`empty.${reason}Text`)} />;
 }
 
-/**
- * The sortable table of a `board`, 'players' or 'goalies', as a list that scrolls with its `header`.
- * `spots`, and `teams` if there are several, are by id.
- */
-export function Leaderboard({ board, rows, spots, teams, header, empty }) {
+/** The sortable table of a `board`, 'players' or 'goalies', as a list that scrolls with its `header`. */
+export function Leaderboard({ board, rows, showsTeams = false, header, empty }) {
   const { t } = useTranslation('stats');
   const page = useColumnPage(board);
   const [sorts, setSorts] = useState(FIRST_SORTS);
@@ -36,13 +33,7 @@ export function Leaderboard({ board, rows, spots, teams, header, empty }) {
     row === HEADINGS ? (
       <StatHeadings page={page} sort={sort} onSort={(next) => setSorts({ ...sorts, [board]: next })} />
     ) : (
-      <LeaderboardRow
-        row={row}
-        spot={spots[row.id]}
-        team={teams?.[row.teamId]}
-        columns={shown.columns}
-        stressed={shown.sort.column}
-      />
+      <LeaderboardRow row={row} showsTeam={showsTeams} columns={shown.columns} stressed={shown.sort.column} />
     );
 
   return (

@@ -1,8 +1,6 @@
 import { leaderboardRows, leagueSeasonKey, linesInSeason, totalsByTeam } from '@rinkday/domain';
-import { compact, keyBy, uniq } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRosters, useTeams } from '@features/teams';
 import { QueryView } from '@shared/components';
 import { useSeasonLiveLines } from '../hooks/useLiveLines.js';
 import { useLeagueTotals } from '../services/statQueries.js';
@@ -12,21 +10,11 @@ import { Leaderboard, NoLeaders } from './Leaderboard.jsx';
 
 const STAGES = ['regular', 'playoffs'];
 
-function useNames(teamIds) {
-  const { data: rosters = [] } = useRosters(teamIds);
-  const { data: teams = [] } = useTeams(teamIds);
-  return {
-    spots: Object.assign({}, ...compact(rosters).map(({ byId }) => byId)),
-    teams: keyBy(compact(teams), ({ id }) => id),
-  };
-}
-
 /** The players and goalies of a league's season. It scrolls by itself. */
 export function Leaderboards({ leagueId, seasonId }) {
   const { t } = useTranslation('stats');
   const query = useLeagueTotals(leagueId, seasonId);
   const liveLines = useSeasonLiveLines(leagueId, seasonId);
-  const names = useNames(uniq([...(query.data ?? []), ...liveLines].map(({ teamId }) => teamId)));
   const [board, setBoard] = useState('players');
   const [chosenStage, setStage] = useState(null);
 
@@ -45,7 +33,7 @@ export function Leaderboards({ leagueId, seasonId }) {
     );
     return (
       <Leaderboard
-        {...names}
+        showsTeams
         board={board}
         rows={leaderboardRows(totalsOf(stage), board)}
         empty={<NoLeaders reason={board} />}

@@ -71,7 +71,7 @@ export function TeamBoards({ team, roster, allTime, liveLines }) {
   return (
     <Leaderboard
       board={view}
-      spots={roster.byId}
+
       rows={hasFilter && position !== 'all' ? everyone.filter(plays) : everyone}
       header={header}
       empty={

@@ -15,5 +15,5 @@ export function IconButton({ icon, label, tone, count = 0, style, ...props }) {
 
 const styles = StyleSheet.create({
   button: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
-  badge: { position: 'absolute', top: 2, left: 22 },
+  badge: { position: 'absolute', top: 2, right: 2 },
 });

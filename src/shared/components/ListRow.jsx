@@ -4,8 +4,21 @@ import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
 
-/** `trailing` is part of the row's own tap. `actions` are buttons beside it, with taps of their own. */
-export function ListRow({ title, subtitle, icon, leading, trailing, actions, tone = 'ink', ...props }) {
+/**
+ * `trailing` is part of the row's own tap. `actions` are buttons beside it, with taps of their own.
+ * A title that `isSentence` is not bold.
+ */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  actions,
+  tone = 'ink',
+  isSentence = false,
+  ...props
+}) {
   const Main = props.onPress ? Touchable : View;
   const leadsOn = props.onPress && trailing === undefined && !actions;
   return (
@@ -13,7 +26,7 @@ export function ListRow({ title, subtitle, icon, leading, trailing, actions, ton
       <Main style={styles.main} {...props}>
         {icon ? <Icon name={icon} tone={tone} /> : leading}
         <View style={styles.words}>
-          <Text variant="strong" tone={tone} numberOfLines={3}>
+          <Text variant={isSentence ? 'body' : 'strong'} tone={tone}>
             {title}
           </Text>
           {Boolean(subtitle) && (

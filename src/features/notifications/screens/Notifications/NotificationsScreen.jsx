@@ -46,6 +46,7 @@ export function NotificationsScreen() {
       <ListRow
         icon={TOPIC_ICONS[topic]}
         title={text}
+        isSentence
         tone={readAt ? 'muted' : 'ink'}
         subtitle={joinFacts(names && t('about', { names }), formatAgo(createdAt, now))}
         trailing={

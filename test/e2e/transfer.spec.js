@@ -100,11 +100,11 @@ test('an exported roster comes back unchanged, and Settings has all of my data',
   const { name, content } = await share(phone, /^Roster/);
   expect(content).toContain('"\'=1+1"');
 
-  await phone.page.goto(`/teams/${team.id}/import-roster`);
+  await phone.open(`/teams/${team.id}/import-roster`);
   await upload(phone, name, content);
   await expect(phone.text(/there is nothing to import/)).toBeVisible();
 
-  await phone.page.goto('/settings');
+  await phone.open('/settings');
   const data = await share(phone, /^Download my data/);
   expect(JSON.parse(data.content).profile.email).toBe(team.admin.email);
 });

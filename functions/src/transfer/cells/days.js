@@ -1,5 +1,5 @@
 import { foldText, inZone, readingsOfDay, shiftDay } from '@rinkday/domain';
-import { maxBy, uniq } from 'es-toolkit';
+import { maxBy, partition, uniq } from 'es-toolkit';
 import { Info } from 'luxon';
 import { rowProblem } from '../preview/index.js';
 import { plainKey } from './words.js';
@@ -48,6 +48,8 @@ export const looksLikeDay = (text) => /\d/.test(text) && examine(text, 2099).day
 export const spellDay = (day) =>
   inZone(day, 'utc').toFormat(day.startsWith(NO_YEAR) ? 'd MMMM' : 'd MMMM yyyy', { locale: 'en-US' });
 
+const hasDots = (text) => /\d\. ?\d/.test(text);
+
 /** A season starts in the month that follows its longest break. */
 function firstMonthOf(days) {
   const months = uniq(days.map((day) => Number(day.slice(5, 7))));
@@ -55,18 +57,22 @@ function firstMonthOf(days) {
 }
 
 /**
- * Returns `readDay(text)`, for one of a file's date `texts`. They settle the order of day and month together:
- * one 10/30/2027 makes 11/07/2027 a day in November. A two-digit year is never after `latestYear`.
+ * Returns `readDay(text)`, for one of a file's date `texts`. Those written alike settle the order of day and
+ * month together: one 10/30/2027 makes 11/07/2027 a day in November.
+ * A two-digit year is never after `latestYear`.
  */
 export function createDayReader(texts, { interview, now, latestYear, needsYear = false }) {
   const readings = new Map(uniq(texts).map((text) => [text, examine(text, latestYear)]));
-  const provenOrders = uniq([...readings.values()].flatMap(({ order }) => order || []));
+  const [provenWithDots, provenWithout] = partition([...readings.keys()], hasDots).map((alike) =>
+    uniq(alike.flatMap((text) => readings.get(text).order || [])),
+  );
   let firstMonth;
 
   function orderOf(text, [dayFirst, monthFirst]) {
+    const provenOrders = hasDots(text) ? provenWithDots : provenWithout;
     if (provenOrders.length === 1) return provenOrders[0];
     // Wherever dates are written with dots, the day comes first.
-    if (provenOrders.length === 0 && /\d\. ?\d/.test(text)) return interview.answers.dateOrder ?? 'dayFirst';
+    if (provenOrders.length === 0 && hasDots(text)) return interview.answers.dateOrder ?? 'dayFirst';
     return interview.insist('dateOrder', () => ({
       choices: ['dayFirst', 'monthFirst'],
       params: { value: text, dayFirst: spellDay(dayFirst), monthFirst: spellDay(monthFirst) },

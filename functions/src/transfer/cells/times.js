@@ -25,6 +25,10 @@ export function splitMoment(text) {
   };
 }
 
+/** The zone in a heading such as "Start (UTC)", or blank. */
+export const zoneInHeading = (heading) =>
+  ZONE.exec(/[([](.*)[)\]]/.exec(heading)?.[1].trim() ?? '')?.[0] ?? '';
+
 /** `{ hour, minute }` and how it was written: on a '12' or a '24' hour `dial`, or null if it could be either. */
 function readClock(text) {
   const match = CLOCK.exec(text.replace(/^(12 )?noon$/, '12pm').replace(/^(12 )?midnight$/, '24:00'));

@@ -27,9 +27,9 @@ export const isUndecided = (text) =>
 
 const POSITION_WORDS = {
   staff: /coach|manager|staff|trainer|trener|betreuer|entraineur/,
-  G: /^(g|gk|tw|mv)\b|goal|keeper|netminder|gardien|torwart|torhuter|brankar|malvakt|malmand|maalivahti/,
-  D: /^(d|ld|rd|def|dman)\b|defen[cs]|back|verteidig|obranc|puolustaja/,
-  F: /^(f|fw|fwd|c|w|lw|rw)\b|forward|wing|cent(er|re)|offen[cs]e|atta[cq]|ailier|avant|sturm|utocnik|loper|hyokkaaja/,
+  G: /^(g|gk|gl|gt|net|tw|mv)\b|goal|keeper|tend(y|er)|netminder|gardien|torwart|torhuter|brankar|malvakt|malmand|maalivahti/,
+  D: /^((left|right|l|r) )?(d|ld|rd|[lr]hd|df|def|dm[ae]n)\b|defen[cs]|blue ?line|back|verteidig|obranc|puolustaja/,
+  F: /^((left|right|l|r) )?(f|fw|fwd|for|c|ctr|w|lw|rw)\b|forward|wing|cent(er|re)|offen[cs]e|atta[cq]|ailier|avant|sturm|utocnik|loper|hyokkaaja/,
 };
 
 /** 'F', 'D', 'G', 'staff' or null. Of "D/F", the first counts. */

@@ -13,17 +13,21 @@ const REGIONS = {
   'Europe/London': /^bst$/i,
 };
 
+// As in "(UTC-05:00) Eastern Time" and "/mozilla.org/20050126_1/America/New_York".
+const PROGRAM_PREFIX = /^\((utc|gmt)[^)]*\) +|^\/[^/]+\/([^/]*\d[^/]*\/|Tzfile\/)?/i;
+
 const winterOffset = (zone) => DateTime.fromObject({ month: 1 }, { zone }).offset;
 
 /** The luxon zone that a file names. With none, or with the team's own region, it is the team's. */
-export function readZone(text, teamZone) {
-  if (!text) return teamZone;
+export function readZone(named, teamZone) {
+  if (!named) return teamZone;
+  const text = named.replace(PROGRAM_PREFIX, '');
   const fixed = FixedOffsetZone.parseSpecifier(
     text.replace(/^(z|utc|gmt)?/i, 'utc').replace(/(\d\d)(\d\d)$/, '$1:$2'),
   );
   if (fixed) return fixed;
   if (text.includes('/') && IANAZone.create(text).isValid) return text;
   const region = Object.keys(REGIONS).find((zone) => REGIONS[zone].test(text));
-  if (!region) throw rowProblem('timeZone', text);
+  if (!region) throw rowProblem('timeZone', named);
   return winterOffset(region) === winterOffset(teamZone) ? teamZone : region;
 }

@@ -38,6 +38,9 @@ const NEEDS_ONE_OF = { roster: ['name', 'firstName', 'lastName'], schedule: ['da
 /** Whether these fields are enough to import anything. */
 export const suffices = (kind, fields) => NEEDS_ONE_OF[kind].some((field) => fields.includes(field));
 
+// With none of these, "Description" is what tells one event from another.
+const SAYS_WHAT = ['type', 'opponent', 'homeTeam', 'awayTeam', 'secondTeam'];
+
 const allAre = (sample, test) => sample.length > 0 && sample.every(test);
 
 /** Some headings mean what their cells say: "Home" over yes and no, "Venue" over H and A, "Start" over dates. */
@@ -51,6 +54,8 @@ function fieldsByHeading(kind, headings, samples) {
   rename('rink', 'side', (cell) => /^(h|a|home|away)$/i.test(cell));
   rename('time', 'date', holdsDay);
   rename('title', 'id', (cell) => /^\d+$/.test(cell));
+  const isDescribed = /description|details/i.test(headings[fields.indexOf('note')]);
+  if (isDescribed && !SAYS_WHAT.some((field) => fields.includes(field))) rename('note', 'title', Boolean);
   return fields;
 }
 

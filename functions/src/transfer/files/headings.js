@@ -17,13 +17,14 @@ const HEADINGS = {
     id: 'rinkdayid',
     name: 'fullname playername name player membername member athlete skater joueur nom spieler jmeno meno hrac navn namn nimi',
     firstName:
-      'firstname first playerfirstname givenname forename prenom vorname krestnijmeno fornavn fornamn etunimi',
+      'firstname first playerfirstname fname givenname forename prenom vorname krestnijmeno fornavn fornamn etunimi',
     lastName:
-      'lastname last playerlastname surname familyname nomdefamille nachname prijmeni priezvisko etternavn efternamn sukunimi',
+      'lastname last playerlastname lname surname familyname nomdefamille nachname prijmeni priezvisko etternavn efternamn sukunimi',
     jersey:
-      'jerseynumber jersey jersey# jerseyno sweater sweaternumber sweater# shirtnumber uniformnumber playernumber player# ' +
+      'jerseynumber jersey jersey# jerseyno sweater sweaternumber sweater# sweaterno shirt shirt# shirtno uniform# shirtnumber uniformnumber playernumber player# ' +
       'trikotnummer ruckennummer cislodresu draktnummer trojnummer pelinumero number no num nr numero nummer cislo #',
-    position: 'position pos positions primaryposition pozice post pozicia posisjon pelipaikka',
+    position:
+      'position pos positions primaryposition preferredposition playerposition pozice post pozicia posisjon pelipaikka',
     birthDate:
       'birthdate dateofbirth dob birthday born datedenaissance geburtsdatum geburtstag datumnarozeni datumnarodenia ' +
       'fodselsdato fodelsedatum syntymaaika',
@@ -46,16 +47,20 @@ const HEADINGS = {
     duration: 'duration length minutes durationminutes duree dauer',
     timeZone: 'timezone tz',
     type: 'eventtype type kind activity gametype spieltyp typ art',
-    title: 'title eventname summary subject matchup name event game match titel nazev',
+    title:
+      'title eventname summary subject matchup name event game match fixture eventtitle what titel nazev',
     opponent:
-      'opponent opponentname opponents opposition opp opposingteam vs versus against team2name adversaire gegner souper motstander motstandare vastustaja',
+      'opponent opponentname opponents opposition opp opposingteam vs versus against opponentteam team2name adversaire gegner souper motstander motstandare vastustaja',
     side: 'homeoraway homeaway ha homevisitor hv ishome homegame team1ishome side heimspiel heimauswarts',
-    homeTeam: 'hometeam home host receveur local heim heimmannschaft domaci hjemmelag hemmalag koti',
+    homeTeam:
+      'hometeam hometeamname home host receveur local heim heimmannschaft domaci hjemmelag hemmalag koti',
     awayTeam:
-      'awayteam away visitor visitors visitingteam visitorteam guest visiteur gast gastmannschaft hoste hostia bortelag bortalag vieras',
+      'awayteam awayteamname away roadteam visiting visitor visitors visitingteam visitorteam guest visiteur gast gastmannschaft hoste hostia bortelag bortalag vieras',
     firstTeam: 'team1 team1name teama team1id team teamname',
     secondTeam: 'team2 teamb team2id',
-    rink: 'arena venue locationname location facility rink rinkname place where lieu spielort eishalle halle ort gelanderaumlichkeiten stadion misto sted plats paikka',
+    rink:
+      'arena arenaname venue venuename locationname location facility facilityname rink rinkname arenarink rinkarena locationrink rinklocation ' +
+      'gamelocation site place where lieu spielort eishalle halle ort gelanderaumlichkeiten stadion misto sted plats paikka',
     pad: 'locationdetails pad sheet surface',
     address: 'address locationaddress adresse adresa',
     note: 'note notes comment comments description details info infoszumspiel bemerkung poznamka',

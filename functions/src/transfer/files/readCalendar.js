@@ -31,7 +31,8 @@ function parseEntries(text) {
       text
         .trim()
         .replace(/\r\n?/g, '\n')
-        .replace(/^((?:BEGIN|END):\w+)[ \t]+$/gim, '$1'),
+        // Before a folded line, a space is part of the text.
+        .replace(/(?<![ \t])[ \t]+(?=\n[^ \t])/g, ''),
     );
     const calendars = typeof parsed[0] === 'string' ? [parsed] : parsed;
     return calendars.flatMap((calendar) => new ICAL.Component(calendar).getAllSubcomponents('vevent'));

@@ -86,3 +86,14 @@ test('a calendar that is cut short is refused', async () => {
   const file = calendarOf([PRACTICE, 'DTSTART:20271120T210000']).slice(0, -30);
   await expect(previewOf('schedule', file)).rejects.toMatchObject({ reason: 'transfer:refusal.calendar' });
 });
+
+test('spaces at the ends of lines make no difference, except before a fold', async () => {
+  const entry = [
+    'DTSTART:20271120T210000 ',
+    'RRULE:FREQ=WEEKLY;COUNT=2;BYDAY=SA  ',
+    'SUMMARY:vs Night ',
+    ' Foxes ',
+  ];
+  const { rows } = await previewOf('schedule', calendarOf(entry));
+  expect(rows.map(({ opponentName }) => opponentName)).toEqual(['Night Foxes', 'Night Foxes']);
+});

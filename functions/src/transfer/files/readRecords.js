@@ -1,6 +1,6 @@
 import { IMPORT_FIELDS, requireImportSize, tidyText } from '@rinkday/domain';
 import { compact } from 'es-toolkit';
-import { cleanText } from '../cells/index.js';
+import { cleanText, zoneInHeading } from '../cells/index.js';
 import { refuseFile, remark } from '../preview/index.js';
 import { assignColumns } from './assignColumns.js';
 import { findTable } from './findTable.js';
@@ -33,10 +33,12 @@ function readTable(kind, sheets, interview) {
   const table = findTable(kind, sheets, interview);
   const columns = table ? assignColumns(kind, table, interview) : [];
   if (interview.questions.length > 0) return { columns, lines: [] };
+  const starts = columns.filter(({ field }) => field === 'date' || field === 'time');
+  const timeZone = starts.map(({ heading }) => zoneInHeading(heading)).find(Boolean);
   const lines = table.body.map(({ row, cells, problem }) => ({
     row,
     cells,
-    given: Object.fromEntries(cells.map((cell, index) => [columns[index].field, cell])),
+    given: { timeZone, ...Object.fromEntries(cells.map((cell, index) => [columns[index].field, cell])) },
     // An unquoted delimiter has pushed the cells under the wrong headings.
     problem: cells.length > table.header?.span ? remark('row.extraCells') : problem,
   }));

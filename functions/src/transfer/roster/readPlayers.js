@@ -5,11 +5,11 @@ import { remark, rowProblem, tryReading } from '../preview/index.js';
 
 const NUMBER_BEFORE = /^#?\s?(\d\d?)(?: ?[-–:])? (?=\p{L})/u;
 const NUMBER_AFTER = / (?:#\s?(\d\d?)|\(#?(\d\d?)\))$/;
-const CAPTAIN_MARK = / \([CA]\)$/;
+const CAPTAIN_OR_FOOTNOTE = / \(([CA]|captain)\)$| ?\*+$/i;
 const LIST_MARK = /^(\d+[.)]|[-•*]) /;
-const SURNAME_FIRST = /^([^,]+), ?(?!\s|(?:jr|sr|ii|iii|iv)\.?$)([^,]+)$/i;
+const SURNAME_FIRST = /^([^,]+), ?(?!\s|(?:jr|sr|ii|iii|iv)\.?$)([^,]+)(, (?:jr|sr|ii|iii|iv)\.?)?$/i;
 const SUBHEADING =
-  /^(total|totals|forwards|defen[cs]e(men)?|goalies|goaltenders|spares|subs|staff|coaches|players|skaters)\b[\s:\d()]*$/i;
+  /^((totals?|forwards|defen[cs]e(men)?|goalies|goaltenders|spares|subs|staff|coaches|players|skaters)\b[\s:\d()]*)+$/i;
 
 const orBlank = (text) => (isUndecided(text) ? '' : text);
 
@@ -17,6 +17,11 @@ function parseCell(field, text, why, quoted = text) {
   const { success, data } = field.safeParse(text);
   if (!success) throw rowProblem(why, quoted);
   return data;
+}
+
+function readName(text) {
+  if (isGarbled(text)) throw rowProblem('garbled', text);
+  return parseCell(personNameField, text, 'longName');
 }
 
 /** Beside a first name, "Name" is the surname, and the other way round, unless it is the whole name already. */
@@ -28,16 +33,14 @@ function joinName({ name, firstName, lastName }) {
 
 function readNameAndNumber(values) {
   // A row of our own export holds the name and nothing else.
-  if (values.id && values.name && !isGarbled(values.name))
-    return { name: parseCell(personNameField, values.name, 'longName') };
-  const typed = joinName(values).replace(CAPTAIN_MARK, '');
+  if (values.id && values.name) return { name: readName(values.name) };
+  const typed = joinName(values).replace(CAPTAIN_OR_FOOTNOTE, '');
   const number = compact((NUMBER_BEFORE.exec(typed) ?? NUMBER_AFTER.exec(typed) ?? []).slice(1))[0];
   const name = typed.replace(NUMBER_BEFORE, '').replace(NUMBER_AFTER, '');
   if (/^(tb[da]|n\/a|[-–—?]*)$/i.test(name)) throw rowProblem('noName');
   if (SUBHEADING.test(name) || /^[\d.,]+$/.test(name)) throw rowProblem('notAPlayer');
-  if (isGarbled(name)) throw rowProblem('garbled', name);
-  const ordered = /^[\p{L}\p{M} ,.'’-]+$/u.test(name) ? name.replace(SURNAME_FIRST, '$2 $1') : name;
-  return { name: parseCell(personNameField, ordered, 'longName'), number };
+  const ordered = /^[\p{L}\p{M} ,.'’-]+$/u.test(name) ? name.replace(SURNAME_FIRST, '$2 $1$3') : name;
+  return { name: readName(ordered), number };
 }
 
 const readJersey = (text) =>
@@ -82,7 +85,7 @@ function readPlayer(values, { readDay, today }) {
   }
 
   const readGuardian = (who) => ({
-    name: optional((text) => parseCell(personNameField, text, 'longName'), values[`${who}Name`]),
+    name: optional(readName, values[`${who}Name`]),
     email: optional(readEmail, values[`${who}Email`]),
     phone: optional(readPhone, values[`${who}Phone`]),
   });

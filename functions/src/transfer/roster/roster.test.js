@@ -22,8 +22,11 @@ describe('reading', () => {
     ['Player;#', 'Berg, Sam;#07', { name: 'Sam Berg', jersey: 7 }],
     ['Player;#', 'Sam Berg, Jr.;9.0', { name: 'Sam Berg, Jr.', jersey: 9 }],
     ['Player;#', 'Sam Berg (C);9', { name: 'Sam Berg' }],
+    ['Player;#', 'Berg, Sam, Jr. *;9', { name: 'Sam Berg, Jr.' }],
     ['#;Name;Jersey', '1;Sam Berg;44', { jersey: 44 }],
     ['Name;Pos', 'Sam;LW', { position: 'F' }],
+    ['Name;Pos', 'Sam;Left D', { position: 'D' }],
+    ['Name;Pos', 'Sam;Tendy', { position: 'G' }],
     ['Name;Pos', 'Sam;D/F', { position: 'D' }],
     ['Name;Pos', 'Sam;Goalie coach', { plays: false }],
     ['Name;E-mail', 'Sam;Sam <SAM@Example.test>, b@example.test', { email: 'sam@example.test' }],
@@ -61,6 +64,20 @@ describe('reading', () => {
   test('that a player with no position becomes a forward is said aloud', async () => {
     const { remarks } = await previewOf('roster', 'Name,Position\nSam,\nKim,D');
     expect(remarks).toEqual([{ reason: 'transfer:file.noPosition', params: { count: 1 } }]);
+  });
+
+  test('an American date does not turn one with dots around', async () => {
+    const rows = await rowsOf('Name,Born\nSam,03/14/1988\nKim,05.01.1990');
+    expect(rows.map(({ birthDate }) => birthDate)).toEqual(['1988-03-14', '1990-01-05']);
+  });
+
+  test("a parent's damaged name is left out and pointed out", async () => {
+    const [row] = await rowsOf('Name,Parent\nSam,ZoÃ© Roy');
+    expect([row.guardians, reasonsOf(row)]).toEqual([[], ['garbled']]);
+  });
+
+  test('a sum below the list is no player', async () => {
+    expect((await rowsOf('Name\nSam Berg\nTotal: 12 players')).flatMap(reasonsOf)).toEqual(['notAPlayer']);
   });
 
   test('what is no player is skipped, with the reason', async () => {

@@ -1,5 +1,5 @@
-import { compact, groupBy, sortBy } from 'es-toolkit';
-import { CALLED_OFF, isUndecided, plainKey, sideIn, typeIn } from '../cells/index.js';
+import { compact, groupBy, sortBy, without } from 'es-toolkit';
+import { CALLED_OFF, isUndecided, plainKey, sideIn, typeIn, wordsOf } from '../cells/index.js';
 import { rowProblem } from '../preview/index.js';
 
 const LONGEST_TITLE = 200;
@@ -10,6 +10,8 @@ const DASH = / [-–—] /;
 const SIDE_MARK = /[([](home|away|h|a)[)\]]/i;
 const PLACE = /\b(arena|rink|centre|center|pad|iceplex|complex|home)\b/i;
 const NOT_ON_ICE = /\b(party|meeting|photos?|social|dinner|banquet|bbq|fundraiser|drinks)\b/i;
+
+const FILLERS = ['the', 'hockey', 'game', 'match'];
 
 const OTHER_SIDE = { home: 'away', away: 'home' };
 
@@ -59,6 +61,9 @@ function matchupOf(values) {
   };
 }
 
+/** "The Ice Owls" and "[Ice Owls] Game" are the Ice Owls, but "Ice Owls B" is another team. */
+const teamKey = (name) => without(wordsOf(name), ...FILLERS).join('') || plainKey(name);
+
 const namesIn = ({ first, second, secondCode }) => compact([first, second, secondCode]);
 
 function describeChoice(matchups) {
@@ -88,8 +93,11 @@ function readSide(values, spellsHomeAsH) {
  */
 export function createMatchupReader(allValues, { interview, team }) {
   const matchups = compact(allValues.map(matchupOf)).filter(({ first }) => first);
-  const ourKeys = compact([team.name, interview.answers.ourTeam]).map(plainKey);
-  const isOurs = (name) => Boolean(name) && ourKeys.includes(plainKey(name));
+  const ourKeys = compact([team.name, interview.answers.ourTeam]).flatMap((name) => [
+    plainKey(name),
+    teamKey(name),
+  ]);
+  const isOurs = (name) => Boolean(name) && ourKeys.includes(teamKey(name));
   const spellsHomeAsH = allValues.some(({ side }) => plainKey(side) === 'h');
   const isNamed = matchups.flatMap(namesIn).some(isOurs);
 

@@ -82,6 +82,7 @@ export function createEventReader(records, setting) {
       isHome: hasGame({ type }) && matchup.side ? matchup.side === 'home' : null,
       status: isCalledOff(values) ? 'cancelled' : 'scheduled',
       ...texts,
+      remarks: [...times.remarks, ...texts.remarks],
       asTyped: { title: values.title, opponentName: values.opponent, type: typeIn(values.type) },
     };
   };

@@ -66,6 +66,27 @@ describe('dates and times', () => {
     expect((await startsOf(games('2027-11-20;9:45', '2027-11-21;18:00')))[0]).toBe('2027-11-20 09:45');
   });
 
+  test('a date merged down several rows holds for those with a time, and says so', async () => {
+    const { rows } = await schedule(
+      games('2027-11-20;09:00', ';13:00', ';17:30', ';', 'TBD;19:00', ';21:00'),
+    );
+    expect(rows.slice(1, 3).map(({ start }) => onTheWall(start))).toEqual([
+      '2027-11-20 13:00',
+      '2027-11-20 17:30',
+    ]);
+    expect(rows.flatMap(reasonsOf)).toEqual(['dayAbove', 'dayAbove', 'noDay', 'noDay', 'noDay']);
+  });
+
+  test.each([
+    ['Start (UTC)', '2027-11-21;02:45'],
+    ['Time [PT]', '2027-11-20;18:45'],
+    ['Time (24h)', '2027-11-20;21:45'],
+    ['Time;Time zone', '2027-11-20;18:45;(UTC-08:00) Pacific Time (US & Canada)'],
+    ['Time;Time zone', '2027-11-20;20:45;/mozilla.org/20050126_1/America/Chicago'],
+  ])('the zone in %s over %s', async (headings, cells) => {
+    expect(await startsOf(`Type;Date;${headings}\nPractice;${cells}`)).toEqual(['2027-11-20 21:45']);
+  });
+
   test('what the file leaves out is said aloud', async () => {
     expect(reasonsOf(await schedule(games('2026-11-20;21:00')))).toEqual(['noEnd', 'noSide', 'past']);
   });
@@ -87,6 +108,9 @@ describe('who plays', () => {
     ['Type;Opponent', 'Away league game;Night Foxes', false],
     ['Type;Opponent', 'Tournament;Night Foxes', true],
     ['Title', 'Game: Ice Owls vs. Night Foxes', true],
+    ['Title', '[Ice Owls] Game vs Night Foxes', true],
+    ['Home;Visitor', 'Night Foxes;The Ice Owls', false],
+    ['Description', 'Game @ Night Foxes', false],
     ['Title', 'Night Foxes v Ice Owls', false],
     ['Title', 'Night Foxes at Ice Owls', true],
     ['Title', 'Ice Owls vs Night Foxes (Away)', false],

@@ -11,9 +11,10 @@ import {
   settleEnd,
   splitMoment,
 } from '../cells/index.js';
-import { rowProblem } from '../preview/index.js';
+import { remark, rowProblem } from '../preview/index.js';
 
 const LONGEST_NIGHT_HOURS = 12;
+const DITTO = /^["“”〃]?$/;
 
 /** Either of the two cells may hold the day, the time or both. */
 function joinMoment(dateCell, timeCell) {
@@ -29,6 +30,20 @@ const momentsOf = (values) => [
   joinMoment(values.endDate, values.endTime),
 ];
 
+/** A date that is merged down several rows, or written once above them, holds for each that has a time. */
+function momentsByRow(records) {
+  let above = '';
+  return new Map(
+    records.map(({ values }) => {
+      const [from, to] = momentsOf(values);
+      const isBlank = !from.day && DITTO.test(values.date);
+      if (!isBlank) above = from.day;
+      const borrows = isBlank && looksLikeTime(from.time);
+      return [values, [borrows ? { ...from, day: above, borrows } : from, to]];
+    }),
+  );
+}
+
 function at(day, { hour, minute }, zone) {
   return inZone(day, zone)
     .plus({ days: Math.floor(hour / 24) })
@@ -36,11 +51,11 @@ function at(day, { hour, minute }, zone) {
 }
 
 /**
- * Returns `readTimes(values)`, which gives `{ day, start, end }`. `start` is null when the time is to be
- * decided, and `end` when the file has none. A span of days with no times fills those days.
+ * Returns `readTimes(values)`, which gives `{ day, start, end, remarks }`. `start` is null when the time is
+ * to be decided, and `end` when the file has none. A span of days with no times fills those days.
  */
 export function createTimesReader(records, { interview, now, team }) {
-  const moments = new Map(records.map(({ values }) => [values, momentsOf(values)]));
+  const moments = momentsByRow(records);
   const all = [...moments.values()].flat();
   const readDay = createDayReader(
     all.map(({ day }) => day),
@@ -84,7 +99,9 @@ export function createTimesReader(records, { interview, now, team }) {
     if (end && end <= start) throw rowProblem('endsFirst');
     if (end && !(end <= start.plus({ days: EVENT_DAYS_LIMIT })))
       throw rowProblem('tooLong', String(EVENT_DAYS_LIMIT));
+    const [from] = moments.get(values);
     return {
+      remarks: from.borrows ? [remark('row.dayAbove')] : [],
       day: day ?? start.setZone(team.timeZone).toISODate(),
       start: start ? toInstant(start) : null,
       end: end ? toInstant(end) : null,

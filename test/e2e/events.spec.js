@@ -117,6 +117,27 @@ test('a coach previews a weekly series, then changes and cancels parts of it', a
   await expect(phone.button(/Practice/)).toHaveCount(2);
 });
 
+test("Home's card looks past what is going on, to a game that leads to its match and its scoring", async ({
+  server,
+  openPhone,
+}) => {
+  const team = await foundTeam(await server.signUp());
+  const goingOn = { day: daysFromToday(team, -1), endDay: daysFromToday(team, 2) };
+  await scheduleEvent(server, team, { ...goingOn, type: 'camp' });
+  await scheduleEvent(server, team, { ...goingOn, type: 'game', opponentName: 'Mill Moose' });
+  await scheduleEvent(server, team, { type: 'game', opponentName: 'Pond Herons' });
+  const phone = await openPhone(team.admin);
+
+  await expect(phone.button(/Camp On now · 4 days · Larch Arena/)).toBeVisible();
+  await expect(phone.text(/Mill Moose/)).toBeHidden();
+  await phone.tap(/^Next game.*vs Pond Herons/i);
+  await phone.tap('Match page');
+  await expect(phone.role('heading', 'About this game')).toBeVisible();
+  await phone.tap('Back');
+  await phone.tap('Live scoring');
+  await expect(phone.button('Start game')).toBeVisible();
+});
+
 test('a friendly reaches the other team once it accepts', async ({ server, openPhone }) => {
   const host = await foundTeam(await server.signUp());
   const guest = await foundTeam(await server.signUp(), { name: `Blades ${host.id.slice(0, 8)}` });

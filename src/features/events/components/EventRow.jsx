@@ -25,6 +25,9 @@ export const rowsOf = (entries) =>
     })),
   );
 
+/** Without its address or pad, and no more than a row has room for. */
+const shortRink = ({ rink }) => rink?.split(',')[0].replace(/^(.{28}).{2,}/u, '$1…');
+
 function DayBlock({ day }) {
   return (
     <View style={styles.day}>
@@ -69,7 +72,7 @@ function AgendaRow({ row: { event: stored, team, isOnlyTeam, player, clashes }, 
           {joinFacts(
             isOnNow(event, now) ? t('when.now') : startTimeOf(event),
             days.length > 1 && t('when.days', { count: days.length }),
-            isOnlyTeam ? event.rink?.split(',')[0] : team.name,
+            isOnlyTeam ? shortRink(event) : team.name,
           )}
           {clashes && !hasBegun && <Text variant="label" tone="warning">{`\n${t('clash')}`}</Text>}
         </>

@@ -48,5 +48,5 @@ export function GameRequestCard({ request }) {
 
 const styles = StyleSheet.create({
   card: { paddingTop: space.xs },
-  buttons: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  buttons: { padding: space.lg, paddingTop: space.xs },
 });

@@ -1,4 +1,4 @@
-import { can, clashingIds, isAskedTo, isMember } from '@rinkday/domain';
+import { can, clashingIds, firstNameOf, isAskedTo, isMember } from '@rinkday/domain';
 import { keyBy, partition, sortBy } from 'es-toolkit/array';
 import { useEffect } from 'react';
 import { useRosters, useTeams } from '@features/teams';
@@ -38,10 +38,10 @@ export function useAudience(teamIds) {
 
 /** The spots of `people` that are asked to the event. A dependent's has their `firstName`. */
 export const playersAmong = (people, uid, event, roster) =>
-  people.flatMap(({ id, displayName }) =>
+  people.flatMap((person) =>
     roster.active
-      .filter((spot) => spot.userId === id && isAskedTo(event, spot))
-      .map((spot) => ({ ...spot, firstName: id === uid ? null : displayName.split(' ')[0] })),
+      .filter((spot) => spot.userId === person.id && isAskedTo(event, spot))
+      .map((spot) => ({ ...spot, firstName: person.id === uid ? null : firstNameOf(person) })),
   );
 
 /** Turns a query of the teams' events into one of `{ event, team, isOnlyTeam, players, clashes }`. */

@@ -6,6 +6,11 @@ export default {
   projects: [
     { ...inNode, displayName: 'domain', roots: ['<rootDir>/functions'] },
     { ...inNode, displayName: 'rules', roots: ['<rootDir>/test/rules'] },
-    { ...inNode, displayName: 'functions', roots: ['<rootDir>/test/functions'] },
+    {
+      ...inNode,
+      displayName: 'functions',
+      roots: ['<rootDir>/test/functions', '<rootDir>/test/format'],
+      moduleNameMapper: { '^@(features|shared)/(.*)': '<rootDir>/src/$1/$2' },
+    },
   ],
 };

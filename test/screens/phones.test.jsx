@@ -13,11 +13,14 @@ import { portsFrom, PROJECT_ID } from '../../dev/ports.js';
 import { createLocalMediaStore } from '../../dev/standIns/localMediaStore.js';
 import { phoneShelf } from '../../dev/standIns/phoneShelf.js';
 import { silentPush } from '../../dev/standIns/silentPush.js';
+import { applyNativeStyles } from '../app/nativeStyles.js';
 import { callEmulatorAs } from '../support/callEmulator.js';
 import { DEAD_END, tour } from './tour.js';
 
 // The real one reads the scheme from the native build.
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), createURL: () => 'rinkday://' }));
+
+applyNativeStyles();
 
 const STAGES = { visitor: 'signedOut', onboarding: 'onboarding' };
 const stateAt = (path, who) => getStateFromPath(path, linkingFor(STAGES[who] ?? 'ready').config);

@@ -1,7 +1,7 @@
 import { playsInLeague, settleSeason } from '@rinkday/domain';
 import { difference, omit } from 'es-toolkit';
 import { readDoc, readQuery, requireFound, reviseDoc } from '../core/index.js';
-import { notifyOfEvents } from '../events/index.js';
+import { settleEvents } from '../events/index.js';
 import { announceResult } from '../games/index.js';
 import { bookGames, gameIdIn } from './bookGames.js';
 import { requireOrganizer } from './guards.js';
@@ -62,7 +62,7 @@ async function commitRevision(context, seasonId, change) {
  */
 export async function reviseSeason(context, seasonId, change, { quietly = false } = {}) {
   const { before, after, eventChanges } = await commitRevision(context, seasonId, change);
-  if (!quietly) await notifyOfEvents(context, eventChanges);
+  await settleEvents(context, eventChanges, { quietly });
   await notifyOfOutcomes(context, before, after);
   for (const gameId of difference(after.schedule.voidedIds, before.schedule.voidedIds))
     await announceResult(context, gameId);

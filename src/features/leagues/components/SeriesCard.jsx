@@ -1,11 +1,23 @@
+import { clamp } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Crest, Text } from '@shared/components';
 import { formatAs } from '@shared/libs/formatTime.js';
 import { joinFacts } from '@shared/libs/joinFacts.js';
 import { radius, space } from '@shared/theme';
+import { widthForNames } from '../utils/widthForNames.js';
 
 const CREST = 28;
+const NARROWEST = 164;
+// The card's padding, the crest and the wins.
+const WIDTH_AROUND_NAME = 80;
+
+/** The width at which a card shows the name of any of the `seeds`, as far as the screen allows. */
+export function useSeriesCardWidth(league, seeds) {
+  const { width, fontScale } = useWindowDimensions();
+  const wanted = WIDTH_AROUND_NAME + fontScale * widthForNames(seeds.map((teamId) => league.teams[teamId]));
+  return clamp(wanted, NARROWEST, width - 2 * space.gutter);
+}
 
 function statusOf({ ruling, winnerId, nextStart }, season, t) {
   if (ruling) return t(`series.${ruling}`);

@@ -8,7 +8,7 @@ import { useSession } from '@shared/session';
 import { ColorScope, space } from '@shared/theme';
 import { goalDifferenceOf, streakOf } from '../utils/leagueLabels.js';
 import { TeamBreakdown } from './TeamBreakdown.jsx';
-import { TableHeading, TableRow } from './TeamTable.jsx';
+import { TeamTable } from './TeamTable.jsx';
 
 const ROWS_AT_FIRST = 12;
 const WIDTHS = {
@@ -41,7 +41,7 @@ export function StandingsCard({ league, season, title, rows }) {
   const [openTeamId, setOpenTeamId] = useState(null);
 
   const otherView = view === 'results' ? 'goals' : 'results';
-  const isOwn = ({ teamId }) => memberTeamIds.includes(teamId);
+  const shownRows = rows.filter(({ teamId }, index) => index < shownCount || memberTeamIds.includes(teamId));
   const openRow = rows.find(({ teamId }) => teamId === openTeamId);
   const columns = Object.entries(WIDTHS[view])
     .filter(([name]) => name !== 't' || systemHasTies(season.pointSystem))
@@ -65,19 +65,13 @@ export function StandingsCard({ league, season, title, rows }) {
               {joinFacts(season.name, t('standings.system', { system: season.pointSystem }))}
             </Text>
           </View>
-          <TableHeading columns={columns} />
-          {rows
-            .filter((row, index) => index < shownCount || isOwn(row))
-            .map((row) => (
-              <TableRow
-                key={row.teamId}
-                columns={columns}
-                row={row}
-                team={league.teams[row.teamId]}
-                isOwn={isOwn(row)}
-                onPress={() => setOpenTeamId(row.teamId)}
-              />
-            ))}
+          <TeamTable
+            league={league}
+            columns={columns}
+            rows={shownRows}
+            ownTeamIds={memberTeamIds}
+            onOpen={setOpenTeamId}
+          />
           <TieBreakNotes league={league} season={season} rows={rows.slice(0, shownCount)} />
           <View style={styles.buttons}>
             {rows.length > shownCount && (

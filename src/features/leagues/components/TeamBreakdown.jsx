@@ -19,8 +19,6 @@ import { goalDifferenceOf, streakOf } from '../utils/leagueLabels.js';
 
 const OUTCOME_TONES = { w: 'good', otw: 'good', otl: 'warning', t: 'muted', l: 'danger' };
 
-const percentOf = (part, whole) => (whole > 0 ? `${Math.round((100 * part) / whole)}%` : '—');
-
 export function TeamBreakdown({ team, row, season, onClose }) {
   const { t } = useTranslation('leagues');
   const navigation = useNavigation();
@@ -31,11 +29,15 @@ export function TeamBreakdown({ team, row, season, onClose }) {
     (name) => name !== 't' || systemHasTies(season.pointSystem),
   );
   const recordOf = (tally) => joinFacts(...outcomes.map((name) => `${tally[name]} ${t(`column.${name}`)}`));
+  const unitOf = (name, made, { chances }) =>
+    chances > 0
+      ? [t(`breakdown.${name}`, { made, chances }), `${Math.round((100 * made) / chances)}%`]
+      : [t('breakdown.noneRecorded'), '—'];
   const figures = [
     ['home', recordOf(row.home), t('breakdown.points', { count: row.home.points })],
     ['away', recordOf(row.away), t('breakdown.points', { count: row.away.points })],
-    ['powerPlay', t('breakdown.scored', powerPlay), percentOf(powerPlay.goals, powerPlay.chances)],
-    ['penaltyKill', t('breakdown.killed', { ...penaltyKill, kills }), percentOf(kills, penaltyKill.chances)],
+    ['powerPlay', ...unitOf('scored', powerPlay.goals, powerPlay)],
+    ['penaltyKill', ...unitOf('killed', kills, penaltyKill)],
   ];
 
   function openTeam() {

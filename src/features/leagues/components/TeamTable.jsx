@@ -2,43 +2,16 @@ import { sumBy } from 'es-toolkit/math';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Crest, Text, Touchable } from '@shared/components';
 import { radius, size, space } from '@shared/theme';
+import { widthForNames } from '../utils/widthForNames.js';
 
 const LARGEST_TEXT = 1.3;
-// The screen's gutters, the rank, the crest and a short word of the name.
-const WIDTH_BESIDE_FIGURES = 190;
+// The screen's gutters, the card's and the row's padding, the rank and the crest.
+const WIDTH_AROUND_TEXT = 124;
 
-function useCellStyle() {
-  const { fontScale } = useWindowDimensions();
-  return ({ width }) => [styles.cell, { width: width * Math.min(fontScale, LARGEST_TEXT) }];
-}
+const TableText = (props) => <Text maxFontSizeMultiplier={LARGEST_TEXT} {...props} />;
 
-/** `columns` are `{ short, long, width, valueOf(row), isMain }`. Each row reads out its own, so this is for eyes only. */
-export function TableHeading({ columns }) {
-  const cellStyle = useCellStyle();
-  return (
-    <View aria-hidden style={styles.heading}>
-      {columns.map((column) => (
-        <Text
-          key={column.short}
-          variant="small"
-          tone="muted"
-          maxFontSizeMultiplier={LARGEST_TEXT}
-          style={cellStyle(column)}
-        >
-          {column.short}
-        </Text>
-      ))}
-    </View>
-  );
-}
-
-export function TableRow({ columns, row, team, isOwn = false, onPress }) {
-  const { width, fontScale } = useWindowDimensions();
-  const cellStyle = useCellStyle();
+function TableRow({ columns, row, team, isOwn, isStacked, onPress }) {
   const Surface = onPress ? Touchable : View;
-  const isNarrow =
-    width / Math.min(fontScale, LARGEST_TEXT) - sumBy(columns, (column) => column.width) <
-    WIDTH_BESIDE_FIGURES;
   const figures = columns.map(({ long, valueOf }) => `${long} ${valueOf(row)}`);
   return (
     <Surface
@@ -50,25 +23,59 @@ export function TableRow({ columns, row, team, isOwn = false, onPress }) {
       style={styles.row}
     >
       {row.rank !== undefined && (
-        <Text variant="small" centered maxFontSizeMultiplier={LARGEST_TEXT} style={styles.rank}>
+        <TableText variant="small" centered style={styles.rank}>
           {row.rank}
-        </Text>
+        </TableText>
       )}
-      {!isNarrow && <Crest team={team} size={28} />}
-      <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={LARGEST_TEXT} style={styles.name}>
-        {isNarrow ? team.abbr : team.name}
-      </Text>
-      {columns.map((column) => (
-        <Text
-          key={column.short}
-          variant={column.isMain ? 'label' : 'caption'}
-          maxFontSizeMultiplier={LARGEST_TEXT}
-          style={cellStyle(column)}
-        >
-          {column.valueOf(row)}
-        </Text>
-      ))}
+      <Crest team={team} size={28} />
+      <View style={[styles.words, isStacked ? styles.stacked : styles.beside]}>
+        <TableText variant="label" numberOfLines={2} style={!isStacked && styles.nameBeside}>
+          {team.name}
+        </TableText>
+        <View style={styles.figures}>
+          {columns.map(({ short, isMain, width, valueOf }) => (
+            <TableText key={short} variant={isMain ? 'label' : 'caption'} style={[styles.cell, { width }]}>
+              {valueOf(row)}
+            </TableText>
+          ))}
+        </View>
+      </View>
     </Surface>
+  );
+}
+
+/**
+ * A row of figures for each of a league's teams. `columns` are `{ short, long, width, valueOf(row), isMain }`.
+ * Where a name would not fit beside its figures, every name stands above them.
+ */
+export function TeamTable({ league, columns, rows, ownTeamIds = [], onOpen }) {
+  const { width: screenWidth, fontScale } = useWindowDimensions();
+  const scale = Math.min(fontScale, LARGEST_TEXT);
+  const teams = rows.map(({ teamId }) => league.teams[teamId]);
+  const textWidth = scale * (widthForNames(teams) + sumBy(columns, (column) => column.width));
+  const scaled = columns.map((column) => ({ ...column, width: column.width * scale }));
+  return (
+    <>
+      {/* Each row reads out its own headings. */}
+      <View aria-hidden style={styles.heading}>
+        {scaled.map(({ short, width }) => (
+          <TableText key={short} variant="small" tone="muted" style={[styles.cell, { width }]}>
+            {short}
+          </TableText>
+        ))}
+      </View>
+      {rows.map((row, index) => (
+        <TableRow
+          key={row.teamId}
+          columns={scaled}
+          row={row}
+          team={teams[index]}
+          isOwn={ownTeamIds.includes(row.teamId)}
+          isStacked={textWidth > screenWidth - WIDTH_AROUND_TEXT}
+          onPress={onOpen && (() => onOpen(row.teamId))}
+        />
+      ))}
+    </>
   );
 }
 
@@ -88,6 +95,10 @@ const styles = StyleSheet.create({
     borderRadius: radius.badge,
   },
   rank: { minWidth: 16, marginRight: 2 },
-  name: { flex: 1, minWidth: 0, marginLeft: space.sm },
-  cell: { textAlign: 'right' },
+  words: { flex: 1, minWidth: 0, marginLeft: space.sm },
+  beside: { flexDirection: 'row', alignItems: 'center' },
+  stacked: { paddingVertical: 6 },
+  nameBeside: { flex: 1, minWidth: 0 },
+  figures: { flexDirection: 'row', justifyContent: 'flex-end' },
+  cell: { flexShrink: 0, textAlign: 'right' },
 });

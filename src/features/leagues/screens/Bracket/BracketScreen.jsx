@@ -5,11 +5,10 @@ import { BlankSlate, ScreenFrame, ScrollBody, Text } from '@shared/components';
 import { space } from '@shared/theme';
 import { ChampionCard } from '../../components/ChampionCard.jsx';
 import { SeasonGate } from '../../components/LeagueGate.jsx';
-import { SeriesCard } from '../../components/SeriesCard.jsx';
+import { SeriesCard, useSeriesCardWidth } from '../../components/SeriesCard.jsx';
 import { LEAGUE_GLOW } from '../../constants/leagueGlow.js';
 import { roundName } from '../../utils/leagueLabels.js';
 
-const CARD_WIDTH = 164;
 const LINK_WIDTH = 11;
 const LINE = 1.5;
 
@@ -32,51 +31,54 @@ function Branch({ bracket, series, renderSeries }) {
         ))}
       </View>
       {feeders.length > 0 && <View className="bg-outline" style={styles.link} />}
-      <View style={styles.card}>{renderSeries(series)}</View>
+      {renderSeries(series)}
     </View>
+  );
+}
+
+function Bracket({ league, season, stage: { bracket, seeds }, onOpen }) {
+  const width = useSeriesCardWidth(league, seeds);
+  const renderSeries = (series) => (
+    <View style={[styles.card, { width }]}>
+      <SeriesCard
+        league={league}
+        season={season}
+        series={series}
+        onPress={series.isBye ? undefined : () => onOpen(series.id)}
+      />
+    </View>
+  );
+  return (
+    <ScrollBody>
+      <ChampionCard league={league} season={season} />
+      <ScrollView horizontal style={styles.bleed} contentContainerStyle={styles.sheet}>
+        <View>
+          <View style={styles.rounds}>
+            {range(1, bracket.at(-1).round + 1).map((round) => (
+              <Text key={round} variant="heading" role="heading" style={{ width }}>
+                {roundName(round, seeds)}
+              </Text>
+            ))}
+          </View>
+          <Branch bracket={bracket} series={bracket.at(-1)} renderSeries={renderSeries} />
+        </View>
+      </ScrollView>
+    </ScrollBody>
   );
 }
 
 export function BracketScreen({ route: { params }, navigation }) {
   const { t } = useTranslation('leagues');
-
-  function renderBracket({ league, season, standings }) {
-    const { bracket, seeds } = standings.stages.at(-1) ?? {};
-    if (!bracket)
-      return <BlankSlate icon="tournament" title={t('bracket.emptyTitle')} text={t('bracket.emptyText')} />;
-    const open = (series) => () => navigation.navigate('Series', { ...params, seriesId: series.id });
-    const renderSeries = (series) => (
-      <SeriesCard
-        league={league}
-        season={season}
-        series={series}
-        onPress={series.isBye ? undefined : open(series)}
-      />
-    );
-    return (
-      <ScrollBody>
-        <ChampionCard league={league} season={season} />
-        <ScrollView horizontal style={styles.bleed} contentContainerStyle={styles.sheet}>
-          <View>
-            <View style={styles.rounds}>
-              {range(1, bracket.at(-1).round + 1).map((round) => (
-                <Text key={round} variant="heading" role="heading" style={styles.round}>
-                  {roundName(round, seeds)}
-                </Text>
-              ))}
-            </View>
-            <Branch bracket={bracket} series={bracket.at(-1)} renderSeries={renderSeries} />
-          </View>
-        </ScrollView>
-      </ScrollBody>
-    );
-  }
-
+  const open = (seriesId) => navigation.navigate('Series', { ...params, seriesId });
   return (
     <SeasonGate {...params} title={t('bracket.title')}>
-      {(loaded) => (
+      {({ league, season, standings: { stages } }) => (
         <ScreenFrame title={t('bracket.title')} glow={LEAGUE_GLOW}>
-          {renderBracket(loaded)}
+          {stages.at(-1)?.bracket ? (
+            <Bracket league={league} season={season} stage={stages.at(-1)} onOpen={open} />
+          ) : (
+            <BlankSlate icon="tournament" title={t('bracket.emptyTitle')} text={t('bracket.emptyText')} />
+          )}
         </ScreenFrame>
       )}
     </SeasonGate>
@@ -87,12 +89,11 @@ const styles = StyleSheet.create({
   bleed: { marginHorizontal: -space.gutter },
   sheet: { paddingHorizontal: space.gutter },
   rounds: { flexDirection: 'row', gap: 2 * LINK_WIDTH, paddingBottom: space.xs },
-  round: { width: CARD_WIDTH },
   branch: { flexDirection: 'row', alignItems: 'center' },
   feeder: { paddingRight: LINK_WIDTH },
   elbow: { position: 'absolute', right: 0, width: LINK_WIDTH, borderRightWidth: LINE },
   fromAbove: { top: '50%', bottom: 0, borderTopWidth: LINE },
   fromBelow: { top: 0, bottom: '50%', borderBottomWidth: LINE },
   link: { width: LINK_WIDTH, height: LINE },
-  card: { width: CARD_WIDTH, paddingVertical: 6 },
+  card: { paddingVertical: 6 },
 });

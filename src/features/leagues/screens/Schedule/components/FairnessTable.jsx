@@ -2,7 +2,7 @@ import { fairnessOf } from '@rinkday/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { TableHeading, TableRow } from '@features/leagues/components/TeamTable.jsx';
+import { TeamTable } from '@features/leagues/components/TeamTable.jsx';
 import { Card } from '@shared/components';
 import { space } from '@shared/theme';
 
@@ -17,10 +17,7 @@ export function FairnessTable({ league, season: { lateFrom }, draft }) {
   }));
   return (
     <Card flush style={styles.card}>
-      <TableHeading columns={columns} />
-      {rows.map((row) => (
-        <TableRow key={row.teamId} columns={columns} row={row} team={league.teams[row.teamId]} />
-      ))}
+      <TeamTable league={league} columns={columns} rows={rows} />
     </Card>
   );
 }

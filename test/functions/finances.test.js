@@ -176,9 +176,11 @@ test("a reminder reaches a child's guardian once a day, and spares who has said 
   expect(await newsFor(player, 'chargeReminder')).toEqual([]);
 });
 
-test('someone who has left is still reminded, and told when their payment is recorded', async () => {
+test('someone who has left can take back a report, is reminded, and hears of their payment', async () => {
   const ids = await chargeMembers(team, [player]);
+  await report(ids);
   await team.admin.call('teams.removeSpot', { teamId: team.id, spotId: player.spotId });
+  await player.call('finances.withdrawReport', { teamId: team.id, chargeIds: ids });
   await manageKitty(team, 'remind');
   await recordPayment(team, ids);
   for (const kind of ['chargeReminder', 'paymentRecorded'])

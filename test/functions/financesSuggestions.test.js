@@ -1,6 +1,7 @@
 import { manageKitty, setSystemPrices, suggestBirthday } from '../../dev/builders/finances.js';
 import { addGame, play, playGame, recordEvents } from '../../dev/builders/games.js';
 import { addSpot, foundTeam, joinTeam } from '../../dev/builders/teams.js';
+import { voidGame } from '../../functions/src/games/index.js';
 import { detailsOf } from '../../functions/src/transfer/roster/spotDetails.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -29,7 +30,7 @@ describe('a 3–0 win by one scorer', () => {
       ...options,
     });
     const correct = (line) => recordEvents(server, game, team.admin, [line]);
-    return { goalie, correct, goal: events.find(({ kind }) => kind === 'goal') };
+    return { game, goalie, correct, goal: events.find(({ kind }) => kind === 'goal') };
   }
 
   test('suggests a hat trick and a shutout once each, and only the confirmed one is charged', async () => {
@@ -58,6 +59,17 @@ describe('a 3–0 win by one scorer', () => {
     await correct(play.goal('away', '2 09:00', null));
     expect(await charges()).toMatchObject([{ title: 'Shutout', status: 'open' }]);
     expect(await kindsToldTo(team.admin)).toContain('featCorrected');
+  });
+
+  test('withdraws all of it when the game is voided', async () => {
+    await setSystemPrices(team, { hatTrick: 1000 });
+    const { game } = await playWin();
+    expect(await suggestions()).toHaveLength(1);
+    const batch = server.db.batch();
+    voidGame(server, batch, game.id);
+    await batch.commit();
+    await server.runUpkeep();
+    expect(await suggestions()).toEqual([]);
   });
 
   test('suggests nothing while the game is live', async () => {

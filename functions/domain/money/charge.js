@@ -68,6 +68,9 @@ export function chargeStanding({ status, reportedMethod, dueDate }, today) {
   return dueDate < today ? 'overdue' : 'open';
 }
 
+export const isOwnCharge = (access, { spotId }) =>
+  access.spotIds.includes(spotId) || spotId in access.formerSpots;
+
 /** Open, and nobody has said that it is paid. */
 export const awaitsPayment = (charge) => charge.status === 'open' && !charge.reportedMethod;
 

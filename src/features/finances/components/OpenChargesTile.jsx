@@ -7,12 +7,13 @@ import { useMyOpenCharges } from '../services/financeQueries.js';
 import { showAmount } from '../utils/showAmount.js';
 
 /** What the family has left to pay: one line for each currency. */
-export function OpenChargesTile() {
+export function OpenChargesTile({ onlyWhenOwing = false }) {
   const { t } = useTranslation('finances');
   const navigation = useNavigation();
   const today = dayOf(useNow());
   const unpaid = useMyOpenCharges().data?.filter(awaitsPayment);
   const totals = totalsByCurrency(unpaid ?? []).map((total) => showAmount(total.amountMinor, total.currency));
+  if (onlyWhenOwing && totals.length === 0) return null;
   return (
     <FigureTile
       label={t('mine.open')}

@@ -1,3 +1,4 @@
+import { isOwnCharge } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { SpotRow, useRoster, useTeam } from '@features/teams';
 import { ListRow, QueryView, RowGroup, ScreenFrame, ScrollBody, Text } from '@shared/components';
@@ -7,7 +8,6 @@ import { formatDate } from '@shared/libs/formatTime.js';
 import { useSession } from '@shared/session';
 import { AmountHero } from '../../components/AmountHero.jsx';
 import { ChargeTag } from '../../components/ChargeRow.jsx';
-import { PayButton } from '../../components/PayButton.jsx';
 import { useCanKeepKitty } from '../../hooks/useCanKeepKitty.js';
 import { useCharge } from '../../services/financeQueries.js';
 import { PayerActions } from './components/PayerActions.jsx';
@@ -54,8 +54,7 @@ export function ChargeScreen({ route: { params } }) {
               amountMinor={charge.amountMinor}
               caption={charge.title}
             />
-            {access.spotIds.includes(charge.spotId) && !team.archived && <PayerActions charge={charge} />}
-            {charge.spotId in access.formerSpots && <PayButton charges={[charge]} />}
+            {isOwnCharge(access, charge) && !team.archived && <PayerActions charge={charge} />}
             <ChargeFacts charge={charge} spot={roster.byId[charge.spotId]} />
             {canChange && <TreasurerActions charge={charge} />}
           </ScrollBody>

@@ -8,6 +8,7 @@ import {
 } from '../../dev/builders/leagues.js';
 import { foundTeam } from '../../dev/builders/teams.js';
 import { expect, test } from './support/fixtures.js';
+import { samplePhoto } from './support/sampleFiles.js';
 
 // A scorer's entries reach the league through a trigger, which the emulator may have to start first.
 const THROUGH_TRIGGER = { timeout: 45_000 };
@@ -128,10 +129,13 @@ test("an invited team's admin enters it, and then reads the league's news on Hom
   await organizer.tap('Write an article');
   await organizer.type('Headline', 'Playoff dates are set');
   await organizer.type('Text', '<b>March</b> it is.');
+  await organizer.pickFile('Choose an image', samplePhoto(''));
+  await expect(organizer.button('Change image')).toBeVisible();
   await organizer.tap('Publish');
+  await expect(organizer.role('img', 'Playoff dates are set')).toBeVisible();
   await expect(organizer.role('heading', 'Playoff dates are set')).toBeVisible();
 
-  await organizer.page.goto(`/leagues/${league.id}/teams`);
+  await organizer.open(`/leagues/${league.id}/teams`);
   await organizer.tap(/^Invite a team/);
   const sharedLink = async () => /\/league-invite\/\w+/.exec(JSON.stringify(await organizer.standIns()))?.[0];
   await expect.poll(sharedLink).toBeDefined();

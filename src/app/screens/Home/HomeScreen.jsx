@@ -19,12 +19,10 @@ export function HomeScreen() {
         {!hasTeam && <NoTeams title={t('home.welcome', { name: firstNameOf(user) })} />}
         <NextEvent />
         <LiveGames />
-        {hasTeam && (
-          <ButtonRow>
-            <OpenChargesTile />
-            <UnreadTile />
-          </ButtonRow>
-        )}
+        <ButtonRow>
+          <OpenChargesTile onlyWhenOwing={!hasTeam} />
+          {hasTeam && <UnreadTile />}
+        </ButtonRow>
         <ComingUp />
         <LatestNews />
       </ScrollBody>

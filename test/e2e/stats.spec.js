@@ -130,7 +130,7 @@ test('a stranger sees an adult’s career over all their teams, and not a youth 
 
   const phone = await openPhone(await server.signUp(), `/people/${youth.admin.id}`);
   await expect(phone.role('group', 'Career, Games played 2, Goals 2, Assists 0, Points 2')).toBeVisible();
-  await phone.open(`/teams/${youth.id}/players/${youth.ivo}`);
+  await phone.page.goto(`/teams/${youth.id}/players/${youth.ivo}`);
   await expect(phone.text("Only their team can see this player's career.")).toBeVisible();
 });
 

@@ -16,7 +16,7 @@ export function Segments({ label, options, value, onChange }) {
             aria-checked={selected}
             onPress={() => onChange(option.value)}
             className={selected ? 'bg-selected' : 'bg-clear'}
-            style={styles.segment}
+            style={[styles.segment, !option.label.includes(' ') && styles.oneWord]}
           >
             <Text
               variant="label"
@@ -35,6 +35,8 @@ export function Segments({ label, options, value, onChange }) {
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radius.pill },
+  // A single word has nowhere to break.
+  oneWord: { flexShrink: 0, maxWidth: '60%' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -43,11 +43,11 @@ function SlotTile({ slot, spot, look, onPress }) {
           </Text>
         )}
         <Text variant="overline" tone={detail} maxFontSizeMultiplier={1.3}>
-          {dropped || t(`lineup.place.${slot.place}`)}
+          {t(dropped ? 'answer.out' : `lineup.place.${slot.place}`)}
         </Text>
       </View>
       {spot && (
-        <Text variant="label" tone={tone} centered numberOfLines={2}>
+        <Text variant="label" tone={tone} centered numberOfLines={2} maxFontSizeMultiplier={1.2}>
           {spot.name}
         </Text>
       )}

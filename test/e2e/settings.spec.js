@@ -19,7 +19,7 @@ test('Acceptance 12, privacy: with the name hidden, another team’s user sees o
   await kai.tap(/^Hide name/, 'switch');
 
   await expect(rival.role('heading', 'K. M.')).toBeVisible();
-  await rival.open(`/people/${team.admin.id}`);
+  await rival.page.goto(`/people/${team.admin.id}`);
   await expect(rival.role('heading', 'K. M.')).toBeVisible();
   await expect(rival.page.locator('body')).not.toContainText(/Meer|@example/);
 });

@@ -8,7 +8,6 @@ import { scheduleActions } from './scheduleActions.js';
 import { signUpActions } from './signUpActions.js';
 
 export { changeEvents, settleEvents, stageEvents } from './changeEvents.js';
-export { notifyOfEvents } from './notifyOfEvents.js';
 
 export const events = {
   actions: {

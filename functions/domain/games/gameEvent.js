@@ -75,7 +75,8 @@ const FIELDS_BY_KIND = {
   shootoutStart: moment,
   shootoutAttempt: { teamId, playerId, scored: z.boolean() },
   gameEnd: moment,
-  result: resultFields,
+  // `teamId` is the team that the scorer saw at home.
+  result: { ...resultFields, teamId: orNull(idField) },
   undo: { targetId: idField },
 };
 

@@ -7,6 +7,10 @@ import { playsOf, teamEntries } from './plays.js';
 import { leaderOf, progressOf, tally } from './progress.js';
 import { eventsThrough, sheetsOf } from './sheets.js';
 
+/** Home and away may have been swapped while the score waited on a phone with no signal. */
+const enteredScore = (game, { teamId, home, away }) =>
+  teamId === game.awayTeamId ? { home: away, away: home } : { home, away };
+
 /** The winner's goal that put them one past the loser's total. A shootout has none. */
 function winningGoalOf(goals, outcome) {
   const winner = outcome && outcome.decidedIn !== 'SO' && leaderOf(outcome.score);
@@ -44,9 +48,7 @@ export function replayGame({ events, ...game }) {
 
   // A score that was entered by itself overrules the plays.
   const result = standing.findLast((entry) => entry.kind === 'result' && (leaderOf(entry) || !needsWinner));
-  const outcome = result
-    ? { score: forBothSides((side) => result[side]), decidedIn: result.decidedIn }
-    : played;
+  const outcome = result ? { score: enteredScore(game, result), decidedIn: result.decidedIn } : played;
   const winner = outcome && leaderOf(outcome.score);
 
   const { calls, chances } = runPenaltyBox({ rules, goals: entered, penalties, until });

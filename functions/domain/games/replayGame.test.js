@@ -163,6 +163,13 @@ describe('how a game ends', () => {
     expect(hasCurrentPeriod(GAME_PRESETS[preset], replayScript(lines))).toBe(fits);
   });
 
+  test('a final score stays with its teams when home and away are swapped', () => {
+    const events = sheetOf([{ kind: 'result', teamId: GAME.homeTeamId, home: 5, away: 2 }]);
+    const swapped = { homeTeamId: GAME.awayTeamId, awayTeamId: GAME.homeTeamId };
+    expect(replayGame({ ...GAME, events }).score).toEqual({ home: 5, away: 2 });
+    expect(replayGame({ ...GAME, ...swapped, events }).score).toEqual({ home: 2, away: 5 });
+  });
+
   test('a final score can stand alone, or overrule the plays without earning a shutout', () => {
     const result = { kind: 'result', home: 5, away: 4, decidedIn: 'OT' };
     const outcome = { state: 'final', score: { home: 5, away: 4 }, decidedIn: 'OT' };

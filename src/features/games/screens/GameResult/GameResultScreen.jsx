@@ -20,7 +20,7 @@ function ResultForm({ match: { game, summary, benches } }) {
     async onSubmit(result) {
       if (summary.needsWinner && result.home === result.away)
         throw new Refusal('games:problem.needsWinner', { field: 'away' });
-      return Boolean(await record([{ kind: 'result', ...result }]));
+      return Boolean(await record([{ kind: 'result', teamId: game.homeTeamId, ...result }]));
     },
     onDone: useGoBack(),
   });

@@ -390,7 +390,8 @@ service cloud.firestore {
       }
       allow get: if isUser();
       allow create: if isSelf(request.resource.data.ownerId) && storageKey.size() >= 20 && isSmallFile(request.resource.data);
-      allow delete: if isUser() && (resource == null || isSelf(resource.data.ownerId));
+      // A logo or an article's image belongs to the group.
+      allow delete: if isUser() && (resource == null || (resource.data.personal && isSelf(resource.data.ownerId)));
     }
   }
 }

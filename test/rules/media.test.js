@@ -15,7 +15,8 @@ const upload =
       ...extra,
     });
 
-const store = ({ player }, server) => server.db.doc(PATH).set({ ...about(player), bytes: Buffer.alloc(10) });
+const store = ({ player }, server, fields) =>
+  server.db.doc(PATH).set({ ...about(player), bytes: Buffer.alloc(10), ...fields });
 
 rulesTable(store, [
   ["media: upload in the player's name", ['player'], upload()],
@@ -26,5 +27,10 @@ rulesTable(store, [
   ['media: list', [], (db, { player }) => db.collection('media').where('ownerId', '==', player.id).get()],
   ['media: update', [], (db) => db.doc(PATH).update({ mimeType: 'text/html' })],
   ['media: delete', ['player'], (db, world) => store(world, world.server).then(() => db.doc(PATH).delete())],
+  [
+    "media: delete a group's picture",
+    [],
+    (db, world) => store(world, world.server, { personal: false }).then(() => db.doc(PATH).delete()),
+  ],
   ['media: delete one that is gone', USERS, (db) => db.doc(`media/${randomUUID()}`).delete()],
 ]);

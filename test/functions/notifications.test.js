@@ -87,6 +87,16 @@ test('mail that fails is tried again, and its address is then erased', async () 
   expect(await server.readAll('mailQueue', 'mail.to', person.email)).toEqual([]);
 });
 
+test('news is kept for half a year', async () => {
+  const person = await server.signUp();
+  await tell([person], { key: ['old'], text: 'Old' });
+  server.clock.advance({ days: 2 });
+  await tell([person], { key: ['newer'], text: 'Newer' });
+  server.clock.advance({ days: 179 });
+  await server.runUpkeep();
+  expect(await server.notificationsOf(person)).toMatchObject([{ text: 'Newer' }]);
+});
+
 test('the release PushService flags the stored notification for the running app', async () => {
   const person = await server.signUp();
   await tell([person], { key: [randomUUID()] }, { ...server.contextFor(), push: createAlertPush(server.db) });

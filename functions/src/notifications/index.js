@@ -1,8 +1,11 @@
+import { shiftInstant } from '@rinkday/domain';
 import { deleteAll, readQuery } from '../core/index.js';
 import { deliverMail, retryMail } from './mailQueue.js';
 
 export { queueMail } from './mailQueue.js';
 export { notify } from './notify.js';
+
+const KEPT_DAYS = 180;
 
 const ownedBy = (db, collection, user) => db.collection(collection).where('userId', '==', user.id);
 
@@ -14,7 +17,13 @@ export const notifications = {
     },
   },
   on: {
-    upkeep: retryMail,
+    async upkeep(context) {
+      const { db, now } = context;
+      await retryMail(context);
+      await deleteAll(
+        db.collection('notifications').where('createdAt', '<', shiftInstant(now, { days: -KEPT_DAYS })),
+      );
+    },
     async personDeleted({ db }, { user }) {
       await deleteAll(ownedBy(db, 'notifications', user));
       if (user.email) await deleteAll(db.collection('mailQueue').where('mail.to', '==', user.email));

@@ -8,7 +8,7 @@ import {
   watch,
   writeFileSync,
 } from 'node:fs';
-import { debounce } from 'es-toolkit';
+import { attempt, debounce } from 'es-toolkit';
 import { execa } from 'execa';
 import { PROJECT_ID } from '../ports.js';
 import { fromRoot } from './paths.js';
@@ -91,6 +91,8 @@ export async function startEmulators({ ports, host, dataFolder }) {
     watcher.close();
     cli.kill('SIGINT');
     await cli;
+    // The CLI leaves a helper process behind when it is stopped while reloading the functions.
+    attempt(() => process.kill(-cli.pid, 'SIGKILL'));
     rmSync(config, { force: true });
   };
 }

@@ -19,7 +19,7 @@ export function sheetsOf(events) {
 }
 
 /** The sheet that is active once `arrivals` are in. A new sheet counts only if it goes on from the active one. */
-export const activeSheetAfter = (activeSheetId, arrivals) =>
+const activeSheetAfter = (activeSheetId, arrivals) =>
   arrivals.reduce(
     (active, { seq, sheetId, fromSheetId = null }) =>
       seq === 0 && fromSheetId === active ? sheetId : active,

@@ -1,4 +1,4 @@
-import { can, isGranted, isMember, Refusal } from '@rinkday/domain';
+import { can, isGranted, Refusal } from '@rinkday/domain';
 import { readDoc } from './documents.js';
 
 export function requireThat(isAllowed) {
@@ -9,8 +9,6 @@ export function requirePermission({ access }, teamId, permission) {
   requireThat(isGranted(access, teamId, permission));
   if (!can(access, teamId, permission)) throw new Refusal('teams:refusal.archived');
 }
-
-export const requireMember = ({ access }, teamId) => requireThat(isMember(access, teamId));
 
 /** The caller themselves, or one of their dependents. */
 export const requireActsFor = ({ uid, access }, userId) =>

@@ -60,7 +60,7 @@ async function commitRevision(context, seasonId, change) {
  * again in the same commit, so two results that arrive together both count. More games than one commit holds
  * follow in further ones. With `quietly`, the teams are not told of each new game.
  */
-export async function reviseSeason(context, seasonId, change, { quietly = false } = {}) {
+async function reviseSeason(context, seasonId, change, { quietly = false } = {}) {
   const { before, after, eventChanges } = await commitRevision(context, seasonId, change);
   await settleEvents(context, eventChanges, { quietly });
   await notifyOfOutcomes(context, before, after);

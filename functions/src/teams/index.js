@@ -6,7 +6,6 @@ import { teamActions } from './teamActions.js';
 
 export { issueInvite } from './inviteActions.js';
 export { retireSpot } from './retireSpot.js';
-export { requireRoom } from './rosterChecks.js';
 
 export const teams = {
   actions: { ...teamActions, ...rosterActions, ...inviteActions, ...joinActions },

@@ -17,7 +17,7 @@ export { TeamMenu } from './components/TeamMenu.jsx';
 export { TeamNotice } from './components/TeamNotice.jsx';
 export { TeamTitle } from './components/TeamTitle.jsx';
 export { TeamsScreen } from './screens/Teams/TeamsScreen.jsx';
-export { useMyTeams, useRoster, useRosters, useTeam, useTeams } from './services/teamQueries.js';
+export { useRoster, useRosters, useTeam, useTeams } from './services/teamQueries.js';
 
 export const teamsFeature = {
   name: 'teams',

@@ -19,7 +19,7 @@ export { OptionsMenu, OptionsSheet } from './OptionsMenu.jsx';
 export { QrCode } from './QrCode.jsx';
 export { QueryScreen } from './QueryScreen.jsx';
 export { Missing, QueryView, Spinner } from './QueryView.jsx';
-export { GroupedRow, RowGroup } from './RowGroup.jsx';
+export { RowGroup } from './RowGroup.jsx';
 export { ScreenFrame } from './ScreenFrame.jsx';
 export { ScrollBody } from './ScrollBody.jsx';
 export { Section } from './Section.jsx';

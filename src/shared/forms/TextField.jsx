@@ -51,3 +51,17 @@ export function PasswordField(props) {
     />
   );
 }
+
+/** An invite or sign-in code. Enter sends the form. */
+export function CodeField({ form, ...props }) {
+  return (
+    <TextField
+      form={form}
+      name="code"
+      autoCapitalize="characters"
+      autoCorrect={false}
+      onSubmitEditing={form.submit}
+      {...props}
+    />
+  );
+}

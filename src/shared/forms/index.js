@@ -5,7 +5,7 @@ export { FormScreen, SubmitButton } from './FormScreen.jsx';
 export { ImageField } from './ImageField.jsx';
 export { SelectField } from './SelectField.jsx';
 export { SwitchField } from './SwitchField.jsx';
-export { EmailField, PasswordField, TextField } from './TextField.jsx';
+export { CodeField, EmailField, PasswordField, TextField } from './TextField.jsx';
 export { TimeField } from './TimeField.jsx';
 export { TimeZoneField } from './TimeZoneField.jsx';
 export { useLeaveGuard } from './useLeaveGuard.js';

@@ -2,7 +2,7 @@ import { CODE_MINUTES, PASSWORD_LENGTH } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@shared/components';
 import { showToast } from '@shared/feedback';
-import { PasswordField, TextField } from '@shared/forms';
+import { PasswordField, CodeField } from '@shared/forms';
 import { useRequestCode } from '../services/authMutations.js';
 
 export function CurrentPasswordField({ form, ...props }) {
@@ -48,17 +48,14 @@ export function SentCodeField({ form, request }) {
     />
   );
   return (
-    <TextField
+    <CodeField
       form={form}
-      name="code"
+
       label={t('code.label')}
       hint={t('code.hint', { address: request.address, count: CODE_MINUTES })}
       trailing={resend}
       autoFocus
       autoComplete="one-time-code"
-      autoCapitalize="characters"
-      autoCorrect={false}
-      onSubmitEditing={form.submit}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { inviteCodeSchema } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@shared/components';
-import { FormScreen, TextField, useSchemaForm } from '@shared/forms';
+import { FormScreen, CodeField, useSchemaForm } from '@shared/forms';
 import { useAcceptGuardianInvite } from '../../services/familyMutations.js';
 
 export function BecomeGuardianScreen({ route: { params }, navigation }) {
@@ -15,14 +15,11 @@ export function BecomeGuardianScreen({ route: { params }, navigation }) {
   return (
     <FormScreen form={form} title={t('invite.title')} submitLabel={t('accept.submit')}>
       <Text tone="muted">{t('accept.intro')}</Text>
-      <TextField
+      <CodeField
         form={form}
-        name="code"
+
         label={t('accept.code')}
         hint={t('accept.codeHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        onSubmitEditing={form.submit}
       />
     </FormScreen>
   );

@@ -1,6 +1,6 @@
 import { inviteCodeSchema } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, TextField, useSchemaForm } from '@shared/forms';
+import { FormScreen, CodeField, useSchemaForm } from '@shared/forms';
 import { LEAGUE_GLOW } from '../../constants/leagueGlow.js';
 import { useCheckLeagueInvite } from '../../services/leagueMutations.js';
 
@@ -14,15 +14,12 @@ export function LeagueCodeScreen({ navigation }) {
   });
   return (
     <FormScreen form={form} title={t('join.title')} glow={LEAGUE_GLOW} submitLabel={t('join.find')}>
-      <TextField
+      <CodeField
         form={form}
-        name="code"
+
         label={t('join.code')}
         hint={t('join.codeHint')}
         autoFocus
-        autoCapitalize="characters"
-        autoCorrect={false}
-        onSubmitEditing={form.submit}
       />
     </FormScreen>
   );

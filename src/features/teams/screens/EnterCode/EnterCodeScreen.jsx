@@ -1,6 +1,6 @@
 import { inviteCodeSchema } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, TextField, useSchemaForm } from '@shared/forms';
+import { FormScreen, CodeField, useSchemaForm } from '@shared/forms';
 import { useCheckInvite } from '../../services/teamMutations.js';
 
 export function EnterCodeScreen({ navigation }) {
@@ -13,15 +13,12 @@ export function EnterCodeScreen({ navigation }) {
   });
   return (
     <FormScreen form={form} title={t('join.title')} submitLabel={t('join.find')}>
-      <TextField
+      <CodeField
         form={form}
-        name="code"
+
         label={t('join.code')}
         hint={t('join.codeHint')}
         autoFocus
-        autoCapitalize="characters"
-        autoCorrect={false}
-        onSubmitEditing={form.submit}
       />
     </FormScreen>
   );

@@ -9,6 +9,7 @@ import { create } from 'zustand';
 import { App } from '@app/App.js';
 import { deviceServices } from '@app/deviceServices.js';
 import { connectFirebase, createFirebaseServices } from '@shared/adapters/firebaseServices.js';
+import { reconnect } from '@shared/data/connection.js';
 import { i18n } from '@shared/libs/i18n.js';
 import { portsFrom, PROJECT_ID } from './ports.js';
 import { browserServices } from './standIns/browserServices.js';
@@ -42,9 +43,10 @@ const services = {
 
 i18n.on('missingKey', (_languages, namespace, key) => console.error(`No text for ${namespace}:${key}`));
 
-// Lets a test end the app's listeners before it leaves the page.
+// The browser tests use these two to work around the emulator's listeners.
 const useIsRunning = create(() => true);
 globalThis.quitApp = () => useIsRunning.setState(false);
+globalThis.reconnect = () => reconnect(firebase.db);
 
 function DevApp() {
   return useIsRunning() && <App services={services} />;

@@ -3,6 +3,7 @@ import { test as base, expect } from '@playwright/test';
 import { createLocalServer } from '../../../dev/backend/localServer.js';
 import { portsFrom } from '../../../dev/ports.js';
 import { phoneOf } from './phone.js';
+import { recoverDroppedChanges } from './recoverDroppedChanges.js';
 
 export { expect };
 
@@ -11,6 +12,9 @@ const NETWORK_NOISE =
   /^Failed to load resource: (net::ERR_|the server responded with a status of 400)|Could not reach Cloud Firestore backend/;
 
 export const test = base.extend({
+  /** A benchmark counts reads, so its phones must not reconnect. */
+  isMetered: [false, { option: true }],
+
   /** The server's own actions, for arranging a test. */
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
@@ -23,7 +27,7 @@ export const test = base.extend({
   ],
 
   /** `openPhone(person, path, { standIns, ...contextOptions })` is another phone, signed in unless `person` is null. */
-  async openPhone({ browser, server }, provide) {
+  async openPhone({ browser, server, isMetered }, provide) {
     const contexts = [];
     const errors = [];
     const accountPaths = new Set();
@@ -40,6 +44,7 @@ export const test = base.extend({
       });
       await context.addInitScript((controls) => (globalThis.standIns = controls), standIns);
       const phone = phoneOf(await context.newPage());
+      if (!isMetered) recoverDroppedChanges(phone.page);
       await phone.page.goto(path);
       if (person) await phone.signIn(person);
       return phone;

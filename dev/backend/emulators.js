@@ -8,6 +8,8 @@ import {
   watch,
   writeFileSync,
 } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { attempt, debounce } from 'es-toolkit';
 import { execa } from 'execa';
 import { PROJECT_ID } from '../ports.js';
@@ -33,6 +35,16 @@ function writeCliProfile() {
     `${folder}/configstore/firebase-tools.json`,
     JSON.stringify({ motd: { fetched: Date.now() } }),
   );
+  return folder;
+}
+
+/**
+ * To save the data, the CLI finds its emulators through a temporary file named after the project.
+ * The test backend would otherwise share that file with a running dev backend, and remove it.
+ */
+function makeTempFolder(ports) {
+  const folder = join(tmpdir(), `rinkday-${ports.app}`);
+  mkdirSync(folder, { recursive: true });
   return folder;
 }
 
@@ -66,6 +78,7 @@ export async function startEmulators({ ports, host, dataFolder }) {
       cwd: fromRoot(),
       env: {
         XDG_CONFIG_HOME: writeCliProfile(),
+        TMPDIR: makeTempFolder(ports),
         FUNCTIONS_EMULATOR_PARALLEL: '4',
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
       },

@@ -7,6 +7,7 @@ import { SpotFormScreen } from './screens/SpotForm/SpotFormScreen.jsx';
 import { EditTeamScreen, NewTeamScreen } from './screens/TeamForm/TeamFormScreen.jsx';
 import { TeamLinkScreen } from './screens/TeamLink/TeamLinkScreen.jsx';
 
+export { CodeLookUp } from './components/CodeLookUp.jsx';
 export { NoTeams } from './components/NoTeams.jsx';
 export { RosterTab } from './components/RosterTab.jsx';
 export { SpotHero } from './components/SpotHero.jsx';

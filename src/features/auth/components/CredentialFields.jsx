@@ -2,7 +2,7 @@ import { CODE_MINUTES, PASSWORD_LENGTH } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@shared/components';
 import { showToast } from '@shared/feedback';
-import { PasswordField, CodeField } from '@shared/forms';
+import { CodeField, PasswordField } from '@shared/forms';
 import { useRequestCode } from '../services/authMutations.js';
 
 export function CurrentPasswordField({ form, ...props }) {
@@ -50,7 +50,6 @@ export function SentCodeField({ form, request }) {
   return (
     <CodeField
       form={form}
-
       label={t('code.label')}
       hint={t('code.hint', { address: request.address, count: CODE_MINUTES })}
       trailing={resend}

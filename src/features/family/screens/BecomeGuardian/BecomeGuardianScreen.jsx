@@ -1,7 +1,7 @@
 import { inviteCodeSchema } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@shared/components';
-import { FormScreen, CodeField, useSchemaForm } from '@shared/forms';
+import { CodeField, FormScreen, useSchemaForm } from '@shared/forms';
 import { useAcceptGuardianInvite } from '../../services/familyMutations.js';
 
 export function BecomeGuardianScreen({ route: { params }, navigation }) {
@@ -15,12 +15,7 @@ export function BecomeGuardianScreen({ route: { params }, navigation }) {
   return (
     <FormScreen form={form} title={t('invite.title')} submitLabel={t('accept.submit')}>
       <Text tone="muted">{t('accept.intro')}</Text>
-      <CodeField
-        form={form}
-
-        label={t('accept.code')}
-        hint={t('accept.codeHint')}
-      />
+      <CodeField form={form} label={t('accept.code')} hint={t('accept.codeHint')} />
     </FormScreen>
   );
 }

@@ -11,12 +11,16 @@ export const TEST_PASSWORD = 'top-shelf-27';
 
 const triggers = Object.assign({}, ...Object.values(features).map((feature) => feature.triggers));
 
-/** The real server, in this process, on the emulators. The seed, the tests and the benchmarks act through it. */
-export function createLocalServer({ projectId = PROJECT_ID, ...services } = {}) {
+/**
+ * The real server, in this process, on the emulators. The seed, the tests and the benchmarks act through it.
+ * An action's news has been delivered when it returns, unless the server `queuesNews` as a callable does.
+ */
+export function createLocalServer({ projectId = PROJECT_ID, queuesNews = false, ...services } = {}) {
   const app = initializeApp({ projectId }, randomUUID());
   const db = getFirestore(app);
   const auth = getAuth(app);
-  const { runAction, contextFor } = createServer({ ...createStandIns(db), ...services, db, auth });
+  const { contextFor, ...server } = createServer({ ...createStandIns(db), ...services, db, auth });
+  const runAction = queuesNews ? server.answerCall : server.runAction;
 
   /** Someone who has just signed in: `person.call('teams.create', input)`. */
   const actAs = ({ id, email }) => ({

@@ -10,13 +10,13 @@ import { features } from './features.js';
 
 /** Puts the server behind Cloud Functions: a callable for each feature, the triggers and the upkeep job. */
 export function createFunctions(services) {
-  const { runAction, contextFor } = createServer({ ...services, db: getFirestore(), auth: getAuth() });
+  const { answerCall, contextFor } = createServer({ ...services, db: getFirestore(), auth: getAuth() });
 
   const callable = (featureName) =>
     onCall({ timeoutSeconds: 120 }, async ({ data, auth, rawRequest }) => {
       try {
         const caller = { token: auth ? { ...auth.token, uid: auth.uid } : null, ip: rawRequest.ip };
-        return await runAction(`${featureName}.${data?.action}`, data?.input, caller);
+        return await answerCall(`${featureName}.${data?.action}`, data?.input, caller);
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         const { reason, params, field } = error;

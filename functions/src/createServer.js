@@ -1,6 +1,8 @@
 import { parseOrRefuse, Refusal, tokenCounts } from '@rinkday/domain';
-import { readDoc } from './core/index.js';
+import { compact } from 'es-toolkit';
+import { readAhead } from './core/index.js';
 import { features } from './features.js';
+import { queueNews } from './notifications/index.js';
 
 const actions = new Map(
   Object.entries(features).flatMap(([featureName, feature]) =>
@@ -37,17 +39,33 @@ export function createServer({ appUrl, ...services }) {
     return context;
   }
 
-  /** An action's `caller` is 'onboarded' unless it says 'signedIn' (deleted accounts too) or 'anyone'. */
-  async function runAction(name, input, { token = null, ip = null } = {}) {
+  /**
+   * An action's `caller` is 'onboarded' unless it says 'signedIn' (deleted accounts too) or 'anyone'.
+   * `reads(input)` names documents that it needs and does not change; they come with the caller's access.
+   */
+  async function runAction(name, input, { token = null, ip = null, outbox } = {}) {
     if (!actions.has(name)) throw new Refusal('refusal.unknownAction');
-    const { schema, caller = 'onboarded', run } = actions.get(name);
+    const { schema, caller = 'onboarded', reads = () => [], run } = actions.get(name);
     if (caller !== 'anyone' && !token) throw new Refusal('refusal.signedOut');
     const cleanInput = parseOrRefuse(schema, input ?? {});
-    const access = token && (await readDoc(services.db.doc(`access/${token.uid}`)));
+    const accessPath = token && `access/${token.uid}`;
+    const documents = await readAhead(services.db, compact([accessPath, ...reads(cleanInput)]));
+    const access = token && documents.get(accessPath);
     if (caller !== 'anyone' && !tokenCounts(token, access)) throw new Refusal('refusal.signedOut');
     if (caller === 'onboarded' && (!access || access.deleted)) throw new Refusal('refusal.signedOut');
-    return (await run(contextFor({ uid: token?.uid ?? null, token, access, ip }), cleanInput)) ?? null;
+    const context = contextFor({ uid: token?.uid ?? null, token, access, ip, documents, outbox });
+    return (await run(context, cleanInput)) ?? null;
   }
 
-  return { contextFor, runAction };
+  /** Runs an action for someone who is waiting: its news is queued in one write, for a trigger to deliver. */
+  async function answerCall(name, input, caller) {
+    const outbox = [];
+    try {
+      return await runAction(name, input, { ...caller, outbox });
+    } finally {
+      await queueNews(contextFor(), outbox);
+    }
+  }
+
+  return { contextFor, runAction, answerCall };
 }

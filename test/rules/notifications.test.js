@@ -1,4 +1,4 @@
-import { notify } from '../../functions/src/notifications/index.js';
+import { notify, queueNews } from '../../functions/src/notifications/index.js';
 import { rulesTable, serverOwned } from './support/rulesTable.js';
 
 async function arrange({ player }, server) {
@@ -6,7 +6,9 @@ async function arrange({ player }, server) {
   await notify(server.contextFor(), { ...news, key: ['news'], userIds: [player.id] });
   const [notification] = await server.notificationsOf(player);
   const [mail] = await server.readAll('mailQueue', 'mail.to', player.email);
-  return { notification, mail };
+  await queueNews(server.contextFor(), [news]);
+  const [queued] = await server.db.collection('newsQueue').listDocuments();
+  return { notification, mail, queued };
 }
 
 const edit =
@@ -24,5 +26,6 @@ rulesTable(arrange, [
   ['notifications: mark read', ['player'], edit({ readAt: '2027-10-01T12:00:00.000Z' })],
   ['notifications: mark read with something else', [], edit({ readAt: 7 })],
   ['notifications: rewrite', [], edit({ text: 'Other news' })],
+  ...serverOwned('newsQueue', [], ({ queued }) => queued.path),
   ...serverOwned('mailQueue', [], ({ mail }) => `mailQueue/${mail.id}`),
 ]);

@@ -1,6 +1,6 @@
 import { isActive, isCancelled, isExternal, meansToCome, spotIsGranted } from '@rinkday/domain';
 import { groupBy, isEqual, pick, sortBy } from 'es-toolkit';
-import { readDoc } from '../core/index.js';
+import { recallDoc } from '../core/index.js';
 import { notify } from '../notifications/index.js';
 import { readRoster } from '../people/index.js';
 import { describeEvent, describeMove } from './describeEvent.js';
@@ -23,7 +23,7 @@ const WHEN_AND_WHERE = ['start', 'end', 'timeTbd', 'rink'];
 /** Tells those of the event's team for whom `concerns(spot)` holds. `kind` also names the text. */
 export async function notifyOfEvent(context, event, { kind, concerns, key, count = 1, words, ...options }) {
   const [team, roster] = await Promise.all([
-    readDoc(context.db.doc(`teams/${event.teamId}`)),
+    recallDoc(context, `teams/${event.teamId}`),
     readRoster(context, event.teamId),
   ]);
   await notify(context, {

@@ -13,7 +13,8 @@ import {
 } from '@rinkday/domain';
 import { pick } from 'es-toolkit';
 import { z } from 'zod';
-import { hashedId, readQuery, requireDoc, requirePermission } from '../core/index.js';
+import { hashedId, readQuery, recallDoc, requireFound, requirePermission } from '../core/index.js';
+import { teamAndRoster } from '../people/index.js';
 import { changeEvents } from './changeEvents.js';
 import { requireEvent } from './eventChecks.js';
 import { invitationFields, notifyInvitedTeams } from './gameRequestActions.js';
@@ -53,13 +54,14 @@ const statusAction = (change) => ({
 export const scheduleActions = {
   create: {
     schema: newEventSchema,
+    reads: teamAndRoster,
     async run(context, form) {
       const { teamId, eventId, repeats } = form;
       requirePermission(context, teamId, 'manageEvents');
       const occurrences = occurrencesOf(form);
       if (occurrences.length === 0) throw new Refusal('events:problem.noOccurrence', { field: 'until' });
 
-      const { timeZone } = await requireDoc(context.db.doc(`teams/${teamId}`));
+      const { timeZone } = requireFound(await recallDoc(context, `teams/${teamId}`));
       const invitation = await invitationFields(context, form, { teamId });
       const create = occurrences.map((occurrence, index) => ({
         ...fieldsOfForm(occurrence, timeZone),

@@ -14,7 +14,7 @@ import {
 } from '@rinkday/domain';
 import { difference, omit, uniq } from 'es-toolkit';
 import { z } from 'zod';
-import { requireDoc, requireFound, requirePermission, requireThat } from '../core/index.js';
+import { recallDoc, requireFound, requirePermission, requireThat } from '../core/index.js';
 import { readRoster } from '../people/index.js';
 import { requireEvent, requireScheduled } from './eventChecks.js';
 import { notifyOfEvent } from './notifyOfEvents.js';
@@ -44,16 +44,16 @@ export const signUpActions = {
   /** A note belongs to its answer, so an answer without one clears the last. */
   answer: {
     schema: answerSchema,
+    reads: ({ spotId }) => [`memberships/${spotId}`],
     async run(context, { eventId, spotId, state, note }) {
-      const { db, now } = context;
-      const spot = await requireDoc(db.doc(`memberships/${spotId}`));
+      const spot = requireFound(await recallDoc(context, `memberships/${spotId}`));
       await reviseSignUps(context, eventId, (event, batch) => {
         requireThat(spot.teamId === event.teamId && isAskedTo(event, spot));
         requireMayAnswer(context, event, spotId);
         const ref = noteRef(context, eventId, spotId);
         if (note) batch.set(ref, { teamId: event.teamId, eventId, spotId, note });
         else if (event.answers[spotId]) batch.delete(ref);
-        return withAnswer(event, { spotId, position: playingPosition(spot), state }, now);
+        return withAnswer(event, { spotId, position: playingPosition(spot), state }, context.now);
       });
     },
   },

@@ -8,7 +8,7 @@ import {
   usualDueDate,
 } from '@rinkday/domain';
 import { z } from 'zod';
-import { hashedId, readByIds, readDoc, readQuery, requireFound } from '../core/index.js';
+import { hashedId, readByIds, readQuery, recallDoc, requireFound } from '../core/index.js';
 import { readRoster } from '../people/index.js';
 import { changeBooks } from './changeBooks.js';
 import { refuseStatus } from './chargeChecks.js';
@@ -19,7 +19,7 @@ import { treasurerAction } from './treasurerAction.js';
 
 async function tellOfCharges(context, team, charges) {
   await tellDebtors(context, team, charges, { kind: 'charged' });
-  if (hasWayToPay(await readDoc(context.db.doc(`paymentDetails/${team.id}`)))) return;
+  if (hasWayToPay(await recallDoc(context, `paymentDetails/${team.id}`))) return;
   await tellTreasurers(context, team, 'paymentDetailsWanted', {
     renew: false,
     link: `/teams/${team.id}/payment-details`,
@@ -32,7 +32,7 @@ async function charge(context, bill, team) {
   spotIds.forEach((spotId) => requireFound(roster.some((spot) => spot.id === spotId)));
 
   // The item may have left the price list while the form was open.
-  const item = priceItemId && (await readDoc(context.db.doc(`priceItems/${priceItemId}`)));
+  const item = priceItemId && (await recallDoc(context, `priceItems/${priceItemId}`));
   const terms = { title, currency, dueDate, priceItemId: item?.teamId === team.id ? priceItemId : null };
 
   const ids = spotIds.map((_, index) => hashedId(team.id, billId, index));
@@ -86,7 +86,10 @@ async function remind(context, _input, team) {
 }
 
 export const chargeActions = {
-  charge: treasurerAction(chargeSchema, charge),
+  charge: treasurerAction(chargeSchema, charge, ({ teamId, priceItemId }) => [
+    `paymentDetails/${teamId}`,
+    priceItemId && `priceItems/${priceItemId}`,
+  ]),
   answerSuggestion: treasurerAction(
     z.object({ teamId: idField, suggestionId: idField, confirm: z.boolean() }),
     answerSuggestion,

@@ -35,11 +35,15 @@ async function recordPayment(context, { paymentId, chargeIds, method }, team) {
   }
 
   const paid = await changeBooks(context, team.id, async (books) => {
+    const [earlier, charges] = await Promise.all([
+      readByIds(db.collection('ledgerEntries'), chargeIds.map(entryIdFor)),
+      books.require('charges', chargeIds),
+    ]);
     // A repeat that arrives after the payment was reversed must not pay it again.
-    const earlier = await readByIds(db.collection('ledgerEntries'), chargeIds.map(entryIdFor));
     if (earlier.length > 0) return [];
-    const charges = refuseStatus(await books.require('charges', chargeIds), 'void');
-    return charges.filter((charge) => charge.status === 'open').map((charge) => settle(books, charge));
+    return refuseStatus(charges, 'void')
+      .filter((charge) => charge.status === 'open')
+      .map((charge) => settle(books, charge));
   });
   await tellDebtors(context, team, paid, { kind: 'paymentRecorded', key: paymentId });
 }

@@ -1,6 +1,6 @@
 import { Refusal } from '@rinkday/domain';
-import { readDoc, requirePermission } from '../core/index.js';
-import { changePeople } from '../people/index.js';
+import { recallDoc, requirePermission } from '../core/index.js';
+import { changePeople, teamAndRoster } from '../people/index.js';
 
 function requireCurrency(team, { currency = team.currency }) {
   if (currency !== team.currency) {
@@ -16,11 +16,12 @@ const lockCurrency = (context, input) =>
   });
 
 /** An action for those who manage the finances: `run(context, input, team)`. A first amount fixes the currency. */
-export const treasurerAction = (schema, run) => ({
+export const treasurerAction = (schema, run, reads = () => []) => ({
   schema,
+  reads: (input) => [...teamAndRoster(input), ...reads(input)],
   async run(context, input) {
     requirePermission(context, input.teamId, 'manageFinances');
-    const team = requireCurrency(await readDoc(context.db.doc(`teams/${input.teamId}`)), input);
+    const team = requireCurrency(await recallDoc(context, `teams/${input.teamId}`), input);
     if (input.amountMinor && !team.currencyLocked) await lockCurrency(context, input);
     return run(context, input, team);
   },

@@ -1,8 +1,10 @@
 import { shiftInstant } from '@rinkday/domain';
 import { deleteAll, readQuery } from '../core/index.js';
 import { deliverMail, retryMail } from './mailQueue.js';
+import { deliverQueuedNews, retryNews } from './newsQueue.js';
 
 export { queueMail } from './mailQueue.js';
+export { queueNews } from './newsQueue.js';
 export { notify } from './notify.js';
 
 const KEPT_DAYS = 180;
@@ -11,6 +13,10 @@ const ownedBy = (db, collection, user) => db.collection(collection).where('userI
 
 export const notifications = {
   triggers: {
+    deliverNews: {
+      onCreated: 'newsQueue/{id}',
+      run: (context, { params, data }) => deliverQueuedNews(context, { ...data, ...params }),
+    },
     deliverMail: {
       onCreated: 'mailQueue/{mailId}',
       run: (context, { params }) => deliverMail(context, params.mailId),
@@ -19,6 +25,7 @@ export const notifications = {
   on: {
     async upkeep(context) {
       const { db, now } = context;
+      await retryNews(context);
       await retryMail(context);
       await deleteAll(
         db.collection('notifications').where('createdAt', '<', shiftInstant(now, { days: -KEPT_DAYS })),

@@ -1,9 +1,4 @@
-import { hasAccount } from '@rinkday/domain';
-import { compact, difference } from 'es-toolkit';
-import { error as logError } from 'firebase-functions/logger';
-import { hashedId, readByIds, wasCreated, writeAll } from '../core/index.js';
-import { queueMail } from './mailQueue.js';
-import { t } from './texts.js';
+import { deliverNews } from './deliverNews.js';
 
 /**
  * The one path by which people are told things: always the in-app list, then push and mail as their
@@ -17,55 +12,9 @@ import { t } from './texts.js';
  * - `byMail`: also send it by e-mail, for news that must reach a closed app.
  * - `renew`: tell the same key again once the last one has been read.
  */
-export async function notify(
-  context,
-  { key, userIds, exceptIds = [], topic, kind, refId, text, link, byMail = false, renew = false },
-) {
-  const { db, now } = context;
-  const collection = db.collection('notifications');
-  const recipients = (await findRecipients(context, userIds, exceptIds)).map((recipient) => ({
-    ...recipient,
-    notificationId: hashedId(...key, recipient.id),
-  }));
-
-  if (renew) {
-    const earlier = await readByIds(
-      collection,
-      recipients.map(({ notificationId }) => notificationId),
-    );
-    const read = earlier.filter(({ readAt }) => readAt);
-    await writeAll(db, read, (batch, { id }) => batch.delete(collection.doc(id)));
-  }
-
-  const writer = db.bulkWriter({ throttling: false });
-  const content = { topic, kind, refId, text, link, createdAt: now, readAt: null, alert: false };
-  const creations = recipients.map(({ id, notificationId, aboutIds }) =>
-    wasCreated(writer.create(collection.doc(notificationId), { ...content, userId: id, aboutIds })),
-  );
-  const [isNew] = await Promise.all([Promise.all(creations), writer.close()]);
-  const told = recipients.filter((_, index) => isNew[index]);
-
-  const pushIds = told.filter((user) => user.notify[topic]).map(({ id }) => id);
-  const mailed = told.filter((user) => byMail && user.notify.email && user.email);
-  const mail = { subject: text, text: t('mailBody', { text, link: context.linkTo(link) }) };
-  await Promise.all([
-    // A vendor's failure must not turn a change that was made into an error.
-    pushIds.length > 0 &&
-      context.push.send(pushIds, kind, refId, text).catch((error) => logError('Push failed', error)),
-    ...mailed.map((user) => queueMail(context, [user.notificationId], { ...mail, to: user.email })),
-  ]);
-}
-
-/** The accounts behind these people, each with the dependents (`aboutIds`) on whose behalf it hears. */
-async function findRecipients({ db, uid }, userIds, exceptIds) {
-  const users = db.collection('users');
-  const people = await readByIds(users, compact(userIds));
-  const guardianIds = people.flatMap((person) => person.guardianIds);
-  const guardians = await readByIds(users, difference(guardianIds, userIds));
-  return [...people.filter(hasAccount), ...guardians]
-    .filter((account) => account.id !== uid && !exceptIds.includes(account.id))
-    .map((account) => ({
-      ...account,
-      aboutIds: people.filter((person) => person.guardianIds.includes(account.id)).map(({ id }) => id),
-    }));
+export async function notify(context, { exceptIds = [], ...fields }) {
+  const news = { ...fields, exceptIds: [...exceptIds, context.uid] };
+  if (news.userIds.every((id) => !id)) return;
+  if (context.outbox) context.outbox.push(news);
+  else await deliverNews(context, news);
 }

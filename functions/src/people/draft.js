@@ -1,5 +1,5 @@
 import { omit } from 'es-toolkit';
-import { readDoc, readQuery } from '../core/index.js';
+import { dataOf, readDoc, readQuery } from '../core/index.js';
 
 /**
  * A transaction whose writes wait until the end, and whose reads see them already.
@@ -20,6 +20,12 @@ export function createDraft(db, transaction) {
 
   return {
     transaction,
+
+    /** Fetches in one round trip what `get` will be asked for. */
+    async load(paths) {
+      const snapshots = await transaction.getAll(...paths.map((path) => db.doc(path)));
+      snapshots.forEach((snapshot) => stored.set(snapshot.ref.path, dataOf(snapshot)));
+    },
 
     async get(collection, id) {
       const path = `${collection}/${id}`;

@@ -1,2 +1,2 @@
 export { changePeople } from './changePeople.js';
-export { readGrantedIds, readRoster } from './readRoster.js';
+export { readGrantedIds, readRoster, teamAndRoster } from './readRoster.js';

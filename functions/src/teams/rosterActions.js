@@ -9,7 +9,7 @@ import {
 import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
 import { readDoc, requireActsFor, requirePermission, requireThat } from '../core/index.js';
-import { changePeople } from '../people/index.js';
+import { changePeople, teamAndRoster } from '../people/index.js';
 import { notifyOfTeam } from './notifyOfTeam.js';
 import { retireSpot } from './retireSpot.js';
 import { refuseLastAdmin, requireRoom, requireSpot, whoRemains } from './rosterChecks.js';
@@ -33,9 +33,10 @@ export const rosterActions = {
     async run(context, { spotId, ...fields }) {
       requirePermission(context, fields.teamId, 'manageTeam');
       await changePeople(context, async (draft) => {
+        await draft.load([`memberships/${spotId}`, ...teamAndRoster(fields)]);
         const existing = await draft.get('memberships', spotId);
         if (existing) requireThat(existing.teamId === fields.teamId);
-        else await requireRoom(context, draft, fields.teamId);
+        else await requireRoom(draft, fields.teamId);
         // A retry may carry corrections, which count until someone claims the spot.
         if (!existing || existing.typedName)
           draft.set('memberships', newSpot({ ...existing, ...fields, id: spotId }));

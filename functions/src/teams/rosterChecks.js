@@ -8,9 +8,9 @@ export async function requireSpot(draft, { teamId, spotId }) {
   return requireFound(spot?.teamId === teamId && spot);
 }
 
-export async function requireRoom(context, draft, teamId, newcomers = 1) {
-  const roster = await readRoster(context, teamId, draft.transaction);
-  if (roster.filter(isActive).length + newcomers > ROSTER_LIMIT) {
+export async function requireRoom(draft, teamId, newcomers = 1) {
+  const roster = await draft.get('rosters', teamId);
+  if (Object.values(roster?.spots ?? {}).filter(isActive).length + newcomers > ROSTER_LIMIT) {
     throw new Refusal('teams:refusal.rosterFull', { params: { limit: ROSTER_LIMIT } });
   }
 }

@@ -32,7 +32,7 @@ export async function seatPerson(context, draft, { teamId, userId, spotId, role,
     return spotId;
   }
 
-  await requireRoom(context, draft, teamId);
+  await requireRoom(draft, teamId);
   const { position } = await draft.get('users', userId);
   const spot =
     former ?? newSpot({ id: context.db.collection('memberships').doc().id, teamId, userId, position });

@@ -1,0 +1,27 @@
+import { shiftInstant } from '@rinkday/domain';
+import { chunk } from 'es-toolkit';
+import { readQuery, writeAll } from '../core/index.js';
+import { deliverNews } from './deliverNews.js';
+
+const NEWS_PER_DOCUMENT = 50;
+const OVERDUE_MINUTES = 10;
+const RETRIES_PER_RUN = 200;
+
+/** Stores what an action had to tell, so that its caller does not wait for recipients, push and mail. */
+export const queueNews = ({ db, now }, outbox) =>
+  writeAll(db, chunk(outbox, NEWS_PER_DOCUMENT), (batch, news) =>
+    // As JSON, since a key may hold nested lists, which Firestore does not store.
+    batch.create(db.collection('newsQueue').doc(), { news: JSON.stringify(news), createdAt: now }),
+  );
+
+export async function deliverQueuedNews(context, { id, news, createdAt }) {
+  await Promise.all(JSON.parse(news).map((one) => deliverNews({ ...context, now: createdAt }, one)));
+  await context.db.doc(`newsQueue/${id}`).delete();
+}
+
+export async function retryNews(context) {
+  const before = shiftInstant(context.now, { minutes: -OVERDUE_MINUTES });
+  const overdue = context.db.collection('newsQueue').where('createdAt', '<', before);
+  for (const queued of await readQuery(overdue.limit(RETRIES_PER_RUN)))
+    await deliverQueuedNews(context, queued);
+}

@@ -1,0 +1,43 @@
+import { scheduleEvent } from '../../dev/builders/events.js';
+import { chargeMembers } from '../../dev/builders/finances.js';
+import { foundTeam, joinTeam } from '../../dev/builders/teams.js';
+import { readQuery } from '../../functions/src/core/index.js';
+import { startTestServer } from './support/testServer.js';
+
+const server = startTestServer({ queuesNews: true });
+
+const readQueue = () => readQuery(server.db.collection('newsQueue'));
+const deliver = ({ id, ...data }) => server.runTrigger('deliverNews', { params: { id }, data });
+const heardBy = async (person, kind) =>
+  (await server.notificationsOf(person)).filter((news) => news.kind === kind);
+
+let team;
+let players;
+beforeEach(async () => {
+  team = await foundTeam(await server.signUp());
+  players = [await joinTeam(team, await server.signUp()), await joinTeam(team, await server.signUp())];
+  await Promise.all((await readQueue()).map(deliver));
+});
+
+test('a call queues all of its news in one document, and a trigger that runs twice tells it once', async () => {
+  await chargeMembers(team, players);
+  expect(await heardBy(players[0], 'charged')).toEqual([]);
+  const queue = await readQueue();
+  expect(queue).toHaveLength(1);
+
+  await Promise.all([deliver(queue[0]), deliver(queue[0])]);
+  for (const player of players) expect(await heardBy(player, 'charged')).toHaveLength(1);
+  expect(server.pushes.filter(({ kind }) => kind === 'charged')).toHaveLength(2);
+  expect(await readQueue()).toEqual([]);
+});
+
+test('upkeep delivers what the trigger missed, dated when it happened, and not to the caller', async () => {
+  const createdAt = server.clock.now();
+  await scheduleEvent(server, team, { day: '2027-11-02' });
+  server.clock.advance({ minutes: 15 });
+  await server.runUpkeep();
+
+  expect(await heardBy(players[0], 'eventCreated')).toMatchObject([{ createdAt }]);
+  expect(await heardBy(team.admin, 'eventCreated')).toEqual([]);
+  expect(await readQueue()).toEqual([]);
+});

@@ -9,24 +9,28 @@ import { Text } from './Text.jsx';
 /** Inside the tabs: the buttons that every tab's header ends with. Elsewhere null. */
 export const TabHeaderContext = createContext(null);
 
+const FITS_ONE_LINE = 22;
+
+function Title({ isInTab, children }) {
+  const variant = children.length > FITS_ONE_LINE ? 'heading' : 'title';
+  return (
+    <Text
+      variant={isInTab ? 'display' : variant}
+      role="heading"
+      centered={!isInTab}
+      numberOfLines={isInTab ? 1 : 2}
+      maxFontSizeMultiplier={1.3}
+    >
+      {children}
+    </Text>
+  );
+}
+
 export function ScreenHeader({ title, actions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const tabActions = useContext(TabHeaderContext);
-  const heading =
-    typeof title === 'string' ? (
-      <Text
-        variant={tabActions ? 'display' : 'title'}
-        role="heading"
-        centered={!tabActions}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
-      >
-        {title}
-      </Text>
-    ) : (
-      title
-    );
+  const heading = typeof title === 'string' ? <Title isInTab={Boolean(tabActions)}>{title}</Title> : title;
 
   return (
     <View style={[styles.header, tabActions && styles.inTab]}>

@@ -34,7 +34,7 @@ export function MonthEvents({ teamIds, Mark }) {
 
   return (
     <ScrollBody>
-      <MonthGrid day={day} colorsByDay={mapValues(byDay, teamColorsOf)} onPick={setDay} />
+      <MonthGrid day={day} today={dayOf(now)} colorsByDay={mapValues(byDay, teamColorsOf)} onPick={setDay} />
       <Section title={formatNearDay(day, now)} action={teamId && create}>
         <QueryView
           query={{ ...agenda, data: agenda.data && rowsOf(byDay[day] ?? []) }}

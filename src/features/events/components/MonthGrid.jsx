@@ -1,65 +1,34 @@
-import { shiftDay } from '@rinkday/domain';
-import { range } from 'es-toolkit/math';
-import { getCalendars, Weekday } from 'expo-localization';
+import { inZone } from '@rinkday/domain';
+import { isEqual } from 'es-toolkit/predicate';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Card, IconButton, Text, Touchable } from '@shared/components';
 import { formatAs } from '@shared/libs/formatTime.js';
-import { colors, radius, size, space } from '@shared/theme';
+import { radius, size, space } from '@shared/theme';
+import { WEEK, weeksAround } from '../utils/weeks.js';
 
-const A_SUNDAY = '2023-01-01';
-const FIRST_WEEKDAY = getCalendars()[0].firstWeekday === Weekday.SUNDAY ? 0 : 1;
-const WEEKDAYS = range(7).map((index) =>
-  formatAs('ccc', shiftDay(A_SUNDAY, { days: FIRST_WEEKDAY + index })),
-);
 const MOST_DOTS = 3;
-const BARE = { calendarBackground: colors.dark.clear, weekVerticalMargin: 0 };
+const SWIPE = 30;
 
-function MonthHeader({ month, addMonth }) {
+// Compared by value, so that picking a day draws two cells again and not the month.
+const DayCell = memo(function DayCell({ day, isToday, selected, teamColors = [], onPick }) {
   const { t } = useTranslation('events');
-  return (
-    <>
-      <View style={styles.line}>
-        <IconButton icon="chevron-left" label={t('month.previous')} onPress={() => addMonth(-1)} />
-        <Text variant="heading" role="heading" centered style={styles.fill}>
-          {formatAs('LLLL yyyy', month.toString('yyyy-MM'))}
-        </Text>
-        <IconButton icon="chevron-right" label={t('month.next')} onPress={() => addMonth(1)} />
-      </View>
-      <View aria-hidden style={styles.line}>
-        {WEEKDAYS.map((weekday) => (
-          <Text
-            key={weekday}
-            variant="small"
-            tone="muted"
-            centered
-            maxFontSizeMultiplier={1.3}
-            style={styles.fill}
-          >
-            {weekday}
-          </Text>
-        ))}
-      </View>
-    </>
-  );
-}
-
-function DayCell({ date, state, marking: { selected = false, teamColors = [] } = {}, onPress }) {
-  const { t } = useTranslation('events');
-  const day = formatAs('cccc d LLLL', date.dateString, 'utc');
-  const ring = state === 'today' ? 'border-outline' : 'border-clear';
+  const spelled = formatAs('cccc d LLLL', day, 'utc');
+  const name = isToday ? t('month.today', { day: spelled }) : spelled;
+  const ring = isToday ? 'border-outline' : 'border-clear';
   return (
     <Touchable
       role="radio"
       aria-checked={selected}
-      aria-label={t('month.day', { day, count: teamColors.length })}
-      onPress={() => onPress(date)}
+      aria-label={t('month.day', { day: name, count: teamColors.length })}
+      onPress={() => onPick(day)}
       style={styles.cell}
     >
       <View className={selected ? 'bg-selected border-selected' : `bg-clear ${ring}`} style={styles.tile}>
         <Text variant="label" tone={selected ? 'onSelected' : 'ink'} maxFontSizeMultiplier={1.3}>
-          {date.day}
+          {Number(day.slice(8))}
         </Text>
         <View style={styles.dots}>
           {teamColors.slice(0, MOST_DOTS).map((backgroundColor, index) => (
@@ -69,47 +38,105 @@ function DayCell({ date, state, marking: { selected = false, teamColors = [] } =
       </View>
     </Touchable>
   );
-}
+}, isEqual);
 
-/** `colorsByDay` has a team colour for each event of a day. Turning the month picks its first day. */
-export function MonthGrid({ day, colorsByDay, onPick }) {
-  const marks = Object.fromEntries(
-    [day, ...Object.keys(colorsByDay)].map((key) => [
-      key,
-      { selected: key === day, teamColors: colorsByDay[key] },
-    ]),
-  );
+/** `colorsByDay` has a team colour for each event of a day. Turning the month picks today, or else its first day. */
+export function MonthGrid({ day, today, colorsByDay, onPick }) {
+  const { t } = useTranslation('events');
+  const month = inZone(day, 'utc').startOf('month');
+  const title = formatAs('LLLL yyyy', day, 'utc');
+  const holdsToday = (start) => start.hasSame(inZone(today, 'utc'), 'month');
+
+  function turn(months) {
+    const start = month.plus({ months });
+    onPick(holdsToday(start) ? today : start.toISODate());
+  }
+
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE, SWIPE])
+    .failOffsetY([-SWIPE, SWIPE])
+    .onEnd(({ translationX }, isComplete) => isComplete && turn(translationX < 0 ? 1 : -1));
+
+  const renderDay = (shown, index) =>
+    shown ? (
+      <DayCell
+        key={shown}
+        day={shown}
+        isToday={shown === today}
+        selected={shown === day}
+        teamColors={colorsByDay[shown]}
+        onPick={onPick}
+      />
+    ) : (
+      <View key={index} style={styles.cell} />
+    );
+
   return (
     <Card flush style={styles.card}>
-      <Calendar
-        current={day}
-        firstDay={FIRST_WEEKDAY}
-        hideExtraDays
-        enableSwipeMonths
-        markedDates={marks}
-        theme={BARE}
-        customHeader={MonthHeader}
-        dayComponent={DayCell}
-        onDayPress={({ dateString }) => onPick(dateString)}
-        onMonthChange={({ dateString }) => onPick(`${dateString.slice(0, 7)}-01`)}
-      />
+      <View style={styles.line}>
+        <Text
+          variant="heading"
+          role="heading"
+          aria-live="polite"
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {!holdsToday(month) && (
+          <Touchable onPress={() => onPick(today)} style={styles.toToday}>
+            <Text variant="label" tone="accent" maxFontSizeMultiplier={1.3}>
+              {t('time.today')}
+            </Text>
+          </Touchable>
+        )}
+        <IconButton icon="chevron-left" label={t('month.previous')} onPress={() => turn(-1)} />
+        <IconButton icon="chevron-right" label={t('month.next')} onPress={() => turn(1)} />
+      </View>
+      <View aria-hidden style={styles.line}>
+        {WEEK.map(({ label }) => (
+          <Text
+            key={label}
+            variant="small"
+            tone="muted"
+            centered
+            maxFontSizeMultiplier={1.3}
+            style={styles.weekday}
+          >
+            {label}
+          </Text>
+        ))}
+      </View>
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <View role="radiogroup" aria-label={title} collapsable={false}>
+          {weeksAround(day).map((week, index) => (
+            <View key={index} style={styles.line}>
+              {week.map(renderDay)}
+            </View>
+          ))}
+        </View>
+      </GestureDetector>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: space.xs },
-  line: { flexDirection: 'row', alignItems: 'center', paddingBottom: space.xs },
-  fill: { flex: 1 },
-  cell: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', minHeight: size.target + 2 },
+  card: { padding: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, paddingLeft: space.md },
+  toToday: { minHeight: size.target, justifyContent: 'center', paddingHorizontal: space.sm },
+  weekday: { flex: 1, paddingVertical: space.xs },
+  cell: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: size.target + 2 },
   tile: {
     width: 40,
+    maxWidth: '100%',
     height: 42,
     alignItems: 'center',
     paddingTop: 6,
     borderWidth: 1,
     borderRadius: radius.control,
   },
-  dots: { position: 'absolute', bottom: 6, flexDirection: 'row', gap: 2 },
+  dots: { position: 'absolute', bottom: 5, flexDirection: 'row', gap: 2 },
   dot: { width: 7, height: 7, borderWidth: StyleSheet.hairlineWidth, borderRadius: radius.pill },
 });

@@ -1,18 +1,13 @@
 import { inZone, shiftDay, weeklyDays } from '@rinkday/domain';
 import { groupBy } from 'es-toolkit/array';
 import { attempt } from 'es-toolkit/util';
-import { Info } from 'luxon';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, Notice, Text } from '@shared/components';
 import { ChoiceField, DateField, SwitchField } from '@shared/forms';
 import { describeError } from '@shared/libs/errors.js';
 import { formatAs } from '@shared/libs/formatTime.js';
-
-const WEEKDAYS = Info.weekdays('short', { locale: 'en-US' }).map((label, index) => ({
-  value: index + 1,
-  label,
-}));
+import { WEEK } from '@features/events/utils/weeks.js';
 
 /** Where a series starts from, so that switching it on shows a preview at once. */
 export const usualSeriesFrom = (day) => ({
@@ -51,7 +46,7 @@ export function RepeatFields({ form }) {
       <SwitchField form={form} name="repeats" label={t('form.repeats')} />
       {repeats && (
         <>
-          <ChoiceField multiple form={form} name="weekdays" label={t('form.weekdays')} options={WEEKDAYS} />
+          <ChoiceField multiple form={form} name="weekdays" label={t('form.weekdays')} options={WEEK} />
           <DateField form={form} name="until" label={t('form.until')} />
           {until && <SeriesPreview {...{ from, weekdays, until }} />}
         </>

@@ -88,9 +88,9 @@ export function EventCard({ event, team, players, onPress }) {
             )}
           </View>
         </View>
-        <View style={styles.line}>
+        <View style={styles.spread}>
           <Headcount event={event} />
-          <Text variant="caption" numberOfLines={1} className="text-right" style={styles.fill}>
+          <Text variant="caption" style={styles.shrink}>
             {team.name}
           </Text>
         </View>
@@ -112,6 +112,8 @@ const styles = StyleSheet.create({
   summary: { gap: space.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   fact: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  spread: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
   fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
   name: { width: '22%' },
 });

@@ -3,6 +3,20 @@ import { controls, isPermitted } from './controls.js';
 
 const blobAt = async (uri) => (await fetch(uri)).blob();
 
+const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
+
+/** A blob cannot be changed, so this makes another from its slices. */
+async function overwrite(uri, changes) {
+  const blob = await blobAt(uri);
+  const parts = [];
+  let copied = 0;
+  for (const { at, bytes } of [...changes].sort((a, b) => a.at - b.at)) {
+    parts.push(blob.slice(copied, at), bytes);
+    copied = at + bytes.length;
+  }
+  return URL.createObjectURL(new Blob([...parts, blob.slice(copied)], { type: blob.type }));
+}
+
 const download = (href, name) => Object.assign(document.createElement('a'), { href, download: name }).click();
 
 async function shareFile(file) {
@@ -20,7 +34,9 @@ export const browserServices = {
   calendar: browserCalendar,
   files: {
     sizeOf: async (uri) => (await blobAt(uri)).size,
-    readBytes: async (uri) => new Uint8Array(await (await blobAt(uri)).arrayBuffer()),
+    readBytes: async (uri) => bytesOf(await blobAt(uri)),
+    readPart: async (uri, at, length) => bytesOf((await blobAt(uri)).slice(at, at + length)),
+    overwrite,
     // The picker counts in seconds here, and in milliseconds on a phone.
     secondsOf: (pickedVideo) => pickedVideo.duration,
   },

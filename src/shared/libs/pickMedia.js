@@ -23,7 +23,11 @@ export async function pickImage(options) {
 
 /** A video from the library, or null when the user backs out. The file stays on disk, unread. */
 export async function pickVideo(files) {
-  const { canceled, assets } = await launchImageLibraryAsync({ mediaTypes: ['videos'] });
+  const { canceled, assets } = await launchImageLibraryAsync({
+    mediaTypes: ['videos'],
+    // Otherwise a video that iOS has moved to iCloud can fail to open.
+    shouldDownloadFromNetwork: true,
+  });
   if (canceled) return null;
   const [video] = assets;
   const seconds = files.secondsOf(video);

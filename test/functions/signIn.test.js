@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addChild } from '../../dev/builders/family.js';
+import { hashedId } from '../../functions/src/core/index.js';
 import { readEverything } from '../support/readEverything.js';
 import { codeFor, signInByCode } from './support/codes.js';
 import { outcomeOf, startTestServer } from './support/testServer.js';
@@ -67,6 +68,36 @@ describe('a code', () => {
     const outcomes = [];
     while (outcomes.length <= limit) outcomes.push(await outcomeOf(attempt(key)));
     expect(outcomes.indexOf('refusal.tooOften')).toBe(limit);
+  });
+});
+
+describe('texts, which cost money,', () => {
+  const NO_MORE = 'auth:refusal.noMoreTexts';
+  const texter = startTestServer();
+  const numbered = (index) => `+1416555${1000 + index}`;
+  const ask = (address, ip = randomUUID()) =>
+    outcomeOf(texter.runAction('accounts.requestCode', { purpose: 'signIn', address }, { ip }));
+
+  test.each([
+    ['to one number', 10, () => ask(numbered(999))],
+    ['from one network', 50, (index) => ask(numbered(index), 'the rink')],
+  ])('stop for the day %s after %i', async (_title, limit, attempt) => {
+    const outcomes = [];
+    while (outcomes.length <= limit) {
+      outcomes.push(await attempt(outcomes.length));
+      texter.clock.advance({ minutes: 10 });
+    }
+    expect(outcomes).toEqual([...Array(limit).fill('accepted'), NO_MORE]);
+  });
+
+  test('stop for everyone after 500 in a day, while e-mail goes on', async () => {
+    await ask(numbered(100));
+    await texter.db.doc(`rateLimits/${hashedId('sendText')}`).update({ uses: 499 });
+    expect([await ask(numbered(101)), await ask(numbered(102))]).toEqual(['accepted', NO_MORE]);
+    expect(texter.texts.at(-1).to).toBe(numbered(101));
+    expect(await ask(freshEmail())).toBe('accepted');
+    texter.clock.advance({ days: 1 });
+    expect(await ask(numbered(102))).toBe('accepted');
   });
 });
 

@@ -7,6 +7,8 @@ import { profileActions } from './profileActions.js';
 import { searchActions } from './searchActions.js';
 import { signInActions } from './signInActions.js';
 
+export { networkOf } from './networkOf.js';
+
 const dropExpired = ({ db, now }) =>
   Promise.all([
     deleteAll(db.collection('oneTimeCodes').where('expiresAt', '<=', now)),

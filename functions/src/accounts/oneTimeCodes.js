@@ -8,9 +8,25 @@ const SENDS_PER_ADDRESS = { limit: 5, minutes: 30 };
 const SENDS_PER_NETWORK = { limit: 40, minutes: 10 };
 const TRIES_PER_ADDRESS = { limit: 10, minutes: CODE_MINUTES };
 
+// Each text costs money. The cap on all of them holds however many numbers and networks someone has.
+const DAY_MINUTES = 24 * 60;
+const TEXTS_PER_NUMBER = { limit: 10, minutes: DAY_MINUTES };
+const TEXTS_PER_NETWORK = { limit: 50, minutes: DAY_MINUTES };
+const TEXTS_IN_ALL = { limit: 500, minutes: DAY_MINUTES };
+
 // The id is all that is kept of the code and the address.
 const codeRef = (db, { purpose, address, code }) =>
   db.doc(`oneTimeCodes/${hashedId(purpose, address, code)}`);
+
+async function limitTexts(context, phone) {
+  try {
+    await limitRate(context, ['sendText', phone], TEXTS_PER_NUMBER);
+    await limitRate(context, ['sendText', context.ip], TEXTS_PER_NETWORK);
+    await limitRate(context, ['sendText'], TEXTS_IN_ALL);
+  } catch (error) {
+    throw error instanceof Refusal ? new Refusal('auth:refusal.noMoreTexts') : error;
+  }
+}
 
 /** Never looks for an account, so neither the reply nor the time it takes tells whether there is one. */
 export async function sendCode(context, { purpose, address }) {
@@ -18,6 +34,7 @@ export async function sendCode(context, { purpose, address }) {
   if (!isEmail(address) && !sms) throw new Refusal('problem.email', { field: 'address' });
   await limitRate(context, ['sendCode', ip], SENDS_PER_NETWORK);
   await limitRate(context, ['sendCode', address], SENDS_PER_ADDRESS);
+  if (!isEmail(address)) await limitTexts(context, address);
 
   const code = randomCode();
   await codeRef(db, { purpose, address, code }).set({

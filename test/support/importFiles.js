@@ -38,8 +38,11 @@ function cellXml(value, address) {
 const rowXml = (cells, row) =>
   `<row r="${row + 1}">${cells.map((value, column) => cellXml(value, `${'ABCDEFGH'[column]}${row + 1}`)).join('')}</row>`;
 
-/** An .xlsx file of `{ sheetName: rows }`. A cell is text, a number, or `{ serial }` for one of Excel's dates. */
-export function workbookOf(sheets) {
+/**
+ * An .xlsx file of `{ sheetName: rows }`. A cell is text, a number, or `{ serial }` for one of Excel's dates.
+ * `moreXml` follows each sheet's rows.
+ */
+export function workbookOf(sheets, moreXml = '') {
   const names = Object.keys(sheets);
   const relations = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
   const listed = names.map((name, id) => `<sheet name="${name}" sheetId="${id + 1}" r:id="s${id}"/>`);
@@ -55,7 +58,7 @@ export function workbookOf(sheets) {
     ['styles.xml', '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="22"/></cellXfs></styleSheet>'],
     ...names.map((name, id) => [
       `worksheets/sheet${id}.xml`,
-      `<worksheet><sheetData>${sheets[name].map(rowXml).join('')}</sheetData></worksheet>`,
+      `<worksheet><sheetData>${sheets[name].map(rowXml).join('')}${moreXml}</sheetData></worksheet>`,
     ]),
   ];
   return Buffer.from(zipSync(Object.fromEntries(parts.map(([path, xml]) => [`xl/${path}`, strToU8(xml)]))));

@@ -44,6 +44,17 @@ test('a row that an unquoted comma has shifted is skipped', async () => {
 
 const manyRows = (count) => `Date,Type\n${'2027-11-20,Practice\n'.repeat(count)}`;
 
+const SWOLLEN = workbookOf({ Team: GRID }, ' '.repeat(13 * 1024 * 1024));
+
+/** The zip with `size` as the unpacked size of every part, in its own header and in the directory. */
+function declaring(size, zip) {
+  const forged = Buffer.from(zip);
+  for (const [header, offset] of Object.entries({ 'PK\x03\x04': 22, 'PK\x01\x02': 24 }))
+    for (let at = zip.indexOf(header); at >= 0; at = zip.indexOf(header, at + 1))
+      forged.writeUInt32LE(size, at + offset);
+  return forged;
+}
+
 test.each([
   ['encoding', Buffer.from('Name\nZoé', 'latin1')],
   ['encoding', Buffer.from('\uFEFFName\nZoe', 'utf16le')],
@@ -54,10 +65,22 @@ test.each([
   ['calendarAsRoster', calendarOf(['DTSTART:20271120T210000'])],
   ['tooLarge', 'x'.repeat(2 * 1024 * 1024 + 1)],
   ['tooManyRows', `Name\n${'Sam\n'.repeat(2001)}`],
-  ['tooManyRows', workbookOf({ Team: [['x'.repeat(13 * 1024 * 1024)]] })],
+  ['workbookTooLarge', SWOLLEN],
+  ['workbookTooLarge', declaring(100, SWOLLEN)],
+  ['workbookTooLarge', workbookOf({ Team: GRID }, '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>')],
   ['tooManyColumns', 'a,'.repeat(300)],
 ])('refuses: %s (%#)', async (why, file) => {
   await expect(roster(file)).rejects.toMatchObject({ reason: `transfer:refusal.${why}` });
+});
+
+test.each([
+  ['declares gigabytes', declaring(2 ** 31, workbookOf({ Team: GRID }))],
+  [
+    'is formatted to its last cell',
+    workbookOf({ Team: GRID }, '<row r="9"><c r="XFD9" s="1"/></row><row r="1048576" ht="12"/>'),
+  ],
+])('a small workbook that %s is read', async (_, file) => {
+  expect((await roster(file)).rows).toMatchObject(PLAYERS);
 });
 
 test('exactly 2,000 rows are read', async () => {

@@ -1,10 +1,10 @@
-import { IMPORT_COLUMN_LIMIT, IMPORT_ROW_LIMIT } from '@rinkday/domain';
+import { IMPORT_COLUMN_LIMIT, IMPORT_ROW_LIMIT, Refusal } from '@rinkday/domain';
 import { maxBy } from 'es-toolkit';
-import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
 import { cleanText } from '../cells/index.js';
 import { refuseFile } from '../preview/index.js';
+import { boundWorkbook } from './boundWorkbook.js';
 import { recogniseHeadings } from './headings.js';
 
 /** How far down the headings may stand. */
@@ -13,8 +13,6 @@ export const LINE_LIMIT = IMPORT_ROW_LIMIT + TOP_ROWS;
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 20_000;
-// Far more than the rows that are allowed can fill, and little enough to parse in a moment.
-const UNPACKED_BYTE_LIMIT = 12 * 1024 * 1024;
 
 export const tooManyRows = () => refuseFile('tooManyRows', { limit: IMPORT_ROW_LIMIT });
 
@@ -72,14 +70,11 @@ function workbookText(value) {
 }
 
 export async function readWorkbookSheets(bytes) {
-  let unpacked = 0;
   let sheets;
   try {
-    unzipSync(bytes, { filter: ({ originalSize }) => void (unpacked += originalSize) });
-    sheets = unpacked <= UNPACKED_BYTE_LIMIT && (await readWorkbook(bytes));
-  } catch {
-    throw refuseFile('workbook');
+    sheets = await readWorkbook(boundWorkbook(bytes));
+  } catch (error) {
+    throw error instanceof Refusal ? error : refuseFile('workbook');
   }
-  if (!sheets) throw tooManyRows();
   return sheets.map(({ sheet, data }) => ({ name: sheet, lines: toLines(data, workbookText) }));
 }

@@ -1,55 +1,24 @@
-import { compact, groupBy, sortBy, without } from 'es-toolkit';
-import { CALLED_OFF, isUndecided, plainKey, sideIn, typeIn, wordsOf } from '../cells/index.js';
+import { compact, groupBy, isSubset, sortBy, without } from 'es-toolkit';
+import { isUndecided, plainKey, sideIn, wordsOf } from '../cells/index.js';
 import { rowProblem } from '../preview/index.js';
+import { matchupInTitle } from './readTitle.js';
+import { SIDE_MARK, sideInLabels } from './titleWords.js';
 
-const LONGEST_TITLE = 200;
+const LONGEST_CHOICE = 200;
 const TEAMS_OFFERED = 40;
-const VERSUS = /(?:^| )(?:vs?\.?|versus|gegen|contre) /i;
-const AT = /(?:^| )(?:@ ?|at )/i;
-const DASH = / [-–—] /;
-const SIDE_MARK = /[([](home|away|h|a)[)\]]/i;
-const PLACE = /\b(arena|rink|centre|center|pad|iceplex|complex|home)\b/i;
-const NOT_ON_ICE = /\b(party|meeting|photos?|social|dinner|banquet|bbq|fundraiser|drinks)\b/i;
 
 const FILLERS = ['the', 'hockey', 'game', 'match'];
 
 const OTHER_SIDE = { home: 'away', away: 'home' };
 
-export const withoutMarks = (title) =>
-  title
-    .slice(0, LONGEST_TITLE)
-    .replace(new RegExp(`[[(*]*${CALLED_OFF.source}[\\])*:! -]*`, 'iu'), '')
-    .replace(SIDE_MARK, '')
-    .trim();
-
-/** "Game: A vs B", "A @ B" or "vs B". `isLoose` marks "A - B", which may be anything. */
-function matchupInTitle({ title, type }) {
-  const text = withoutMarks(title);
-  if (NOT_ON_ICE.test(text) || ['practice', 'tournament', 'camp'].includes(typeIn(type))) return null;
-  const mark = [VERSUS, AT, DASH].find((pattern) => pattern.test(text));
-  if (!mark) return null;
-  const [before, after] = text.split(mark);
-  const first = before.split(/: | [-–—] /).at(-1);
-  const second = after.split(mark === VERSUS ? / [-–—@] | at / : / [-–—@] /)[0].replace(/ \([^)]*\)$/, '');
-  const lead = typeIn(first);
-  // "Practice at Larch Arena" names a place, and "Game vs Rusty Blades" only one team.
-  if (mark !== VERSUS && lead && lead !== 'game' && lead !== 'friendly') return null;
-  if (mark === AT && PLACE.test(second)) return null;
-  const isLabel = lead && /^\S+( (game|match))?( #?\d+)?$/i.test(first);
-  return {
-    first: isLabel ? '' : first,
-    second,
-    side: mark === AT ? 'away' : 'home',
-    isLoose: mark === DASH,
-    inTitle: true,
-  };
-}
-
 /** The row's two teams, of which `first` is blank when it goes without saying, and the `side` of the first. */
-function matchupOf(values) {
+function matchupOf(values, ourNames) {
   const first = values.homeTeam || values.firstTeam;
   const second = values.awayTeam || values.opponent || values.secondTeam;
-  if (!second && !values.homeTeam) return matchupInTitle(values);
+  if (!second && !values.homeTeam) {
+    const matchup = matchupInTitle(values, ourNames);
+    return matchup && { ...matchup, inTitle: true };
+  }
   const [mark = ''] = /^(?:@ ?|at |vs?\.? )/i.exec(second) ?? [];
   const markedSide = mark ? (/^v/i.test(mark) ? 'home' : 'away') : sideIn(SIDE_MARK.exec(second)?.[1] ?? '');
   return {
@@ -61,13 +30,26 @@ function matchupOf(values) {
   };
 }
 
+const teamWords = (name) => without(wordsOf(name), ...FILLERS);
+
 /** "The Ice Owls" and "[Ice Owls] Game" are the Ice Owls, but "Ice Owls B" is another team. */
-const teamKey = (name) => without(wordsOf(name), ...FILLERS).join('') || plainKey(name);
+const teamKey = (name) => teamWords(name).join('') || plainKey(name);
+
+/** `isOurs(name)`, and `resemblesUs(name)` for one that may be ours too, such as "Owls" or "Ice Owls U12". */
+function knowOurNames(team, { ourTeam }) {
+  const ourKeys = compact([team.name, ourTeam]).flatMap((name) => [plainKey(name), teamKey(name)]);
+  const ourWords = teamWords(team.name);
+  return {
+    isOurs: (name) => Boolean(name) && ourKeys.includes(teamKey(name)),
+    resemblesUs: (name) =>
+      name === team.abbr || isSubset(ourWords, teamWords(name)) || isSubset(teamWords(name), ourWords),
+  };
+}
 
 const namesIn = ({ first, second, secondCode }) => compact([first, second, secondCode]);
 
 function describeChoice(matchups) {
-  const names = matchups.filter(({ isLoose }) => !isLoose).flatMap(namesIn);
+  const names = matchups.flatMap(namesIn);
   const groups = Object.values(
     groupBy(
       names.filter((name) => !isUndecided(name)),
@@ -75,13 +57,14 @@ function describeChoice(matchups) {
     ),
   );
   const byFrequency = sortBy(groups, [(group) => -group.length]);
-  return { choices: byFrequency.slice(0, TEAMS_OFFERED).map(([name]) => name.slice(0, LONGEST_TITLE)) };
+  return { choices: byFrequency.slice(0, TEAMS_OFFERED).map(([name]) => name.slice(0, LONGEST_CHOICE)) };
 }
 
-function readSide(values, spellsHomeAsH) {
+function readSide(values, matchup, spellsHomeAsH) {
   if (spellsHomeAsH && plainKey(values.side) === 'v') return 'away';
-  const [, mark = ''] = SIDE_MARK.exec(values.title) ?? /^(home|away)\b/i.exec(values.type) ?? [];
-  const side = sideIn(values.side) ?? sideIn(mark);
+  const [inType = ''] = /^(home|away)\b/i.exec(values.type) ?? [];
+  const inTitle = matchup?.inTitle ? matchup.ourSide : sideInLabels(values.title);
+  const side = sideIn(values.side) ?? inTitle ?? sideIn(inType);
   if (!side && !isUndecided(values.side) && !/^neutral/i.test(values.side))
     throw rowProblem('side', values.side);
   return side;
@@ -89,25 +72,21 @@ function readSide(values, spellsHomeAsH) {
 
 /**
  * Returns `readMatchup(values)`, which gives our `side`, the `opponent` as written, and whether they stood
- * `inTitle`. Where the file never spells our name, it asks which team is ours.
+ * `inTitle`, with its `rink` and `isGuessed`. Where the file never spells our name, it asks which team is ours.
  */
 export function createMatchupReader(allValues, { interview, team }) {
-  const matchups = compact(allValues.map(matchupOf)).filter(({ first }) => first);
-  const ourKeys = compact([team.name, interview.answers.ourTeam]).flatMap((name) => [
-    plainKey(name),
-    teamKey(name),
-  ]);
-  const isOurs = (name) => Boolean(name) && ourKeys.includes(teamKey(name));
+  const ourNames = knowOurNames(team, interview.answers);
+  const { isOurs } = ourNames;
+  const matchups = allValues.map((values) => matchupOf(values, ourNames)).filter((found) => found?.first);
   const spellsHomeAsH = allValues.some(({ side }) => plainKey(side) === 'h');
   const isNamed = matchups.flatMap(namesIn).some(isOurs);
 
   return (values) => {
-    const matchup = matchupOf(values);
-    const statedSide = readSide(values, spellsHomeAsH);
-    if (!matchup || (matchup.isLoose && (!namesIn(matchup).some(isOurs) || namesIn(matchup).some(typeIn))))
-      return { side: statedSide, opponent: '', inTitle: false };
+    const matchup = matchupOf(values, ourNames);
+    const statedSide = readSide(values, matchup, spellsHomeAsH);
+    if (!matchup) return { side: statedSide, opponent: '' };
 
-    const { first, second, secondCode, inTitle = false } = matchup;
+    const { first, second, secondCode, inTitle, rink, isGuessed } = matchup;
     if (first && !isNamed) interview.insist('ourTeam', () => describeChoice(matchups));
     const weAreSecond = (first || matchup.isFixed) && !isOurs(first) && [second, secondCode].some(isOurs);
     if (first && !isOurs(first) && !weAreSecond) throw rowProblem('otherTeams');
@@ -116,6 +95,6 @@ export function createMatchupReader(allValues, { interview, team }) {
     const side = inTitle
       ? (statedSide ?? turn(matchup.side))
       : turn(matchup.isFixed ? matchup.side : (statedSide ?? matchup.side));
-    return { side, opponent: weAreSecond ? first : second, inTitle };
+    return { side, opponent: weAreSecond ? first : second, inTitle, rink, isGuessed };
   };
 }

@@ -115,6 +115,10 @@ export function planSchedule(entries, events, setting) {
     ),
     remarks: [
       ...countedRemark(
+        'file.guessedOpponent',
+        added.filter((entry) => entry.isOpponentGuessed),
+      ),
+      ...countedRemark(
         'file.noEnd',
         added.filter(({ start, end }) => start && !end),
       ),

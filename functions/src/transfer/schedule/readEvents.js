@@ -4,16 +4,17 @@ import { truncate } from 'es-toolkit/compat';
 import { hashedId } from '../../core/index.js';
 import { CALLED_OFF, isGarbled, isUndecided, plainKey, typeIn } from '../cells/index.js';
 import { remark, rowProblem } from '../preview/index.js';
-import { createMatchupReader, withoutMarks } from './matchups.js';
+import { createMatchupReader } from './matchups.js';
 import { createTimesReader } from './readTimes.js';
+import { isOffIce, withoutMarks } from './titleWords.js';
 
 // As in the event form, so that whatever is imported can be edited.
 const LENGTH_LIMITS = { title: 60, opponentName: 60, rink: 120, note: 1000 };
 
 const decided = (...texts) => texts.filter((text) => !isUndecided(text));
 
-function readTexts(values, { opponent, inTitle }) {
-  const [rink] = decided(values.rink, values.address);
+function readTexts(values, { opponent, inTitle, rink: rinkInTitle }) {
+  const [rink] = decided(values.rink, rinkInTitle, values.address);
   const texts = {
     title: inTitle ? '' : decided(withoutMarks(values.title))[0],
     opponentName: decided(opponent)[0],
@@ -29,9 +30,13 @@ function readTexts(values, { opponent, inTitle }) {
   return { ...Object.fromEntries(fitted), remarks: isCut ? [remark('row.shortened')] : [] };
 }
 
+/** A "League meeting" is no game. */
+const typeInTitle = (title) => typeIn(isOffIce(title) ? title.replace(/league/i, '') : title);
+
 function readType(values, { opponent, side, inTitle }, interview) {
   // An opponent called "Camp Lake" makes no camp.
-  const named = typeIn(values.type) ?? typeIn(inTitle ? values.title.replace(opponent, '') : values.title);
+  const named =
+    typeIn(values.type) ?? typeInTitle(inTitle ? values.title.replace(opponent, '') : values.title);
   if (named === 'practice' && (!opponent || typeIn(values.type))) return named;
   if (!isUndecided(opponent)) return named === 'friendly' ? named : 'game';
   if (named || opponent || side) return named ?? 'game';
@@ -80,6 +85,7 @@ export function createEventReader(records, setting) {
       ...times,
       opponentName: hasGame({ type }) ? opponentName : null,
       isHome: hasGame({ type }) && matchup.side ? matchup.side === 'home' : null,
+      isOpponentGuessed: Boolean(matchup.isGuessed),
       status: isCalledOff(values) ? 'cancelled' : 'scheduled',
       ...texts,
       remarks: [...times.remarks, ...texts.remarks],

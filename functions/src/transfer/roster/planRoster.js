@@ -1,5 +1,5 @@
 import { initialsOf, isActive, jerseyClashes, Refusal, ROSTER_LIMIT } from '@rinkday/domain';
-import { isEqual, omit, partition, pick, pickBy } from 'es-toolkit';
+import { isEqualWith, omit, partition, pick, pickBy } from 'es-toolkit';
 import { wordsOf } from '../cells/index.js';
 import { countedRemark, findRepeats, pairUp, remark, skippedRow } from '../preview/index.js';
 
@@ -49,6 +49,11 @@ function matchPlayers(players, spots) {
   ]);
 }
 
+// A phone number may be stored with or without its spaces.
+const unspaced = (value) => (/^\+[\d ]+$/.test(value) ? value.replaceAll(' ', '') : value);
+const isSameDetail = (one, other) =>
+  isEqualWith(one, other, (a, b) => unspaced(a) === unspaced(b) || undefined);
+
 /** A blank cell erases nothing, and a member's own details are theirs. */
 function changesOf(player, spot) {
   const keepsName = nameKey(player) === nameKey(spot);
@@ -57,7 +62,7 @@ function changesOf(player, spot) {
     : [...(keepsName ? [] : ['name']), ...SPOT_FIELDS, ...DETAIL_FIELDS];
   return pickBy(
     pick(player, fields),
-    (value, field) => value !== null && value.length !== 0 && !isEqual(value, spot[field]),
+    (value, field) => value !== null && value.length !== 0 && !isSameDetail(value, spot[field]),
   );
 }
 

@@ -1,5 +1,6 @@
-import { emailField, jerseyField, personNameField, phoneField } from '@rinkday/domain';
+import { emailField, jerseyField, personNameField } from '@rinkday/domain';
 import { compact, isSubset } from 'es-toolkit';
+import { parsePhone } from '../../people/index.js';
 import { createDayReader, isGarbled, isUndecided, positionIn, splitMoment, wordsOf } from '../cells/index.js';
 import { remark, rowProblem, tryReading } from '../preview/index.js';
 
@@ -60,7 +61,7 @@ function readPhone(text) {
   const first = text.split(/[;,]/)[0].trim();
   if (!/^[+(]?\d[\d ()+./-]{4,30}((x|ext\.? ?)\d{1,5})?$/i.test(first.replace(/^\(\+/, '+')))
     throw rowProblem('phone', text);
-  return phoneField.safeParse(first).data ?? first;
+  return parsePhone(first)?.spacedPhone ?? first;
 }
 
 function readPosition(text) {

@@ -30,7 +30,7 @@ describe('reading', () => {
     ['Name;Pos', 'Sam;D/F', { position: 'D' }],
     ['Name;Pos', 'Sam;Goalie coach', { plays: false }],
     ['Name;E-mail', 'Sam;Sam <SAM@Example.test>, b@example.test', { email: 'sam@example.test' }],
-    ['Name;Cell', "Sam;'+1 (416) 555-0123", { phone: '+14165550123' }],
+    ['Name;Cell', "Sam;'+1 (416) 555-0123", { phone: '+1 416 555 0123' }],
     ['Name;DOB', 'Sam;23-Apr-90', { birthDate: '1990-04-23' }],
     ['Name;DOB', 'Sam;4/23/15', { birthDate: '2015-04-23' }],
     ['Name;DOB', 'Sam;4.3.1990', { birthDate: '1990-03-04' }],
@@ -162,4 +162,14 @@ describe('against the roster', () => {
     const file = `Name\n${Array.from({ length: 201 }, (_, index) => `Skater n${index}`).join('\n')}`;
     await expect(rowsOf(file)).rejects.toMatchObject({ reason: 'transfer:refusal.rosterFull' });
   });
+});
+
+test('a phone number that is stored without spaces is no change', async () => {
+  const file = 'Name,Phone,Parent phone\nSam Berg,+1 416 555 0123,+1 416 555 0199';
+  const [{ row, ...imported }] = (await previewOf('roster', file)).rows;
+  const guardians = [{ name: null, email: null, phone: '+14165550199' }];
+  const stored = [{ ...imported, id: 'sam', status: 'active', phone: '+14165550123', guardians }];
+  expect((await previewOf('roster', file, { stored })).rows).toMatchObject([{ action: 'keep' }]);
+  const { rows } = await previewOf('roster', file.replace('0199', '0198'), { stored });
+  expect(rows).toMatchObject([{ changed: ['guardians'] }]);
 });

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { radius, size, space } from '../theme/index.js';
+import { size, space } from '../theme/index.js';
 import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
@@ -17,7 +17,7 @@ export function Chip({ label, icon, selected = false, role = 'radio', ...props }
       {...props}
     >
       {icon && <Icon name={icon} size={18} tone={tone} />}
-      <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+      <Text variant="label" tone={tone} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -49,8 +49,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
     borderWidth: 1,
-    borderRadius: radius.pill,
+    borderRadius: size.target / 2,
   },
   label: { flexShrink: 1 },
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },

@@ -7,4 +7,6 @@ const alias = Object.fromEntries(
 module.exports = {
   presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
   plugins: [['module-resolver', { alias }]],
+  // Leaves Paper's unused components out of the bundle.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
 };

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+// Held at 6.3.1: later releases bundle a 600 KB CSS parser for logos.
 import QRCode from 'react-native-qrcode-svg';
 import { radius } from '../theme/index.js';
 

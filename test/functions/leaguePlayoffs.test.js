@@ -1,5 +1,11 @@
 import { teamsOfFixture } from '@rinkday/domain';
-import { draftSchedule, enterWin, publishStage, seriesFixtures } from '../../dev/builders/leagues.js';
+import {
+  draftSchedule,
+  enterWin,
+  inviteToLeague,
+  publishStage,
+  seriesFixtures,
+} from '../../dev/builders/leagues.js';
 import { lastStageOf, OFF, ON, startSeasonServer } from './support/seasonServer.js';
 import { outcomeOf } from './support/testServer.js';
 
@@ -97,6 +103,40 @@ describe('game 2 of a series won 2–0 is corrected', () => {
     expect((await readSeries())[1]).toMatchObject({ teamBId: winnerId, winsB: 0 });
     expect(await Promise.all((await seriesFixtures(season, '2-0')).map(statesOf))).toEqual([ON, ON, ON]);
   });
+});
+
+test('a result corrected after the draw asks the organizer, who keeps the draw and then reseeds it', async () => {
+  const stages = [{ type: 'regular' }, { type: 'playoffs', teamCount: 2, bestOf: 3 }];
+  const { season, owls, teamIds } = await newSeason(3, { stages });
+  const [firstId, secondId, thirdId] = teamIds;
+  await owls.admin.call(
+    'leagues.acceptInvite',
+    await inviteToLeague(season.league, { purpose: 'organizer' }),
+  );
+  const regular = await publishStage(season);
+  const forSecondPlace = regular.find((fixture) => !teamsOfFixture(fixture).includes(firstId));
+  for (const fixture of regular)
+    await enterWin(season, fixture, fixture === forSecondPlace ? secondId : firstId);
+  const drawn = await publishStage(season, 1);
+  await enterWin(season, drawn[0], secondId);
+
+  await enterWin(season, forSecondPlace, thirdId);
+  expect(await lastStageOf(season)).toMatchObject({ seeding: 'pending', seeds: [firstId, secondId] });
+  await season.act('keepSeeds', { stageIndex: 1 });
+  expect(await lastStageOf(season)).toMatchObject({ seeding: 'stands', bracket: [{ winsB: 1 }] });
+
+  const reseed = (voidCount) => season.act('reseed', { stageIndex: 1, voidCount });
+  expect(await outcomeOf(reseed(0))).toBe('leagues:refusal.playedSince');
+  await reseed(1);
+  await reseed(1);
+  expect(await lastStageOf(season)).toMatchObject({
+    seeding: null,
+    bracket: [{ teamBId: thirdId, winsB: 0 }],
+  });
+  expect(await Promise.all(drawn.map(statesOf))).toEqual([OFF, OFF, OFF]);
+  expect(await Promise.all((await seriesFixtures(season, '1-0')).map(statesOf))).toEqual([ON, ON, ON]);
+  expect(await server.readAll('statLines', 'gameId', drawn[0].gameId)).toEqual([]);
+  expect(await kindsTold(owls.admin)).toMatchObject({ stageOver: 1, seedsOutdated: 1, playoffsReseeded: 1 });
 });
 
 test('leaving after a season was ended hands nobody its title', async () => {

@@ -1,5 +1,5 @@
-import { teamsOfFixture } from '@rinkday/domain';
-import { partition, range } from 'es-toolkit';
+import { currentSeasonOf, GAME_PRESETS, teamsOfFixture } from '@rinkday/domain';
+import { chunk, partition, range } from 'es-toolkit';
 import { play, playGame } from '../../dev/builders/games.js';
 import {
   draftSchedule,
@@ -12,6 +12,9 @@ import { lastStageOf, OFF, ON, startSeasonServer } from './support/seasonServer.
 import { outcomeOf } from './support/testServer.js';
 
 const { server, newSeason, eventsOf, kindsTold, statesOf } = startSeasonServer();
+
+const openedSeasonOf = async ({ league }, ...teamIds) =>
+  currentSeasonOf(await server.read(`leagues/${league.id}`), teamIds);
 
 describe('publishing', () => {
   test('gives both teams each game as edited, and each member one notification, however often it is sent', async () => {
@@ -72,6 +75,27 @@ describe('publishing', () => {
       'leagues:refusal.seasonPublished',
     );
   });
+
+  test('can be taken back until a game begins, and the games return with the new settings', async () => {
+    const { season, owls } = await newSeason(2);
+    const [fixture] = await publishStage(season);
+    const takeBack = () => season.act('unpublish', { stageIndex: 0 });
+    await takeBack();
+    await takeBack();
+    expect([(await season.read('seasons')).state, await statesOf(fixture)]).toEqual(['draft', OFF]);
+    expect(await openedSeasonOf(season, owls.id)).toBeNull();
+
+    server.clock.advance({ minutes: 1 });
+    const rules = GAME_PRESETS.youth;
+    await season.act('saveSeason', { ...season.settings, pointSystem: '2-1-0', rules });
+    await season.act('publish', { stageIndex: 0 });
+    expect(await statesOf(fixture)).toEqual(ON);
+    expect(await server.readAll('games', 'seasonId', season.id)).toMatchObject([{ rules }]);
+    expect(await kindsTold(owls.admin)).toEqual({ schedulePublished: 2, scheduleWithdrawn: 1 });
+
+    await enterScore(season, fixture, 1, 1);
+    expect(await outcomeOf(takeBack())).toBe('leagues:refusal.stageBegun');
+  });
 });
 
 describe('two seasons of a league at once', () => {
@@ -96,6 +120,19 @@ describe('two seasons of a league at once', () => {
     await moveFree('10:00');
     const swap = season.act('swapGames', { fixtureId: free.id, otherId: busy.id, editId: 'swap' });
     expect(await outcomeOf(swap)).toBe('leagues:refusal.playsThatDay');
+  });
+
+  test("open for each team's members on their own, and for anyone else on the one published last", async () => {
+    const { season, teamIds } = await newSeason(4);
+    const [east, west] = await Promise.all(chunk(teamIds, 2).map((pair) => planAnother(season, pair)));
+    await publishStage(east);
+    await publishStage(west);
+    const opened = () =>
+      Promise.all([teamIds[0], teamIds[2], 'other'].map((id) => openedSeasonOf(season, id)));
+    expect(await opened()).toEqual([east.id, west.id, west.id]);
+
+    await west.act('unpublish', { stageIndex: 0 });
+    expect(await opened()).toEqual([east.id, east.id, east.id]);
   });
 
   test('a game that comes back needs a new time when the other has taken its ice', async () => {

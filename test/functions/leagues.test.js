@@ -9,6 +9,7 @@ import {
   publishStage,
 } from '../../dev/builders/leagues.js';
 import { foundTeam } from '../../dev/builders/teams.js';
+import { dropOldInvites } from '../../functions/src/leagues/inviteActions.js';
 import { castTeam, whoSucceeds } from '../support/cast.js';
 import { outcomeOf, startTestServer } from './support/testServer.js';
 
@@ -43,6 +44,7 @@ describe('who may run a league', () => {
     ['nameTeam', () => ({ teamId: randomUUID(), name: 'Moose', currency: 'CAD' })],
     ['enterOwnTeam', () => ({ teamId: cast.otherTeam.id })],
     ['invite', () => ({ inviteId: randomUUID(), purpose: 'organizer' })],
+    ['withdrawInvites', () => ({})],
     ['saveSeason', () => ({})],
     ['generate', () => inDraft({ stageIndex: 0, fromDay: input.firstDay })],
     ['flipSides', () => inDraft()],
@@ -53,6 +55,9 @@ describe('who may run a league', () => {
     ['postponeGame', () => ({})],
     ['callOffGame', () => ({})],
     ['ruleOnSeries', () => ({ seriesId: '1-0', ruling: 'stands' })],
+    ['reseed', () => ({ stageIndex: 0 })],
+    ['keepSeeds', () => ({ stageIndex: 0 })],
+    ['unpublish', () => inDraft({ stageIndex: 0 })],
     ['endSeason', () => ({ ended: true })],
     ['deleteSeason', () => inDraft()],
     ['saveArticle', () => ({ articleId: 'news', title: 'News', body: 'Text', published: false })],
@@ -172,12 +177,25 @@ test('a league that no managed team is in closes when its last organizer steps d
   expect((await accessOf(league.organizer)).leagueIds).toEqual([]);
 });
 
-test('an expired or mistyped code says which', async () => {
-  const invite = await inviteToLeague(await newLeague());
-  server.clock.advance({ days: 14 });
+test('a withdrawn, expired or mistyped code says which, and an expired one is dropped after a month', async () => {
+  const league = await newLeague();
+  const withdrawn = await inviteToLeague(league);
+  await league.organizer.call('leagues.withdrawInvites', { leagueId: league.id });
+  const invite = await inviteToLeague(league);
   const preview = (fields) => outcomeOf(cast.admin.call('leagues.previewInvite', fields));
-  expect(await preview(invite)).toBe('leagues:refusal.invite.expired');
+  expect([await preview(withdrawn), await preview(invite)]).toEqual([
+    'leagues:refusal.invite.withdrawn',
+    'accepted',
+  ]);
   expect(await preview({ code: 'AAAA AAAA' })).toBe('leagues:refusal.invite.unknown');
+
+  async function previewAfter(days) {
+    server.clock.advance({ days });
+    await dropOldInvites(server.contextFor());
+    return preview(invite);
+  }
+  expect(await previewAfter(14)).toBe('leagues:refusal.invite.expired');
+  expect(await previewAfter(30)).toBe('leagues:refusal.invite.unknown');
 });
 
 test('an article tells members and guardians once, when it is first published, and keeps its date', async () => {

@@ -48,7 +48,8 @@ function rebook(fixtures, changed, season, bookedElsewhere = []) {
 }
 
 export function moveFixture(fixtures, fixtureId, ice, season, bookedElsewhere) {
-  const moved = { ...requireFixture(fixtures, fixtureId), ...ice, timeTbd: false, cancelled: false };
+  const backOn = { timeTbd: false, cancelled: false, calledOff: false };
+  const moved = { ...requireFixture(fixtures, fixtureId), ...ice, ...backOn };
   return rebook(fixtures, [moved], season, bookedElsewhere);
 }
 

@@ -4,6 +4,7 @@ export * from './draftStage.js';
 export * from './fixtureEdits.js';
 export * from './iceTime.js';
 export * from './league.js';
+export * from './reseeding.js';
 export * from './roundRobin.js';
 export * from './scheduleInput.js';
 export * from './season.js';

@@ -37,4 +37,10 @@ export const teamsOfLeague = (league) =>
     .map(([id, card]) => ({ ...card, id }))
     .sort((a, b) => a.name.localeCompare(b.name));
 
+/** The season that a league opens on for a member of `teamIds`: the one published last, of their own if any. */
+export function currentSeasonOf({ currentSeasonId, seasonIdByTeam = {} }, teamIds) {
+  const ownIds = teamIds.map((teamId) => seasonIdByTeam[teamId]).filter(Boolean);
+  return ownIds.includes(currentSeasonId) ? currentSeasonId : (ownIds[0] ?? currentSeasonId);
+}
+
 export const organizesLeague = (access, leagueId) => access.organizerOf.includes(leagueId);

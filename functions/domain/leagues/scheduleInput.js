@@ -41,13 +41,22 @@ export const blackoutSchema = z
 export const daysOfBlackout = (blackout) =>
   range(lengthOf(blackout)).map((days) => shiftDay(blackout.from, { days }));
 
+/** Days in order, as the runs of them that follow one another. */
+export function blackoutsOf(days) {
+  const lacks = (day, step) => !days.includes(shiftDay(day, { days: step }));
+  const ends = days.filter((day) => lacks(day, 1));
+  return days.filter((day) => lacks(day, -1)).map((from, index) => ({ from, until: ends[index] }));
+}
+
 export const stageRefSchema = z.object({ seasonId: idField, stageIndex: z.int().min(0) });
 
 /** `order` ranks teams that the standings leave level. */
-export const generateSchema = stageRefSchema.extend({
-  fromDay: dayField,
-  order: z.array(idField).max(LEAGUE_TEAM_LIMIT).default([]),
-});
+const seedingSchema = stageRefSchema.extend({ order: z.array(idField).max(LEAGUE_TEAM_LIMIT).default([]) });
+
+export const generateSchema = seedingSchema.extend({ fromDay: dayField });
+
+/** `voidCount` is how many played games the organizer has agreed to lose. */
+export const reseedSchema = seedingSchema.extend({ voidCount: z.int().min(0).default(0) });
 
 export const fixtureRefSchema = z.object({ seasonId: idField, fixtureId: idField });
 

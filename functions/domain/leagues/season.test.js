@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { parseOrRefuse } from '../common/index.js';
 import { GAME_PRESETS } from '../games/index.js';
-import { blackoutSchema, daysOfBlackout } from './scheduleInput.js';
+import { blackoutSchema, blackoutsOf, daysOfBlackout } from './scheduleInput.js';
 import { rulesOfStage, seasonSchema } from './season.js';
 import { suggestNextSeason, suggestSeason } from './suggestSeason.js';
 
@@ -74,4 +74,11 @@ test('days off are one day or a run of them', () => {
   expect(daysOf({ from: '2027-12-31' })).toEqual(['2027-12-31']);
   expect(daysOf({ from: '2027-12-31', until: '2028-01-01' })).toEqual(['2027-12-31', '2028-01-01']);
   expect(() => daysOf({ from: '2027-12-31', until: '2027-12-30' })).toThrow('endsBeforeStart');
+});
+
+test('days off that follow one another are one run', () => {
+  expect(blackoutsOf(['2027-11-11', '2027-12-30', '2027-12-31', '2028-01-01'])).toEqual([
+    { from: '2027-11-11', until: '2027-11-11' },
+    { from: '2027-12-30', until: '2028-01-01' },
+  ]);
 });

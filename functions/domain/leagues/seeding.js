@@ -59,8 +59,7 @@ export function seedStage(season, stageIndex, tables, order = []) {
   if (count < 2 * (type === 'groups' ? groupCount : 1)) throw new Refusal('leagues:refusal.tooFewLeft');
 
   const ranked = tiers.flatMap(({ entrants, needsOrder }) => {
-    if (!needsOrder) return entrants;
-    if (!entrants.every(({ teamId }) => order.includes(teamId)))
+    if (needsOrder && !entrants.every(({ teamId }) => order.includes(teamId)))
       throw new Refusal('leagues:refusal.seedingTie');
     return sortBy(entrants, [({ teamId }) => order.indexOf(teamId)]);
   });

@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit/array';
 import { groupsOfStage } from './draftStage.js';
 import { findIceClash, teamsOfFixture } from './fixtureEdits.js';
 import { settlePlayoffs } from './playoffs.js';
+import { seedingOf } from './reseeding.js';
 import { computeStandings } from './standings.js';
 
 function settleTables(season, stage, fixtures, { resultOf, hasBegun, ended }) {
@@ -38,15 +39,13 @@ function settleBracket({ withdrawnIds }, stage, fixtures, { gameIdOf, resultOf, 
 
 const isOn = (fixture) => Boolean(fixture.gameId) && !fixture.cancelled;
 
-/** A game that comes on late, or comes back, needs a new time if its own has passed or was given away. */
+/** A game that comes on late, comes back or gets other teams needs a new time if its own has passed or clashes. */
 function lostItsIce(fixture, before, fixtures, { bookedElsewhere, season, schedule, now }) {
   const wasOn = isOn(before) && before.gameId === fixture.gameId;
   if (wasOn || !isOn(fixture)) return false;
   const hasPassed = fixture.start < now && fixture.start > schedule.stages[fixture.stageIndex].publishedAt;
-  return (
-    hasPassed ||
-    (before.cancelled && Boolean(findIceClash(fixture, [...fixtures, ...bookedElsewhere], season)))
-  );
+  const mayClash = before.cancelled || Boolean(before.gameId || fixture.series);
+  return hasPassed || (mayClash && Boolean(findIceClash(fixture, [...fixtures, ...bookedElsewhere], season)));
 }
 
 /**
@@ -96,8 +95,9 @@ export function settleSeason({ season, schedule, idOfGame, liveGameIds = [], boo
   const isFinished = schedule.ended || last?.isComplete;
   return {
     fixtures,
-    stages: settled.map(({ fixtures: _, bracket, ...stage }) => ({
+    stages: settled.map(({ fixtures: _, bracket, ...stage }, index) => ({
       ...stage,
+      seeding: seedingOf(season, { ...schedule, stages: settled }, index),
       bracket: bracket && bracket.map(withNextStart),
     })),
     state: isFinished ? 'finished' : settled.length > 0 ? 'active' : 'draft',

@@ -23,11 +23,12 @@ const fingerprintOf = (fixture) => hashedId(whenAndWhere(fixture), fixture.cance
 const eventTimes = (season, fixture) => ({
   ...whenAndWhere(fixture),
   end: shiftInstant(fixture.start, { minutes: season.gameMinutes }),
+  timeZone: season.timeZone,
 });
 
-function gameOf(season, fixture) {
+function gameFields(season, fixture) {
   const stage = season.stages[fixture.stageIndex];
-  return newGame({
+  return {
     ...pick(fixture, ['homeTeamId', 'awayTeamId']),
     ...pick(season, ['leagueId', 'timeZone']),
     ...whenAndWhere(fixture),
@@ -35,7 +36,7 @@ function gameOf(season, fixture) {
     seriesId: fixture.series?.id ?? null,
     stageType: stage.type,
     rules: rulesOfStage(season, stage),
-  });
+  };
 }
 
 const eventsOf = ({ league, season }, fixture) =>
@@ -44,7 +45,6 @@ const eventsOf = ({ league, season }, fixture) =>
     id: eventIdOf(fixture.gameId, index === 0),
     teamId,
     type: 'game',
-    timeZone: season.timeZone,
     isHome: index === 0,
     opponentTeamId: both[1 - index],
     opponentName: league.teams[both[1 - index]].name,
@@ -97,12 +97,14 @@ export async function bookGames(context, batch, { league, season, schedule }) {
     else booked[gameId] = fingerprintOf(fixture);
 
     if (!stored[gameId]) {
-      batch.create(ref, gameOf(season, fixture));
+      batch.create(ref, newGame(gameFields(season, fixture)));
       plan.create.push(...eventsOf({ league, season }, fixture));
     } else if (['scheduled', 'cancelled'].includes(stored[gameId].state)) {
       const status = cancelled ? 'cancelled' : 'scheduled';
       const times = isUnpaired ? {} : eventTimes(season, fixture);
-      batch.update(ref, { ...whenAndWhere(times), state: status });
+      // While a game was back in the draft, the season's settings may have changed.
+      const fields = gameId in schedule.booked ? whenAndWhere(times) : gameFields(season, fixture);
+      batch.update(ref, { ...fields, state: status });
       editEvents({ ...times, status });
     } else if (isUnpaired) {
       voidGame(context, batch, gameId);

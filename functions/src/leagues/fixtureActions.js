@@ -12,18 +12,9 @@ import {
 } from '@rinkday/domain';
 import { z } from 'zod';
 import { requireFound } from '../core/index.js';
+import { hasBegun } from './guards.js';
 import { readOtherIce } from './otherIce.js';
-import { manageSeason } from './reviseSeason.js';
-
-/** An action that changes only the schedule: `change(current, input, context)` returns its new fields. */
-const scheduleAction = (schema, change) => ({
-  schema,
-  async run(context, input) {
-    await manageSeason(context, input.seasonId, async (current) => ({
-      schedule: await change(current, input, context),
-    }));
-  },
-});
+import { scheduleAction } from './reviseSeason.js';
 
 /** A swap or a flip undoes itself when sent twice, so each carries an `editId`. */
 const draftEditSchema = fixtureRefSchema.extend({ editId: idField });
@@ -36,10 +27,9 @@ const draftEdit = (fields, edit) =>
     return { draft: { ...draft, lastEditId: input.editId, fixtures } };
   });
 
-function requireUnplayed({ schedule, liveGameIds }, fixtureId) {
-  const fixture = requireFixture(schedule.fixtures, fixtureId);
-  if (schedule.results[fixture.gameId] || liveGameIds.includes(fixture.gameId))
-    throw new Refusal('leagues:refusal.gameBegun');
+function requireUnplayed(current, fixtureId) {
+  const fixture = requireFixture(current.schedule.fixtures, fixtureId);
+  if (hasBegun(current, fixture)) throw new Refusal('leagues:refusal.gameBegun');
   return fixture;
 }
 
@@ -53,9 +43,8 @@ export const fixtureActions = {
     const { draft, fixtures } = schedule;
     if (draft?.fixtures.some(({ id }) => id === fixtureId))
       return { draft: { ...draft, fixtures: move([...fixtures, ...draft.fixtures]).slice(fixtures.length) } };
-    return {
-      fixtures: move(replaceFixtures(fixtures, { ...requireUnplayed(current, fixtureId), calledOff: false })),
-    };
+    requireUnplayed(current, fixtureId);
+    return { fixtures: move(fixtures) };
   }),
 
   swapGames: draftEdit({ otherId: idField }, async (fixtures, { fixtureId, otherId }, season, context) =>
@@ -79,14 +68,4 @@ export const fixtureActions = {
     if (fixture.series) throw new Refusal('leagues:refusal.seriesNeedsGame');
     return { fixtures: replaceFixtures(current.schedule.fixtures, { ...fixture, calledOff: true }) };
   }),
-
-  ruleOnSeries: scheduleAction(
-    z.object({ seasonId: idField, seriesId: idField, ruling: z.enum(['stands', 'reopened']) }),
-    ({ schedule: { stages } }, { seriesId, ruling }) => {
-      const rule = (series) => (series.id === seriesId && series.ruling ? { ...series, ruling } : series);
-      return {
-        stages: stages.map((stage) => ({ ...stage, bracket: stage.bracket && stage.bracket.map(rule) })),
-      };
-    },
-  ),
 };

@@ -1,10 +1,12 @@
 import { deleteAll, readQuery } from '../core/index.js';
 import { articleActions } from './articleActions.js';
 import { fixtureActions } from './fixtureActions.js';
-import { inviteActions } from './inviteActions.js';
+import { dropOldInvites, inviteActions } from './inviteActions.js';
 import { leagueActions } from './leagueActions.js';
 import { catchUpSeasons, recordResult } from './reviseSeason.js';
+import { rulingActions } from './rulingActions.js';
 import { seasonActions } from './seasonActions.js';
+import { stageActions } from './stageActions.js';
 import { refreshTeamCards, teamActions } from './teamActions.js';
 
 export const leagues = {
@@ -13,13 +15,15 @@ export const leagues = {
     ...teamActions,
     ...inviteActions,
     ...seasonActions,
+    ...stageActions,
     ...fixtureActions,
+    ...rulingActions,
     ...articleActions,
   },
   on: {
     gameResultChanged: recordResult,
     teamChanged: refreshTeamCards,
-    upkeep: catchUpSeasons,
+    upkeep: (context) => Promise.all([catchUpSeasons(context), dropOldInvites(context)]),
     personDeleted: ({ db }, { user }) =>
       deleteAll(db.collection('leagueInvites').where('createdBy', '==', user.id)),
     personExported: ({ db }, { user }) =>

@@ -10,6 +10,7 @@ import {
 } from '@rinkday/domain';
 import { pick } from 'es-toolkit';
 import {
+  deleteAll,
   hashedId,
   limitRate,
   randomCode,
@@ -18,6 +19,7 @@ import {
   requirePermission,
   requireThat,
   reviseDoc,
+  writeAll,
 } from '../core/index.js';
 import { changePeople } from '../people/index.js';
 import { requireOrganizer } from './guards.js';
@@ -26,6 +28,7 @@ import { reviseSeasonsOf } from './reviseSeason.js';
 import { admitTeam } from './teamActions.js';
 
 const CODE_TRIES = { limit: 30, minutes: 10 };
+const DAYS_KEPT_EXPIRED = 30;
 
 const refuseCode = (why) => new Refusal(`leagues:refusal.invite.${why}`, { field: 'code' });
 
@@ -40,7 +43,8 @@ function requireUsable({ now }, invite, league) {
   if (invite.usedBy) throw refuseCode('used');
   if (inviteHasExpired(invite, now)) throw refuseCode('expired');
   const isGone = invite.purpose === 'claim' && league.teams[invite.teamId]?.status !== 'unclaimed';
-  if (isGone || !league.organizerIds.includes(invite.createdBy)) throw refuseCode('withdrawn');
+  if (invite.withdrawn || isGone || !league.organizerIds.includes(invite.createdBy))
+    throw refuseCode('withdrawn');
 }
 
 /** What accepting does, by the invite's purpose. Each resolves to the team that it concerns, if any. */
@@ -69,6 +73,12 @@ const ACCEPT = {
   },
 };
 
+/** An expired invite is kept for a while, so that its link can still say why it does not work. */
+export const dropOldInvites = ({ db, now }) =>
+  deleteAll(
+    db.collection('leagueInvites').where('expiresAt', '<=', shiftInstant(now, { days: -DAYS_KEPT_EXPIRED })),
+  );
+
 export const inviteActions = {
   invite: {
     schema: leagueInviteSchema,
@@ -83,6 +93,17 @@ export const inviteActions = {
         return { ...fields, code: randomCode(), createdBy: uid, usedBy: null, expiresAt };
       });
       return { code: invite.code, url: linkTo(`/league-invite/${invite.code}`) };
+    },
+  },
+
+  /** For a link that has reached the wrong hands. */
+  withdrawInvites: {
+    schema: leagueInviteSchema.pick({ leagueId: true }),
+    async run(context, { leagueId }) {
+      requireOrganizer(context, leagueId);
+      const invites = context.db.collection('leagueInvites');
+      const sent = await readQuery(invites.where('leagueId', '==', leagueId).select());
+      await writeAll(context.db, sent, (batch, { id }) => batch.update(invites.doc(id), { withdrawn: true }));
     },
   },
 

@@ -30,13 +30,14 @@ async function commitRevision(context, seasonId, change) {
     const changes = await change?.(before, batch);
     const schedule = { ...stored, ...changes?.schedule };
     const season = withWithdrawals({ ...before.season, ...changes?.season }, before.league, schedule);
-    const mayRestoreGames = stored.fixtures.some(({ cancelled }) => cancelled);
+    // Only a cancelled game can come back, and only a later stage can get other teams.
+    const mayNeedIce = stored.stages.length > 1 || stored.fixtures.some(({ cancelled }) => cancelled);
     const { fixtures, stages, state, championId } = settleSeason({
       ...before,
       season,
       schedule,
       idOfGame: (fixture) => gameIdIn(schedule, fixture),
-      bookedElsewhere: mayRestoreGames ? await readOtherIce(context, season) : [],
+      bookedElsewhere: mayNeedIce ? await readOtherIce(context, season) : [],
       now,
     });
 
@@ -81,6 +82,20 @@ export const manageSeason = (context, seasonId, change, options) =>
     options,
   );
 
+/** An action that changes only the schedule: `change(current, input, context)` returns its new fields. */
+export const scheduleAction = (schema, change) => ({
+  schema,
+  async run(context, input) {
+    await manageSeason(context, input.seasonId, async (current) => ({
+      schedule: await change(current, input, context),
+    }));
+  },
+});
+
+/** The tables that seed a stage. The first has none. */
+export const readTablesBefore = async ({ db }, season, stageIndex) =>
+  (await readDoc(db.doc(`standings/${season.id}`))).stages[stageIndex - 1]?.tables;
+
 /** Reads the game afresh, so that announcements that overtake each other leave its latest result. */
 export async function recordResult(context, { game: { id, seasonId } }) {
   if (!seasonId) return;
@@ -95,11 +110,13 @@ export async function recordResult(context, { game: { id, seasonId } }) {
 
 /** Cancels or restores the games of a team that has left the league or come back. */
 export async function reviseSeasonsOf(context, { leagueId, teamId }) {
-  const entered = await readQuery(
-    context.db.collection('seasons').where('teamIds', 'array-contains', teamId),
+  const unfinished = await readQuery(
+    context.db
+      .collection('seasons')
+      .where('leagueId', '==', leagueId)
+      .where('state', 'in', ['draft', 'active']),
   );
-  for (const season of entered)
-    if (season.leagueId === leagueId && season.state !== 'finished') await reviseSeason(context, season.id);
+  for (const { id, teamIds } of unfinished) if (teamIds.includes(teamId)) await reviseSeason(context, id);
 }
 
 /** Finishes any publishing that was cut short. */

@@ -1,24 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import {
-  dayOf,
-  draftStage,
-  findIceClash,
   findLockedChange,
   FORMAT_VERSION,
-  generateSchema,
   idField,
   playsInLeague,
   Refusal,
   seasonSchema,
-  seedStage,
-  stageRefSchema,
 } from '@rinkday/domain';
 import { isEqual, omit, pick } from 'es-toolkit';
 import { z } from 'zod';
 import { readDoc, requireThat, wasCreated } from '../core/index.js';
 import { requireOrganizer } from './guards.js';
-import { notifyOfLeague } from './notifyOfLeague.js';
-import { readOtherIce } from './otherIce.js';
 import { manageSeason } from './reviseSeason.js';
 
 const seasonRefSchema = z.object({ seasonId: idField });
@@ -75,44 +67,16 @@ function editSeason({ league, season }, fields) {
   };
 }
 
-async function seedNextStage({ db }, { season, schedule: { stages, ended } }, stageIndex, order) {
-  if (ended || stageIndex !== stages.length || !season.stages[stageIndex])
-    throw new Refusal('leagues:refusal.noStageToDraft');
-  if (stageIndex > 0 && !stages.at(-1).isComplete) throw new Refusal('leagues:refusal.stageNotOver');
-  const standings = await readDoc(db.doc(`standings/${season.id}`));
-  return seedStage(season, stageIndex, standings.stages[stageIndex - 1]?.tables, order);
-}
-
-async function publishDraft(context, stageIndex, { league, season, schedule }, batch) {
-  const { draft, stages, fixtures } = schedule;
-  if (stageIndex < stages.length) return null;
-  if (!draft) throw new Refusal('leagues:refusal.draftStale');
-  const [seeds, otherIce] = await Promise.all([
-    seedNextStage(context, { season, schedule }, stageIndex, draft.order),
-    readOtherIce(context, season),
-  ]);
-  if (
-    !isEqual(seeds, draft.seeds) ||
-    draft.fixtures.some((fixture) => findIceClash(fixture, otherIce, season))
-  )
-    throw new Refusal('leagues:refusal.draftStale');
-
-  batch.update(context.db.doc(`leagues/${league.id}`), { currentSeasonId: season.id });
-  const stage = { seeds, publishedAt: context.now };
-  return {
-    schedule: { draft: null, stages: [...stages, stage], fixtures: [...fixtures, ...draft.fixtures] },
-  };
-}
-
 export const seasonActions = {
   saveSeason: {
     schema: seasonSchema,
     async run(context, { seasonId, ...fields }) {
       requireOrganizer(context, fields.leagueId);
-      if (await readDoc(context.db.doc(`seasons/${seasonId}`)))
-        await manageSeason(context, seasonId, (current) => editSeason(current, fields));
+      const stored = await readDoc(context.db.doc(`seasons/${seasonId}`));
+      if (stored) await manageSeason(context, seasonId, (current) => editSeason(current, fields));
       else await createSeason(context, seasonId, fields);
-      await context.announce('leagueEdited', { leagueId: fields.leagueId });
+      if (stored?.publishedStages > 0)
+        await context.announce('leagueEdited', { leagueId: fields.leagueId, seasonId });
       return { seasonId };
     },
   },
@@ -131,43 +95,6 @@ export const seasonActions = {
         if (season.state !== 'draft') throw new Refusal('leagues:refusal.seasonPublished');
         refs.forEach((ref) => transaction.delete(ref));
       }),
-  },
-
-  generate: {
-    schema: generateSchema,
-    async run(context, { seasonId, stageIndex, fromDay, order }) {
-      await manageSeason(context, seasonId, async ({ season, schedule }) => {
-        if (fromDay < season.firstDay)
-          throw new Refusal('leagues:refusal.beforeWindow', { field: 'fromDay' });
-        const seeds = await seedNextStage(context, { season, schedule }, stageIndex, order);
-        const fixtures = draftStage(season, stageIndex, seeds, {
-          fromDay,
-          // An earlier day is asked for on purpose, to enter games that have been played.
-          notBefore: fromDay === dayOf(context.now, season.timeZone) ? context.now : '',
-          earlier: schedule.fixtures.filter(({ cancelled }) => !cancelled),
-          bookedElsewhere: await readOtherIce(context, season),
-        });
-        return { schedule: { draft: { stageIndex, seeds, order, fixtures } } };
-      });
-    },
-  },
-
-  publish: {
-    schema: stageRefSchema,
-    async run(context, { seasonId, stageIndex }) {
-      const publishing = (current, batch) => publishDraft(context, stageIndex, current, batch);
-      const { league, season, schedule } = await manageSeason(context, seasonId, publishing, {
-        quietly: true,
-      });
-      const isPlayoffs = season.stages[stageIndex].type === 'playoffs';
-      await notifyOfLeague(context, league, {
-        kind: isPlayoffs ? 'playoffsPublished' : 'schedulePublished',
-        key: [seasonId, stageIndex],
-        words: { season: season.name },
-        teamIds: schedule.stages[stageIndex].seeds.filter((teamId) => playsInLeague(league, teamId)),
-        link: `/leagues/${league.id}?seasonId=${seasonId}&tab=${isPlayoffs ? 'standings' : 'games'}`,
-      });
-    },
   },
 
   /** For a season that stops short. One that is played to its end finishes by itself. */

@@ -59,7 +59,7 @@ export function SeriesCard({ league, season, series, onPress }) {
       {sides.map(({ team, name, wins, tone }, index) => (
         <View key={index} style={styles.side}>
           {team ? <Crest team={team} size={CREST} /> : <View className="bg-wash" style={styles.noCrest} />}
-          <Text variant="label" tone={tone} numberOfLines={2} style={styles.name}>
+          <Text variant="label" tone={tone} style={styles.name}>
             {name}
           </Text>
           <Text variant="number" tone={tone}>

@@ -1,6 +1,7 @@
 import { groupLetter } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { PlayoffRound } from './PlayoffRound.jsx';
+import { SeedingNotice } from './SeedingNotice.jsx';
 import { StandingsCard } from './StandingsCard.jsx';
 
 /** The tables and playoff rounds of a season, the latest stage first. */
@@ -20,8 +21,16 @@ export const partsOfStandings = ({ id, stages }) =>
 /** One of `partsOfStandings`. */
 export function StageStandings({ league, season, part: { stage, group, rows } }) {
   const { t } = useTranslation('leagues');
-  if (!rows) return <PlayoffRound league={league} season={season} stage={stage} />;
   const title =
-    stage.tables.length > 1 ? t('standings.group', { letter: groupLetter(group) }) : t('stage.regular');
-  return <StandingsCard league={league} season={season} title={title} rows={rows} />;
+    stage.tables?.length > 1 ? t('standings.group', { letter: groupLetter(group) }) : t('stage.regular');
+  return (
+    <>
+      {group === 0 && <SeedingNotice season={season} stage={stage} />}
+      {rows ? (
+        <StandingsCard league={league} season={season} title={title} rows={rows} />
+      ) : (
+        <PlayoffRound league={league} season={season} stage={stage} />
+      )}
+    </>
+  );
 }

@@ -19,8 +19,8 @@ function TableRow({ columns, row, team, isOwn, isStacked, onPress }) {
       role={onPress ? 'button' : 'group'}
       aria-label={[row.rank, team.name, ...figures].filter(Boolean).join(', ')}
       onPress={onPress}
-      className={isOwn ? 'bg-accentWash' : 'bg-clear'}
-      style={styles.row}
+      className={isOwn ? 'border-line bg-accentWash' : 'border-line bg-clear'}
+      style={[styles.row, isStacked && styles.ruled]}
     >
       {row.rank !== undefined && (
         <TableText variant="small" centered style={styles.rank}>
@@ -29,7 +29,7 @@ function TableRow({ columns, row, team, isOwn, isStacked, onPress }) {
       )}
       <Crest team={team} size={28} />
       <View style={[styles.words, isStacked ? styles.stacked : styles.beside]}>
-        <TableText variant="label" numberOfLines={2} style={!isStacked && styles.nameBeside}>
+        <TableText variant="label" style={!isStacked && styles.nameBeside}>
           {team.name}
         </TableText>
         <View style={styles.figures}>
@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
     borderRadius: radius.badge,
   },
+  ruled: { borderTopWidth: 1, borderRadius: 0 },
   rank: { minWidth: 16, marginRight: 2 },
   words: { flex: 1, minWidth: 0, marginLeft: space.sm },
   beside: { flexDirection: 'row', alignItems: 'center' },

@@ -14,6 +14,8 @@ export const seasonList = (db, leagueId, withDrafts) =>
     'seasons',
     leagueId,
     where('state', 'in', ['active', 'finished', ...(withDrafts ? ['draft'] : [])]),
+    orderBy('firstDay', 'desc'),
+    orderBy('createdAt', 'desc'),
   );
 
 export const seasonGames = (db, season, played) =>

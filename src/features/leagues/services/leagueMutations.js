@@ -8,6 +8,7 @@ export const useEnterOwnTeam = () => useAction('leagues.enterOwnTeam');
 export const useRemoveTeam = () => useAction('leagues.removeTeam');
 
 export const useInviteToLeague = () => useAction('leagues.invite');
+export const useWithdrawInvites = () => useAction('leagues.withdrawInvites');
 export const useCheckLeagueInvite = () => useAction('leagues.previewInvite');
 export const useAcceptLeagueInvite = () => useAction('leagues.acceptInvite');
 
@@ -18,13 +19,17 @@ export const useEndSeason = () => useAction('leagues.endSeason');
 export const useGenerateSchedule = () => useAction('leagues.generate');
 export const useDiscardDraft = () => useAction('leagues.discardDraft');
 export const usePublishSchedule = () => useAction('leagues.publish');
+export const useUnpublish = () => useAction('leagues.unpublish');
 
 export const useMoveGame = () => useAction('leagues.moveGame');
 export const useSwapGames = () => useAction('leagues.swapGames');
 export const useFlipSides = () => useAction('leagues.flipSides');
 export const usePostponeGame = () => useAction('leagues.postponeGame');
 export const useCallOffGame = () => useAction('leagues.callOffGame');
+
 export const useRuleOnSeries = () => useAction('leagues.ruleOnSeries');
+export const useReseed = () => useAction('leagues.reseed');
+export const useKeepSeeds = () => useAction('leagues.keepSeeds');
 
 export const useSaveArticle = () => useAction('leagues.saveArticle');
 export const useDeleteArticle = () => useAction('leagues.deleteArticle');

@@ -1,4 +1,4 @@
-import { organizesLeague } from '@rinkday/domain';
+import { currentSeasonOf, organizesLeague } from '@rinkday/domain';
 import { useQuery } from '@tanstack/react-query';
 import { orderBy } from 'es-toolkit/array';
 import { combineQueries, useLivePages, useLiveQueries, useLiveQuery } from '@shared/data';
@@ -29,7 +29,9 @@ export const useLeague = (leagueId) => useLiveQuery(documentQuery('leagues', lea
 export const useMyLeagues = () =>
   useLiveQueries(useSession().access.leagueIds.map((leagueId) => documentQuery('leagues', leagueId)));
 
-const useSeason = (seasonId) => useLiveQuery(documentQuery('seasons', seasonId));
+export const useCurrentSeasonId = (league) => currentSeasonOf(league, useSession().access.memberTeamIds);
+
+export const useSeason = (seasonId) => useLiveQuery(documentQuery('seasons', seasonId));
 
 /** `[season, standings]` */
 export const useSeasonStandings = (seasonId) =>
@@ -38,14 +40,12 @@ export const useSeasonStandings = (seasonId) =>
 /** Every fixture and the draft, for organizers. */
 export const useSchedule = (seasonId) => useLiveQuery(documentQuery('schedules', seasonId));
 
-const newestFirst = (seasons) => orderBy(seasons, ['firstDay', 'createdAt'], ['desc']);
-
 export function useSeasons(leagueId) {
   const withDrafts = useOrganizes(leagueId);
-  return useLiveQuery({
+  return useLivePages({
     queryKey: leagueKeys.seasons(leagueId, withDrafts),
     source: (db) => seasonList(db, leagueId, withDrafts),
-    select: newestFirst,
+    pageSize: 10,
   });
 }
 

@@ -11,7 +11,6 @@ import {
   StoredImage,
   Text,
 } from '@shared/components';
-import { askToConfirm } from '@shared/feedback';
 import { useGoBack } from '@shared/hooks';
 import { formatDate } from '@shared/libs/formatTime.js';
 import { joinFacts } from '@shared/libs/joinFacts.js';
@@ -19,29 +18,21 @@ import { radius, space } from '@shared/theme';
 import { LEAGUE_GLOW } from '../../constants/leagueGlow.js';
 import { useDeleteArticle, useSaveArticle } from '../../services/leagueMutations.js';
 import { useArticle, useLeague, useOrganizes } from '../../services/leagueQueries.js';
+import { askingOption } from '../../utils/agreesTo.js';
 
 function ArticleMenu({ article: { id: articleId, leagueId } }) {
   const { t } = useTranslation('leagues');
   const navigation = useNavigation();
   const goBack = useGoBack();
   const { attempt } = useDeleteArticle();
-
-  async function remove() {
-    const question = {
-      title: t('news.deleteTitle'),
-      text: t('news.deleteText'),
-      confirmLabel: t('action.delete'),
-    };
-    if (await askToConfirm({ ...question, destructive: true })) attempt({ leagueId, articleId }, goBack);
-  }
-
+  const remove = () => attempt({ leagueId, articleId }, goBack);
   const options = [
     {
       label: t('action.edit'),
       icon: 'pencil-outline',
       onPress: () => navigation.navigate('EditArticle', { articleId }),
     },
-    { label: t('action.delete'), icon: 'trash-can-outline', destructive: true, onPress: remove },
+    askingOption('news.delete', 'trash-can-outline', remove, { destructive: true }),
   ];
   return <OptionsMenu title={t('news.article')} options={options} />;
 }

@@ -5,6 +5,7 @@ import { BlankSlate, ScreenFrame, ScrollBody, Text } from '@shared/components';
 import { space } from '@shared/theme';
 import { ChampionCard } from '../../components/ChampionCard.jsx';
 import { SeasonGate } from '../../components/LeagueGate.jsx';
+import { SeedingNotice } from '../../components/SeedingNotice.jsx';
 import { SeriesCard, useSeriesCardWidth } from '../../components/SeriesCard.jsx';
 import { LEAGUE_GLOW } from '../../constants/leagueGlow.js';
 import { roundName } from '../../utils/leagueLabels.js';
@@ -36,7 +37,8 @@ function Branch({ bracket, series, renderSeries }) {
   );
 }
 
-function Bracket({ league, season, stage: { bracket, seeds }, onOpen }) {
+function Bracket({ league, season, stage, onOpen }) {
+  const { bracket, seeds } = stage;
   const width = useSeriesCardWidth(league, seeds);
   const renderSeries = (series) => (
     <View style={[styles.card, { width }]}>
@@ -51,6 +53,7 @@ function Bracket({ league, season, stage: { bracket, seeds }, onOpen }) {
   return (
     <ScrollBody>
       <ChampionCard league={league} season={season} />
+      <SeedingNotice season={season} stage={stage} />
       <ScrollView horizontal style={styles.bleed} contentContainerStyle={styles.sheet}>
         <View>
           <View style={styles.rounds}>

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Leaderboards } from '@features/stats';
 import { Missing, Notice, QueryView, ScreenFrame, Segments } from '@shared/components';
+import { isDenied } from '@shared/libs/errors.js';
 import { space } from '@shared/theme';
 import { LeagueGate } from '../../components/LeagueGate.jsx';
 import { LEAGUE_GLOW } from '../../constants/leagueGlow.js';
-import { useSeasonStandings } from '../../services/leagueQueries.js';
+import { useCurrentSeasonId, useSeason, useSeasonStandings } from '../../services/leagueQueries.js';
 import { GamesTab } from './components/GamesTab.jsx';
 import { LeagueMenu } from './components/LeagueMenu.jsx';
 import { NewsTab } from './components/NewsTab.jsx';
@@ -29,7 +30,7 @@ function TabContent({ tab, league, seasonId, onShowCurrent }) {
     const action = { label: t('seasons.current'), onPress: onShowCurrent };
     return (
       <>
-        {seasonId !== league.currentSeasonId && (
+        {onShowCurrent && (
           <Notice
             icon="history"
             text={t('seasons.showing', { season: season.name })}
@@ -44,39 +45,44 @@ function TabContent({ tab, league, seasonId, onShowCurrent }) {
   return <QueryView query={query}>{renderSeason}</QueryView>;
 }
 
+function League({ league, params, navigation }) {
+  const { t } = useTranslation('leagues');
+  const currentSeasonId = useCurrentSeasonId(league);
+  const { data: asked, error } = useSeason(params.seasonId);
+  // A link can outlive its season, whose games were taken back.
+  const isGone = isDenied(error) || asked === null || asked?.state === 'draft';
+  const seasonId = params.seasonId && !isGone ? params.seasonId : currentSeasonId;
+  const tab = TABS.includes(params.tab) ? params.tab : TABS[0];
+  const showCurrent = () => navigation.setParams({ seasonId: undefined });
+  return (
+    <ScreenFrame
+      title={league.name}
+      glow={LEAGUE_GLOW}
+      actions={<LeagueMenu league={league} seasonId={seasonId} />}
+    >
+      <View style={styles.segments}>
+        <Segments
+          label={t('tabs')}
+          options={TABS.map((value) => ({ value, label: t(`tab.${value}`) }))}
+          value={tab}
+          onChange={(value) => navigation.setParams({ tab: value })}
+        />
+      </View>
+      <TabContent
+        tab={tab}
+        league={league}
+        seasonId={seasonId}
+        onShowCurrent={seasonId !== currentSeasonId && showCurrent}
+      />
+    </ScreenFrame>
+  );
+}
+
 export function LeagueScreen({ route: { params }, navigation }) {
   const { t } = useTranslation('leagues');
-  const tab = TABS.includes(params.tab) ? params.tab : TABS[0];
-
-  function renderLeague(league) {
-    const seasonId = params.seasonId ?? league.currentSeasonId;
-    return (
-      <ScreenFrame
-        title={league.name}
-        glow={LEAGUE_GLOW}
-        actions={<LeagueMenu league={league} seasonId={seasonId} />}
-      >
-        <View style={styles.segments}>
-          <Segments
-            label={t('tabs')}
-            options={TABS.map((value) => ({ value, label: t(`tab.${value}`) }))}
-            value={tab}
-            onChange={(value) => navigation.setParams({ tab: value })}
-          />
-        </View>
-        <TabContent
-          tab={tab}
-          league={league}
-          seasonId={seasonId}
-          onShowCurrent={() => navigation.setParams({ seasonId: undefined })}
-        />
-      </ScreenFrame>
-    );
-  }
-
   return (
     <LeagueGate leagueId={params.leagueId} title={t('league')}>
-      {renderLeague}
+      {(league) => <League league={league} params={params} navigation={navigation} />}
     </LeagueGate>
   );
 }

@@ -1,15 +1,26 @@
 import { teamsOfLeague } from '@rinkday/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ScreenFrame, SectionedList } from '@shared/components';
+import { Button, OptionsMenu, ScreenFrame, SectionedList } from '@shared/components';
+import { showToast } from '@shared/feedback';
 import { useServices } from '@shared/libs/services.js';
 import { LeagueGate } from '../../components/LeagueGate.jsx';
 import { LEAGUE_GLOW } from '../../constants/leagueGlow.js';
+import { useWithdrawInvites } from '../../services/leagueMutations.js';
 import { useOrganizes } from '../../services/leagueQueries.js';
+import { askingOption } from '../../utils/agreesTo.js';
 import { AddToLeague } from './components/AddToLeague.jsx';
 import { LeagueTeamRow } from './components/LeagueTeamRow.jsx';
 import { NameTeamDialog } from './components/NameTeamDialog.jsx';
 import { OrganizerRow } from './components/OrganizerRow.jsx';
+
+function InvitesMenu({ leagueId }) {
+  const { t } = useTranslation('leagues');
+  const { attempt } = useWithdrawInvites();
+  const withdraw = () => attempt({ leagueId }, () => showToast(t('members.withdrawn')));
+  const option = askingOption('members.withdraw', 'link-off', withdraw, { destructive: true });
+  return <OptionsMenu title={t('members.title')} options={[option]} />;
+}
 
 export function LeagueTeamsScreen({ route: { params }, navigation }) {
   const { t } = useTranslation('leagues');
@@ -25,6 +36,7 @@ export function LeagueTeamsScreen({ route: { params }, navigation }) {
       <ScreenFrame
         title={t('members.title')}
         glow={LEAGUE_GLOW}
+        actions={isOrganizer && <InvitesMenu leagueId={leagueId} />}
         footer={
           isSettingUp && (
             <Button label={t('action.done')} onPress={() => navigation.popTo('League', { leagueId })} />

@@ -9,14 +9,19 @@ import { space } from '@shared/theme';
 import { ChampionCard } from '../../components/ChampionCard.jsx';
 import { partsOfStandings, StageStandings } from '../../components/StageStandings.jsx';
 import { LEAGUE_GLOW } from '../../constants/leagueGlow.js';
-import { useMyLeagues, useOrganizes, useSeasonStandings } from '../../services/leagueQueries.js';
+import {
+  useCurrentSeasonId,
+  useMyLeagues,
+  useOrganizes,
+  useSeasonStandings,
+} from '../../services/leagueQueries.js';
 
 /** A league with what its members look for first: their own table, or the playoff round. */
 function LeagueOverview({ league, onOpen }) {
   const { t } = useTranslation('leagues');
   const { memberTeamIds } = useSession().access;
   const isOrganizer = useOrganizes(league.id);
-  const { data: [season, standings] = [] } = useSeasonStandings(league.currentSeasonId);
+  const { data: [season, standings] = [] } = useSeasonStandings(useCurrentSeasonId(league));
   const parts = standings
     ? partsOfStandings(standings).filter(({ stage }) => stage === standings.stages.at(-1))
     : [];

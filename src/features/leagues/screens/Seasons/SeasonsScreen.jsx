@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { BlankSlate, Button, ListRow, LongList, QueryView, ScreenFrame, Tag } from '@shared/components';
-import { formatDate } from '@shared/libs/formatTime.js';
 import { LeagueGate } from '../../components/LeagueGate.jsx';
 import { LEAGUE_GLOW } from '../../constants/leagueGlow.js';
 import { useOrganizes, useSeasons } from '../../services/leagueQueries.js';
+import { spanOfDays } from '../../utils/leagueLabels.js';
 
 const STATE_TONES = { draft: 'warning', active: 'good', finished: 'muted' };
 
@@ -20,9 +20,7 @@ export function SeasonsScreen({ route: { params }, navigation }) {
       <ListRow
         title={season.name}
         subtitle={
-          champion
-            ? t('seasons.wonBy', { team: champion.name })
-            : `${formatDate(season.firstDay)} – ${formatDate(season.lastDay)}`
+          champion ? t('seasons.wonBy', { team: champion.name }) : spanOfDays(season.firstDay, season.lastDay)
         }
         trailing={<Tag label={t(`state.${season.state}`)} tone={STATE_TONES[season.state]} />}
         onPress={() =>
@@ -57,7 +55,9 @@ export function SeasonsScreen({ route: { params }, navigation }) {
       {(league) => (
         <ScreenFrame title={t('seasons.title')} glow={LEAGUE_GLOW} footer={footer}>
           <QueryView query={query} empty={empty}>
-            {(seasons) => <LongList data={seasons} renderRow={(season) => renderSeason(league, season)} />}
+            {(seasons) => (
+              <LongList data={seasons} pages={query} renderRow={(season) => renderSeason(league, season)} />
+            )}
           </QueryView>
         </ScreenFrame>
       )}

@@ -11,12 +11,12 @@ import {
   Section,
   Text,
 } from '@shared/components';
-import { askToConfirm } from '@shared/feedback';
 import { SeasonGate } from '../../components/LeagueGate.jsx';
 import { SeriesCard } from '../../components/SeriesCard.jsx';
 import { LEAGUE_GLOW } from '../../constants/leagueGlow.js';
 import { useRuleOnSeries } from '../../services/leagueMutations.js';
 import { useOrganizes, useSeriesGames } from '../../services/leagueQueries.js';
+import { agreesTo } from '../../utils/agreesTo.js';
 import { roundName } from '../../utils/leagueLabels.js';
 
 function Ruling({ league, season, series }) {
@@ -28,9 +28,7 @@ function Ruling({ league, season, series }) {
   const rule = (ruling) => attempt({ seasonId: season.id, seriesId: series.id, ruling });
 
   async function reopen() {
-    const question = { title: t('ruling.reopenTitle'), text: t('ruling.reopenText', { team }) };
-    if (await askToConfirm({ ...question, confirmLabel: t('ruling.reopen'), destructive: true }))
-      rule('reopened');
+    if (await agreesTo('ruling.reopen', { team, destructive: true })) rule('reopened');
   }
 
   return (

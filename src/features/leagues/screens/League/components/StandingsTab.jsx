@@ -50,5 +50,5 @@ export function StandingsTab({ league, season, standings }) {
 
 const styles = StyleSheet.create({
   header: { gap: space.md },
-  part: { paddingBottom: space.gutter },
+  part: { gap: space.md, paddingBottom: space.gutter },
 });

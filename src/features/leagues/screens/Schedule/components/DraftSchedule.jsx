@@ -7,12 +7,14 @@ import {
   usePublishSchedule,
   useSwapGames,
 } from '@features/leagues/services/leagueMutations.js';
-import { pairingOf } from '@features/leagues/utils/fixtureLabels.js';
+import { agreesTo } from '@features/leagues/utils/agreesTo.js';
+import { spanOfDays } from '@features/leagues/utils/leagueLabels.js';
 import { Button, Notice, ScreenFrame, Section, Tag, Text } from '@shared/components';
-import { askToConfirm, showToast } from '@shared/feedback';
+import { showToast } from '@shared/feedback';
 import { useServices } from '@shared/libs/services.js';
 import { FairnessTable } from './FairnessTable.jsx';
 import { FixtureList, sectionsByDay } from './FixtureList.jsx';
+import { NewcomerNotice } from './NewcomerNotice.jsx';
 
 export function DraftSchedule({ frame, league, season, schedule }) {
   const { t } = useTranslation('leagues');
@@ -28,23 +30,18 @@ export function DraftSchedule({ frame, league, season, schedule }) {
   const target = { leagueId: league.id, seasonId: season.id };
   const isPlayoffs = Boolean(draft.fixtures[0].series);
   const editOf = (fixture) => ({ seasonId: season.id, fixtureId: fixture.id, editId: newId() });
-  const agreesTo = (name) =>
-    askToConfirm({
-      title: t(`draft.${name}Title`),
-      text: t(`draft.${name}Text`),
-      confirmLabel: t(`draft.${name}`),
-    });
 
   async function publish() {
-    if (!(await agreesTo('publish'))) return;
+    if (!(await agreesTo('draft.publish'))) return;
     publishSchedule.attempt({ seasonId: season.id, stageIndex: draft.stageIndex }, () => {
       showToast(t('draft.published'));
-      if (navigation.isFocused()) navigation.popTo('League', { ...target, tab: 'games' });
+      if (navigation.isFocused())
+        navigation.popTo('League', { ...target, tab: isPlayoffs ? 'standings' : 'games' });
     });
   }
 
   async function discard() {
-    if (await agreesTo('discard')) discardDraft.attempt({ seasonId: season.id });
+    if (await agreesTo('draft.discard')) discardDraft.attempt({ seasonId: season.id });
   }
 
   function swapWith(other) {
@@ -62,15 +59,24 @@ export function DraftSchedule({ frame, league, season, schedule }) {
     { label: t('draft.flip'), icon: 'swap-horizontal', onPress: () => flipSides.attempt(editOf(fixture)) },
   ];
   const changingId = swapping?.id ?? (swapGames.pendingInput ?? flipSides.pendingInput)?.fixtureId;
+
+  function markOf({ id, calledOff, timeTbd }) {
+    if (id === changingId) return <Tag label={t('draft.changing')} tone="accent" />;
+    if (calledOff) return <Tag label={t('schedule.calledOff')} />;
+    return timeTbd ? <Tag label={t('draft.postponed')} tone="warning" /> : undefined;
+  }
+
   const header = (
     <Section title={t('draft.title')} action={{ label: t('draft.discard'), onPress: discard }}>
+      <Text variant="label">{spanOfDays(sections[0].rows[0].day, sections.at(-1).rows[0].day)}</Text>
       <Text tone="muted">{t(isPlayoffs ? 'draft.playoffsHint' : 'draft.hint')}</Text>
+      <NewcomerNotice league={league} season={season} />
       {!isPlayoffs && <FairnessTable league={league} season={season} draft={draft} />}
     </Section>
   );
   const footer = swapping ? (
     <Notice
-      text={t('draft.swapHint', { game: pairingOf(league, swapping) })}
+      text={t('draft.swapHint')}
       action={{ label: t('action.cancel'), onPress: () => setSwapping(null) }}
     />
   ) : (
@@ -90,9 +96,7 @@ export function DraftSchedule({ frame, league, season, schedule }) {
         sections={sections}
         header={header}
         optionsFor={optionsFor}
-        markOf={({ id }) =>
-          id === changingId ? <Tag label={t('draft.changing')} tone="accent" /> : undefined
-        }
+        markOf={markOf}
         onPick={swapping && swapWith}
       />
     </ScreenFrame>

@@ -1,34 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { dayOf, fieldOf, generateSchema, stageToPlan } from '@rinkday/domain';
-import { sortBy } from 'es-toolkit/array';
-import { useState } from 'react';
+import { dayOf, generateSchema, stageToPlan } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { useGenerateSchedule } from '@features/leagues/services/leagueMutations.js';
-import { Button, Crest, IconButton, ListRow, Notice, RowGroup, Section, Text } from '@shared/components';
+import { Button, Notice, Section, Text } from '@shared/components';
 import { askToConfirm } from '@shared/feedback';
 import { DateField, FormScreen, useSchemaForm } from '@shared/forms';
 import { useNow } from '@shared/hooks';
 import { formatDate } from '@shared/libs/formatTime.js';
 import { joinFacts } from '@shared/libs/joinFacts.js';
-
-/** The stage's teams in order, with any who are level with the last of them. `moveUp(index)` settles a tie. */
-function useSeeding(season, standings) {
-  const [chosenOrder, setChosenOrder] = useState([]);
-  const { tiers, count } = fieldOf(season, standings.stages.length, standings.stages.at(-1)?.tables);
-  const seeds = tiers
-    .flatMap(({ entrants, needsOrder }) =>
-      sortBy(entrants, [({ teamId }) => chosenOrder.indexOf(teamId)]).map(({ teamId }, index) => ({
-        teamId,
-        isLevel: needsOrder,
-        canMoveUp: needsOrder && index > 0,
-      })),
-    )
-    .filter(({ isLevel }, index) => index < count || isLevel);
-  const order = seeds.map(({ teamId }) => teamId);
-  const moveUp = (index) =>
-    setChosenOrder([...order.slice(0, index - 1), order[index], order[index - 1], ...order.slice(index + 1)]);
-  return { seeds, count, order, moveUp };
-}
+import { NewcomerNotice } from './NewcomerNotice.jsx';
+import { SeedList, useSeeding } from './SeedList.jsx';
 
 export function PlanStage({ frame, league, season, standings }) {
   const { t } = useTranslation('leagues');
@@ -36,8 +17,8 @@ export function PlanStage({ frame, league, season, standings }) {
   const today = dayOf(useNow(), season.timeZone);
   const { type, rounds, groupCount, bestOf } = stageToPlan(season, standings);
   const stageIndex = standings.stages.length;
-  const { seeds, count, order, moveUp } = useSeeding(season, standings);
-  const hasTie = seeds.some(({ isLevel }) => isLevel);
+  const seeding = useSeeding(season, standings, stageIndex);
+  const { count, order, hasTie } = seeding;
   const tieText = t(stageIndex === 0 ? 'plan.unseeded' : 'plan.tie');
   const generate = useGenerateSchedule();
 
@@ -55,28 +36,6 @@ export function PlanStage({ frame, league, season, standings }) {
     },
     onSubmit,
   });
-
-  function renderSeed({ teamId, canMoveUp }, index) {
-    const team = league.teams[teamId];
-    const place = index < count ? t('plan.seed', { number: index + 1 }) : t('plan.out');
-    return (
-      <ListRow
-        key={teamId}
-        leading={<Crest team={team} size={36} />}
-        title={team.name}
-        subtitle={(stageIndex > 0 || hasTie) && place}
-        actions={
-          canMoveUp && (
-            <IconButton
-              icon="arrow-up"
-              label={t('plan.moveUp', { team: team.name })}
-              onPress={() => moveUp(index)}
-            />
-          )
-        }
-      />
-    );
-  }
 
   return (
     <FormScreen form={form} submitLabel={t('plan.generate')} {...frame}>
@@ -99,7 +58,8 @@ export function PlanStage({ frame, league, season, standings }) {
       </Section>
       <DateField form={form} name="fromDay" label={t('plan.fromDay')} hint={t('plan.fromDayHint')} />
       {hasTie && <Notice tone="warning" text={tieText} />}
-      <RowGroup>{seeds.map(renderSeed)}</RowGroup>
+      <NewcomerNotice league={league} season={season} />
+      <SeedList league={league} seeding={seeding} />
     </FormScreen>
   );
 }

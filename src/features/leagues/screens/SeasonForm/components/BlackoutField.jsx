@@ -1,8 +1,9 @@
-import { blackoutSchema, daysOfBlackout } from '@rinkday/domain';
-import { union, without } from 'es-toolkit/array';
+import { blackoutSchema, blackoutsOf, daysOfBlackout } from '@rinkday/domain';
+import { difference, union } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ChipRow, Dialog } from '@shared/components';
+import { spanOfDays } from '@features/leagues/utils/leagueLabels.js';
+import { Button, Dialog, IconButton, ListRow, RowGroup } from '@shared/components';
 import { DateField, FieldShell, SubmitButton, useField, useSchemaForm } from '@shared/forms';
 import { formatDay } from '@shared/libs/formatTime.js';
 
@@ -28,28 +29,26 @@ export function BlackoutField({ form }) {
   const { t } = useTranslation('leagues');
   const { value: days, onChange, error } = useField(form, 'blackoutDays');
   const [isAdding, setAdding] = useState(false);
+
+  function renderBlackout(blackout) {
+    const when = spanOfDays(blackout.from, blackout.until, formatDay);
+    const remove = (
+      <IconButton
+        icon="close"
+        tone="muted"
+        label={t('blackout.remove', { when })}
+        onPress={() => onChange(difference(days, daysOfBlackout(blackout)))}
+      />
+    );
+    return <ListRow key={blackout.from} title={when} actions={remove} />;
+  }
+
   return (
     <FieldShell label={t('blackout.label')} hint={t('blackout.hint')} error={error}>
-      <ChipRow>
-        {days.map((day) => (
-          <Button
-            key={day}
-            compact
-            kind="secondary"
-            icon="close"
-            label={formatDay(day)}
-            aria-label={t('blackout.remove', { day: formatDay(day) })}
-            onPress={() => onChange(without(days, day))}
-          />
-        ))}
-        <Button
-          compact
-          kind="secondary"
-          icon="plus"
-          label={t('blackout.add')}
-          onPress={() => setAdding(true)}
-        />
-      </ChipRow>
+      <RowGroup>
+        {blackoutsOf(days).map(renderBlackout)}
+        <ListRow icon="plus" title={t('blackout.add')} trailing={null} onPress={() => setAdding(true)} />
+      </RowGroup>
       {isAdding && (
         <AddBlackoutDialog
           onAdd={(added) => onChange(union(days, added).sort())}

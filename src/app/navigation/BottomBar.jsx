@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge, Icon, Text, Touchable } from '@shared/components';
@@ -6,11 +7,16 @@ import { tabs } from './routes.js';
 
 const useNoBadge = () => 0;
 
-function BarTab({ tab: { name, icon, useBadge = useNoBadge }, selected, onPress }) {
+const BarTab = memo(function BarTab({ tab: { name, icon, useBadge = useNoBadge }, selected, navigation }) {
   const { t } = useTranslation('app');
   const tone = selected ? 'ink' : 'muted';
   return (
-    <Touchable role="tab" aria-selected={selected} onPress={onPress} style={styles.tab}>
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+    >
       <Icon name={icon} size={26} tone={tone} />
       <Text
         variant={selected ? 'overline' : 'small'}
@@ -23,7 +29,7 @@ function BarTab({ tab: { name, icon, useBadge = useNoBadge }, selected, onPress 
       <CountBadge count={useBadge()} style={styles.badge} />
     </Touchable>
   );
-}
+});
 
 export function BottomBar({ state, navigation, insets }) {
   return (
@@ -33,12 +39,7 @@ export function BottomBar({ state, navigation, insets }) {
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
       {tabs.map((tab, index) => (
-        <BarTab
-          key={tab.name}
-          tab={tab}
-          selected={state.index === index}
-          onPress={() => navigation.navigate(tab.name)}
-        />
+        <BarTab key={tab.name} tab={tab} selected={state.index === index} navigation={navigation} />
       ))}
     </View>
   );

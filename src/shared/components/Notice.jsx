@@ -17,10 +17,12 @@ export function Notice({
 }) {
   return (
     <View role="alert" aria-live="polite" className={WASHES[tone]} style={[styles.notice, style]}>
-      <Icon name={icon} size={18} tone={tone} />
-      <Text variant="caption" tone={tone} style={styles.text}>
-        {text}
-      </Text>
+      <View style={styles.message}>
+        <Icon name={icon} size={18} tone={tone} />
+        <Text variant="caption" tone={tone} style={styles.text}>
+          {text}
+        </Text>
+      </View>
       {action && <Button compact kind="secondary" {...action} />}
     </View>
   );
@@ -29,11 +31,15 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.control,
   },
-  text: { flex: 1 },
+  // A button that would leave the sentence less room goes below it.
+  message: { flexGrow: 1, flexBasis: '55%', flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -22,7 +22,7 @@ export function Segments({ label, options, value, onChange }) {
               variant="label"
               tone={selected ? 'onSelected' : 'muted'}
               centered
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={options.length > 2 ? 1.2 : 1.4}
             >
               {option.label}
             </Text>

@@ -18,7 +18,7 @@ export function FeedbackHost() {
   return (
     <>
       {question && (
-        <Dialog title={question.title} text={question.text} onDismiss={() => question.answer(null)}>
+        <Dialog hasCancel title={question.title} text={question.text} onDismiss={() => question.answer(null)}>
           {question.choices.map(({ value, label, destructive }, index) => (
             <Button
               key={label}

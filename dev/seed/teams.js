@@ -45,6 +45,7 @@ export async function seedTeams(_server, { people }) {
   });
   const owlets = await foundTeam(people.coach, {
     name: 'Owlets U12',
+    abbr: 'U12',
     colorPrimary: TEAM_COLORS.teal,
     adult: false,
     timeZone,

@@ -62,6 +62,30 @@ test('resending mails again and renews an expired invite', async () => {
   expect(await outcomeOf(redeem(invitee, invite.code))).toBe('accepted');
 });
 
+test('an invite is erased with its address a month after it expires, and the team link stays', async () => {
+  const link = await team.admin.call('teams.openTeamLink', { teamId: team.id });
+  const invite = await inviteTo(team, { channel: 'email', target: 'never@example.test' });
+  await joinTeam(team, await server.signUp());
+  server.clock.advance({ days: 43 });
+  await server.runUpkeep();
+  expect(await outcomeOf(redeem(invitee, invite.code))).toBe('teams:refusal.invite.expired');
+
+  server.clock.advance({ days: 1 });
+  await server.runUpkeep();
+  expect(await server.readAll('invites', 'teamId', team.id)).toEqual([link]);
+});
+
+test('a youth team’s invite tells parents what to do, and names their child by initials', async () => {
+  const youth = await foundTeam(team.admin, { adult: false });
+  async function textFor(fields) {
+    const { spotId } = await addSpot(youth, fields);
+    const { target } = await inviteTo(youth, { channel: 'email', target: `${spotId}@example.test`, spotId });
+    return (await server.mailTo(target))[0].text;
+  }
+  expect(await textFor({ typedName: 'Zoé Tran', jersey: 4 })).toMatch(/for #4 Z\. T\.\n.*your child/s);
+  expect(await textFor({ typedName: 'Marek Novak', roles: ['coach'] })).toMatch(/as a coach(?!.*child)/s);
+});
+
 test('of two people who use one code at once, one joins', async () => {
   const { code } = await inviteTo(team);
   const outcomes = await Promise.all(
@@ -99,6 +123,7 @@ test('an invite claims a spot and erases what the admin typed; unlinking frees i
     name: 'Other Kai',
     userId: null,
   });
+  expect(await server.notificationsOf(invitee)).toMatchObject([{ kind: 'removed' }]);
 });
 
 test('the team link is reusable, and its joiners wait for an admin', async () => {
@@ -113,6 +138,24 @@ test('the team link is reusable, and its joiners wait for an admin', async () =>
   expect(await rolesOf(invitee)).toEqual([]);
   expect(await rolesOf(declined)).toBeUndefined();
   expect(await server.notificationsOf(declined)).toMatchObject([{ kind: 'joinDeclined' }]);
+});
+
+test('a joiner can be approved into a free spot of the team, which ends the invites to it', async () => {
+  const { spotId } = await addSpot(team, { typedName: 'Tall Kai', jersey: 17 });
+  const invite = await inviteTo(team, { spotId });
+  const elsewhere = await addSpot(await foundTeam(await server.signUp()), { typedName: 'Other Kai' });
+  await redeem(invitee, (await team.admin.call('teams.openTeamLink', { teamId: team.id })).code);
+  const request = { teamId: team.id, userId: invitee.id, approve: true };
+  const approveAs = (spot) =>
+    outcomeOf(team.admin.call('teams.answerJoinRequest', { ...request, spotId: spot.spotId }));
+
+  expect(await approveAs(elsewhere)).toBe('refusal.notFound');
+  expect(await approveAs(team.admin)).toBe('teams:refusal.spotTaken');
+  expect(await approveAs({ spotId })).toBe('accepted');
+  const { spots } = await server.read(`rosters/${team.id}`);
+  expect(Object.keys(spots)).toHaveLength(2);
+  expect(spots[spotId]).toMatchObject({ name: 'Kai Meer', jersey: 17, userId: invitee.id });
+  expect((await server.read(`invites/${invite.id}`)).state).toBe('revoked');
 });
 
 test('an admin cannot approve someone who never asked', async () => {

@@ -3,6 +3,8 @@ import { addSpot, foundTeam, inviteTo, joinTeam } from '../../dev/builders/teams
 import { castTeam, whoSucceeds } from '../support/cast.js';
 import { outcomeOf, startTestServer } from './support/testServer.js';
 
+const ANA = { typedName: 'Ana Lind', position: 'D' };
+
 const server = startTestServer();
 const newTeam = async (fields) => foundTeam(await server.signUp({ displayName: 'Dana Voss' }), fields);
 const cardsOf = async (team, collection = 'rosters') => (await server.read(`${collection}/${team.id}`)).spots;
@@ -19,6 +21,13 @@ describe('creating a team', () => {
       { name: 'Dana Voss', roles: ['admin'], position: 'D' },
     ]);
     expect((await accessOf(founder)).teams[teamId]).toMatchObject({ level: 'member', roles: ['admin'] });
+  });
+
+  test('puts a founder who does not play among the staff', async () => {
+    const [playing, coaching] = [await newTeam(), await newTeam({ plays: false })];
+    expect(Object.values(await cardsOf(playing))).toMatchObject([{ plays: true }]);
+    expect(Object.values(await cardsOf(coaching))).toMatchObject([{ plays: false }]);
+    expect(await server.read(`teams/${coaching.id}`)).not.toHaveProperty('plays');
   });
 
   test('a retry with corrections keeps them, for the team and for a player', async () => {
@@ -62,6 +71,7 @@ describe('who may manage a team', () => {
     ['addSpot', () => ({ spotId: randomUUID(), typedName: 'Kai Meer', position: 'F' })],
     ['updateSpot', ({ player }) => ({ spotId: player.spotId, position: 'F', roles: ['goalie'] })],
     ['removeSpot', ({ removed }) => ({ spotId: removed.spotId })],
+    ['restoreSpot', async ({ team }) => ({ ...ANA, ...(await addSpot(team, ANA)) })],
     ['unlinkSpot', ({ removed }) => ({ spotId: removed.spotId, typedName: 'Kai Meer' })],
     ['invite', () => ({ inviteId: randomUUID(), channel: 'sms', target: 'Kai', role: 'admin' })],
     ['resendInvite', async ({ team }) => ({ inviteId: (await inviteTo(team)).id, sendId: 'again' })],
@@ -97,6 +107,23 @@ describe('the roster', () => {
 
     expect((await joinTeam(team, player)).spotId).toBe(player.spotId);
     expect((await cardsOf(team))[player.spotId]).toMatchObject({ status: 'active', jersey: 9, roles: [] });
+  });
+
+  test('an admin brings back a player with no account, but nobody who could say no', async () => {
+    const team = await newTeam();
+    const typed = await addSpot(team, ANA);
+    const member = await joinTeam(team, await server.signUp());
+    const act = (action, spot) =>
+      outcomeOf(team.admin.call(`teams.${action}`, { ...refTo(team, spot), ...ANA, jersey: 4 }));
+    for (const spot of [typed, member]) await act('removeSpot', spot);
+
+    expect(await act('restoreSpot', member)).toBe('refusal.notAllowed');
+    await act('restoreSpot', typed);
+    expect((await cardsOf(team))[typed.spotId]).toMatchObject({
+      name: 'Ana Lind',
+      jersey: 4,
+      status: 'active',
+    });
   });
 
   test('the last admin hands over before leaving or stepping down', async () => {

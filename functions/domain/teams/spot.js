@@ -70,6 +70,8 @@ export function cardForPublic(spot, user, team, now) {
   };
 }
 
+export const numberedName = ({ name, jersey }) => (jersey === null ? name : `#${jersey} ${name}`);
+
 /** Roster order: by number, those without one last, then by name. */
 export const byJersey = (a, b) =>
   (a.jersey ?? 100) - (b.jersey ?? 100) || (a.name ?? '').localeCompare(b.name ?? '');

@@ -53,6 +53,9 @@ export const teamSchema = z.object({
   adult: z.boolean().default(false),
 });
 
+/** `plays` is the founder's. */
+export const newTeamSchema = teamSchema.extend({ plays: z.boolean().default(true) });
+
 /** What finds a team: the start of its abbreviation, or of its name from any word on. */
 function searchTermsOf({ name, abbr }) {
   const words = foldText(name).split(' ');
@@ -74,7 +77,7 @@ export const newTeam = (fields) => ({
   searchTerms: searchTermsOf(fields),
 });
 
-const SAYS_NOTHING = /^(ICE|HOCKEY|CLUB|TEAM|I?HC|\d+|I+|.)$/;
+const SAYS_NOTHING = /^(ICE|HOCKEY|CLUB|TEAM|I?HC|U-?\d+|\d+[U+]?|I+|A+|.)$/;
 
 /** "Ice Owls" → "OWL": teams go by their last word that tells them from others. */
 export function suggestAbbr(name) {

@@ -1,5 +1,5 @@
 import { deleteAll } from '../core/index.js';
-import { inviteActions } from './inviteActions.js';
+import { dropOldInvites, inviteActions } from './inviteActions.js';
 import { joinActions } from './joinActions.js';
 import { rosterActions } from './rosterActions.js';
 import { teamActions } from './teamActions.js';
@@ -10,6 +10,7 @@ export { retireSpot } from './retireSpot.js';
 export const teams = {
   actions: { ...teamActions, ...rosterActions, ...inviteActions, ...joinActions },
   on: {
+    upkeep: dropOldInvites,
     async personDeleted({ db }, { user }) {
       await deleteAll(db.collection('joinRequests').where('userId', '==', user.id));
       for (const address of [user.email, user.phone].filter(Boolean)) {

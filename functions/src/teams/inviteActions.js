@@ -1,5 +1,4 @@
 import {
-  formatCode,
   idField,
   INVITE_DAYS,
   invitePath,
@@ -11,19 +10,20 @@ import {
 import { isEqual, pick } from 'es-toolkit';
 import { z } from 'zod';
 import {
+  deleteAll,
   limitRate,
   randomCode,
-  readDoc,
   requireDoc,
   requirePermission,
   requireThat,
   reviseDoc,
 } from '../core/index.js';
-import { queueMail } from '../notifications/index.js';
-import { t } from './texts.js';
+import { mailInvite } from './mailInvite.js';
 import { WITHDRAWN } from './withdrawInvites.js';
 
 const MAILS_PER_DAY = { limit: 300, minutes: 24 * 60 };
+// Until then an admin can send it again, and its code says why it no longer works.
+const KEPT_DAYS_AFTER_EXPIRY = 30;
 
 // The dot keeps this id apart from any that a client can choose.
 const teamLinkRef = ({ db }, teamId) => db.doc(`invites/link.${teamId}`);
@@ -42,17 +42,6 @@ function newInvite({ now, linkTo }, fields) {
     usedBy: null,
     createdAt: now,
   };
-}
-
-async function mailInvite(context, invite, sendId) {
-  if (invite.channel !== 'email') return;
-  const { name: team } = await readDoc(context.db.doc(`teams/${invite.teamId}`));
-  const role = t(`role.${invite.role ?? 'player'}`);
-  await queueMail(context, ['invite', invite.id, sendId], {
-    to: invite.target,
-    subject: t('inviteSubject', { team }),
-    text: t('inviteBody', { team, role, link: invite.url, code: formatCode(invite.code), days: INVITE_DAYS }),
-  });
 }
 
 /**
@@ -77,6 +66,11 @@ export async function issueInvite(context, { inviteId, ...fields }) {
   if (invite.state === 'pending') await mailInvite(context, invite, invite.code);
   return invite;
 }
+
+export const dropOldInvites = ({ db, now }) =>
+  deleteAll(
+    db.collection('invites').where('expiresAt', '<=', shiftInstant(now, { days: -KEPT_DAYS_AFTER_EXPIRY })),
+  );
 
 async function reviseInvite(context, inviteId, changes) {
   const ref = context.db.doc(`invites/${inviteId}`);

@@ -1,4 +1,11 @@
-import { idField, inviteCodeSchema, inviteHasExpired, redeemInviteSchema, Refusal } from '@rinkday/domain';
+import {
+  idField,
+  inviteCodeSchema,
+  inviteHasExpired,
+  optionalField,
+  redeemInviteSchema,
+  Refusal,
+} from '@rinkday/domain';
 import { z } from 'zod';
 import {
   deleteAll,
@@ -12,7 +19,6 @@ import {
 import { changePeople, readGrantedIds } from '../people/index.js';
 import { notifyOfTeam } from './notifyOfTeam.js';
 import { findFormerSpot, seatPerson } from './seatPerson.js';
-import { withdrawInvitesTo } from './withdrawInvites.js';
 
 const CODE_TRIES = { limit: 30, minutes: 10 };
 
@@ -66,7 +72,6 @@ async function redeem(context, draft, invite, { forUserId: userId, plays }) {
   });
   // The address goes: from here on, the member's own privacy settings decide who sees it.
   draft.set('invites', { ...invite, state: 'used', usedBy: userId, spotId, target: null });
-  if (invite.spotId) await withdrawInvitesTo(draft, { id: spotId, teamId });
   draft.delete('joinRequests', requestId);
   return { outcome: 'joined', spotId };
 }
@@ -114,14 +119,20 @@ export const joinActions = {
       deleteAll(db.collection('joinRequests').where('askedBy', '==', uid).where('teamId', '==', teamId)),
   },
 
+  /** With `spotId`, the person takes over a spot that has no account. */
   answerJoinRequest: {
-    schema: z.object({ teamId: idField, userId: idField, approve: z.boolean() }),
-    async run(context, { teamId, userId, approve }) {
+    schema: z.object({
+      teamId: idField,
+      userId: idField,
+      approve: z.boolean(),
+      spotId: optionalField(idField),
+    }),
+    async run(context, { teamId, userId, approve, spotId }) {
       requirePermission(context, teamId, 'manageTeam');
       const team = await changePeople(context, async (draft) => {
         const request = await draft.get('joinRequests', hashedId(teamId, userId));
         if (!request) return null;
-        if (approve) await seatPerson(context, draft, { teamId, userId, plays: request.plays });
+        if (approve) await seatPerson(context, draft, { teamId, userId, spotId, plays: request.plays });
         draft.delete('joinRequests', request.id);
         return draft.get('teams', teamId);
       });

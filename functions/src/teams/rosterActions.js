@@ -1,5 +1,6 @@
 import {
   idField,
+  isActive,
   newSpot,
   Refusal,
   spotSchema,
@@ -14,6 +15,8 @@ import { notifyOfTeam } from './notifyOfTeam.js';
 import { retireSpot } from './retireSpot.js';
 import { refuseLastAdmin, requireRoom, requireSpot, whoRemains } from './rosterChecks.js';
 import { withdrawInvitesFrom } from './withdrawInvites.js';
+
+const OFF_THE_ROSTER = { kind: 'removed', link: '/teams' };
 
 const spotRefSchema = z.object({ teamId: idField, spotId: idField });
 
@@ -71,7 +74,22 @@ export const rosterActions = {
         retireSpot(context, draft, await requireSpot(draft, input)),
       );
       await context.announce('spotChanged', { spot });
-      await tellHolder(context, spot, { kind: 'removed', link: '/teams' });
+      await tellHolder(context, spot, OFF_THE_ROSTER);
+    },
+  },
+
+  /** For a player with no account, whom no invite can bring back. */
+  restoreSpot: {
+    schema: unclaimedSpotSchema,
+    async run(context, { teamId, spotId, ...fields }) {
+      requirePermission(context, teamId, 'manageTeam');
+      await changePeople(context, async (draft) => {
+        const spot = await requireSpot(draft, { teamId, spotId });
+        requireThat(spot.typedName);
+        if (isActive(spot)) return;
+        await requireRoom(draft, teamId);
+        draft.set('memberships', { ...spot, ...fields, status: 'active', removedAt: null });
+      });
     },
   },
 
@@ -92,13 +110,15 @@ export const rosterActions = {
     schema: unlinkSpotSchema,
     async run(context, { typedName, ...input }) {
       requirePermission(context, input.teamId, 'manageTeam');
-      await changePeople(context, async (draft) => {
+      const claimed = await changePeople(context, async (draft) => {
         const spot = await requireSpot(draft, input);
         if (spot.userId === context.uid) throw new Refusal('teams:refusal.unlinkSelf');
-        if (!spot.userId) return;
+        if (!spot.userId) return null;
         await leaveOffice(context, draft, spot);
         draft.set('memberships', { ...spot, userId: null, typedName });
+        return spot;
       });
+      if (claimed) await tellHolder(context, claimed, OFF_THE_ROSTER);
     },
   },
 };

@@ -1,5 +1,6 @@
 import { isActive, newSpot, Refusal } from '@rinkday/domain';
-import { requireRoom } from './rosterChecks.js';
+import { requireRoom, requireSpot } from './rosterChecks.js';
+import { withdrawInvitesTo } from './withdrawInvites.js';
 
 /** The spot that the person once had on the team, if any. Refuses someone who is on it now. */
 export async function findFormerSpot(draft, teamId, userId) {
@@ -20,7 +21,7 @@ export async function seatPerson(context, draft, { teamId, userId, spotId, role,
 
   if (spotId) {
     if (former) throw new Refusal('teams:refusal.hadSpot');
-    const spot = await draft.get('memberships', spotId);
+    const spot = await requireSpot(draft, { teamId, spotId });
     if (spot.userId || !isActive(spot)) throw new Refusal('teams:refusal.spotTaken');
     draft.set('memberships', {
       ...spot,
@@ -29,6 +30,7 @@ export async function seatPerson(context, draft, { teamId, userId, spotId, role,
       roles: role && !spot.roles.includes(role) ? roles : spot.roles,
     });
     draft.delete('spotDetails', spotId);
+    await withdrawInvitesTo(draft, spot);
     return spotId;
   }
 

@@ -1,4 +1,13 @@
-import { can, idField, isGranted, newSpot, newTeam, Refusal, teamSchema } from '@rinkday/domain';
+import {
+  can,
+  idField,
+  isGranted,
+  newSpot,
+  newTeam,
+  newTeamSchema,
+  Refusal,
+  teamSchema,
+} from '@rinkday/domain';
 import { z } from 'zod';
 import { hashedId, requirePermission, requireThat } from '../core/index.js';
 import { changePeople } from '../people/index.js';
@@ -17,7 +26,7 @@ async function updateTeam(context, { teamId, ...fields }) {
   await context.announce('teamChanged', change);
 }
 
-const createTeam = (context, { teamId, ...fields }, spotId) =>
+const createTeam = (context, { teamId, ...fields }, spot) =>
   changePeople(context, async (draft) => {
     const { uid, now } = context;
     const [existing, founder] = await Promise.all([draft.get('teams', teamId), draft.get('users', uid)]);
@@ -25,19 +34,19 @@ const createTeam = (context, { teamId, ...fields }, spotId) =>
     draft.set('teams', newTeam({ ...fields, id: teamId, createdBy: uid, createdAt: now }));
     draft.set(
       'memberships',
-      newSpot({ id: spotId, teamId, userId: uid, roles: ['admin'], position: founder.position }),
+      newSpot({ ...spot, teamId, userId: uid, roles: ['admin'], position: founder.position }),
     );
   });
 
 export const teamActions = {
   create: {
-    schema: teamSchema,
-    async run(context, input) {
+    schema: newTeamSchema,
+    async run(context, { plays, ...input }) {
       const { teamId } = input;
       const spotId = hashedId(teamId, context.uid);
       // A retry may carry corrections.
       if (can(context.access, teamId, 'manageTeam')) await updateTeam(context, input);
-      else await createTeam(context, input, spotId);
+      else await createTeam(context, input, { id: spotId, plays });
       return { teamId, spotId };
     },
   },

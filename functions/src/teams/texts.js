@@ -11,10 +11,14 @@ export const t = createTexts({
     external: 'an external player',
   },
   inviteSubject: 'Join {{team}} on Rinkday',
-  inviteBody:
-    'You are invited to join {{team}} as {{role}}.\n\nOpen this link on your phone:\n{{link}}\n\n' +
+  invited: 'You are invited to join {{team}} as {{role}}.',
+  invitedToSpot: 'This invite is for {{player}}',
+  inviteSteps:
+    'Open this link on your phone:\n{{link}}\n\n' +
     'Or open Rinkday, go to Teams, choose "Join with a code" and enter {{code}}.\n\n' +
     'The invite works once, for {{days}} days.',
+  forParents:
+    'Is it your child who plays? Sign up as yourself, and add them when Rinkday asks who is joining.',
   joined: 'A new member joined {{team}}',
   joinRequested: 'Someone is waiting for approval to join {{team}}',
   joinApproved: 'Your request to join {{team}} was approved',

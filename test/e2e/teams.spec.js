@@ -80,7 +80,7 @@ test('a mistyped or used code says which, and a good one claims its spot', async
     await phone.tap('Find team');
   }
   await enter('abcd 1234');
-  await expect(phone.text(/No invite has this code/)).toBeVisible();
+  await expect(phone.text(/No team invite has this code/)).toBeVisible();
   await enter(used.code);
   await expect(phone.text(/already been used/)).toBeVisible();
   await enter(good.code.toLowerCase());
@@ -110,7 +110,6 @@ test('an admin adds, edits and removes players, and a removed one loses the team
   await expect(admin.button('Ana Lind No account')).toBeVisible();
 
   await admin.tap('11 Jules Roy');
-  await admin.tap('More options');
   await admin.tap('Edit player');
   await admin.tap('Captain', 'checkbox');
   await admin.tap('Save');
@@ -122,8 +121,9 @@ test('an admin adds, edits and removes players, and a removed one loses the team
   await expect(player.text('No teams yet')).toBeVisible();
 });
 
-test('the team link takes requests, which an admin approves', async ({ server, openPhone }) => {
+test('the team link takes requests, which an admin approves into a spot', async ({ server, openPhone }) => {
   const team = await foundTeam(await server.signUp());
+  await addSpot(team, { typedName: 'Lucy D', jersey: 22 });
   const admin = await openPhone(team.admin, `/teams/${team.id}`);
   await admin.tap('More options');
   await admin.tap('Team link');
@@ -136,10 +136,11 @@ test('the team link takes requests, which an admin approves', async ({ server, o
 
   await admin.tap('Back');
   await admin.tap('Approve');
+  await admin.tap('22 Lucy D');
   await expect(joiner.button('Ice Owls Player')).toBeVisible();
   await joiner.tap('Notifications, 1 unread');
   await joiner.tap(/Your request to join Ice Owls was approved/);
-  await expect(joiner.button('Luz Diaz')).toBeVisible();
+  await expect(joiner.button('22 Luz Diaz')).toBeVisible();
 });
 
 test('an invite goes to the share sheet, and can be revoked', async ({ server, openPhone }) => {

@@ -8,6 +8,7 @@ import { NewChildScreen } from './screens/NewChild/NewChildScreen.jsx';
 
 export { HideNameSwitch } from './components/HideNameSwitch.jsx';
 export { PersonHero } from './components/PersonHero.jsx';
+export { PersonRadio } from './components/PersonRadio.jsx';
 export { ProfileSwitcher } from './components/ProfileSwitcher.jsx';
 export { usePatchUser, usePrivacyChoice } from './services/familyMutations.js';
 

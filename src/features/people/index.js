@@ -1,6 +1,7 @@
 import strings from './locales/en.json';
 import { PlayerSearchScreen } from './screens/PlayerSearch/PlayerSearchScreen.jsx';
 
+export { AvailabilitySwitch } from './components/AvailabilitySwitch.jsx';
 export { CallRow, ContactCard, EmailRow } from './components/ContactCard.jsx';
 export { SpotContacts } from './components/SpotContacts.jsx';
 

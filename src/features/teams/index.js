@@ -3,10 +3,11 @@ import { EnterCodeScreen } from './screens/EnterCode/EnterCodeScreen.jsx';
 import { InviteFormScreen } from './screens/InviteForm/InviteFormScreen.jsx';
 import { InvitesScreen } from './screens/Invites/InvitesScreen.jsx';
 import { JoinTeamScreen } from './screens/JoinTeam/JoinTeamScreen.jsx';
-import { SpotFormScreen } from './screens/SpotForm/SpotFormScreen.jsx';
+import { AddSpotScreen, EditSpotScreen } from './screens/SpotForm/SpotFormScreen.jsx';
 import { EditTeamScreen, NewTeamScreen } from './screens/TeamForm/TeamFormScreen.jsx';
 import { TeamLinkScreen } from './screens/TeamLink/TeamLinkScreen.jsx';
 
+export { AwaitedTeams } from './components/AwaitedTeams.jsx';
 export { CodeLookUp } from './components/CodeLookUp.jsx';
 export { NoTeams } from './components/NoTeams.jsx';
 export { RosterTab } from './components/RosterTab.jsx';
@@ -26,8 +27,8 @@ export const teamsFeature = {
   routes: [
     { name: 'NewTeam', path: 'new-team', component: NewTeamScreen },
     { name: 'EditTeam', path: 'teams/:teamId/edit', component: EditTeamScreen },
-    { name: 'AddSpot', path: 'teams/:teamId/add-player', component: SpotFormScreen },
-    { name: 'EditSpot', path: 'teams/:teamId/players/:spotId/edit', component: SpotFormScreen },
+    { name: 'AddSpot', path: 'teams/:teamId/add-player', component: AddSpotScreen },
+    { name: 'EditSpot', path: 'teams/:teamId/players/:spotId/edit', component: EditSpotScreen },
     { name: 'NewInvite', path: 'teams/:teamId/new-invite', component: InviteFormScreen },
     { name: 'Invites', path: 'teams/:teamId/invites', component: InvitesScreen },
     { name: 'TeamLink', path: 'teams/:teamId/link', component: TeamLinkScreen },

@@ -5,7 +5,7 @@ import { joinFacts } from '@shared/libs/joinFacts.js';
 import { space } from '@shared/theme';
 
 /** The top of a screen about a person, apart from any team. */
-export function PersonHero({ name, position, hand }) {
+export function PersonHero({ name, position, hand, detail }) {
   const { t } = useTranslation('family');
   return (
     <View style={styles.hero}>
@@ -16,6 +16,11 @@ export function PersonHero({ name, position, hand }) {
       <Text tone="muted" centered>
         {joinFacts(t(`position.${position}`), t(`shoots.${hand}`))}
       </Text>
+      {detail && (
+        <Text variant="caption" tone="muted" centered>
+          {detail}
+        </Text>
+      )}
     </View>
   );
 }

@@ -2,13 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { firstNameOf } from '@rinkday/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Avatar, Icon, ListRow, RowGroup, Sheet, Text, Touchable } from '@shared/components';
+import { ListRow, RowGroup, Sheet } from '@shared/components';
 import { useFamily, useSession } from '@shared/session';
-import { radius, size, space } from '@shared/theme';
-
-// A long name must leave room for the tab's title.
-const WIDEST_SHARE = 0.28;
+import { NamePill } from './NamePill.jsx';
+import { PersonRadio } from './PersonRadio.jsx';
 
 /** The pill in every tab's header. It stands out while the user is acting for a child. */
 export function ProfileSwitcher() {
@@ -17,10 +14,7 @@ export function ProfileSwitcher() {
   const { uid } = useSession();
   const { everyone, acting, actAs } = useFamily();
   const [isOpen, setOpen] = useState(false);
-  const maxWidth = useWindowDimensions().width * WIDEST_SHARE;
-  const isSelf = acting.id === uid;
   const hasChildren = everyone.length > 1;
-  const tone = isSelf ? 'ink' : 'onSelected';
 
   const closeAnd = (act) => () => {
     setOpen(false);
@@ -30,31 +24,23 @@ export function ProfileSwitcher() {
 
   return (
     <>
-      <Touchable
+      <NamePill
+        person={acting}
+        standsOut={acting.id !== uid}
         aria-label={t('switcher.label', { name: firstNameOf(acting) })}
-        className={isSelf ? 'border-line bg-card' : 'border-selected bg-selected'}
-        style={[styles.pill, { maxWidth }]}
         onPress={() => setOpen(true)}
-      >
-        <Text variant="label" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
-          {firstNameOf(acting)}
-        </Text>
-        <Icon name="chevron-down" size={18} tone={tone} />
-      </Touchable>
+      />
       {isOpen && (
         <Sheet title={hasChildren ? t('switcher.title') : acting.displayName} onClose={() => setOpen(false)}>
           {hasChildren && (
             <RowGroup>
-              {everyone.map(({ id, displayName }) => (
-                <ListRow
-                  key={id}
-                  role="radio"
-                  aria-checked={id === acting.id}
-                  leading={<Avatar name={displayName} />}
-                  title={displayName}
-                  subtitle={id === uid && t('person.you')}
-                  trailing={id === acting.id ? <Icon name="check" /> : null}
-                  onPress={closeAnd(() => actAs(id))}
+              {everyone.map((person) => (
+                <PersonRadio
+                  key={person.id}
+                  person={person}
+                  subtitle={person.id === uid && t('switcher.self')}
+                  isChosen={person.id === acting.id}
+                  onPress={closeAnd(() => actAs(person.id))}
                 />
               ))}
             </RowGroup>
@@ -73,17 +59,3 @@ export function ProfileSwitcher() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  pill: {
-    minHeight: size.target,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    paddingLeft: space.lg,
-    paddingRight: space.sm,
-    borderWidth: 1,
-    borderRadius: radius.pill,
-  },
-  name: { flexShrink: 1 },
-});

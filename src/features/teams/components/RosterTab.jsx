@@ -1,13 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { can, isExternal, isGoalie } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { BlankSlate, Button, ButtonRow, Notice, QueryView, SectionedList } from '@shared/components';
+import { BlankSlate, QueryView, SectionedList } from '@shared/components';
 import { joinFacts } from '@shared/libs/joinFacts.js';
 import { useSession } from '@shared/session';
-import { space } from '@shared/theme';
 import { useRoster } from '../services/teamQueries.js';
-import { JoinRequests } from './JoinRequests.jsx';
+import { RosterTools } from './RosterTools.jsx';
 import { SpotRow } from './SpotRow.jsx';
 
 const GROUPS = ['G', 'D', 'F', 'staff', 'external'];
@@ -21,7 +18,6 @@ function groupOf(spot) {
 /** `SpotAction` is drawn beside each player, with their `userId` and `name`. */
 export function RosterTab({ team, SpotAction }) {
   const { t } = useTranslation('teams');
-  const navigation = useNavigation();
   const teamId = team.id;
   const isAdmin = can(useSession().access, teamId, 'manageTeam');
   const roster = useRoster(teamId);
@@ -32,36 +28,6 @@ export function RosterTab({ team, SpotAction }) {
     );
 
   const empty = <BlankSlate icon="account-group-outline" title={t('roster.emptyTitle')} />;
-  const adminTools = (
-    <View style={styles.tools}>
-      <ButtonRow>
-        <Button
-          compact
-          icon="email-outline"
-          label={t('roster.invite')}
-          onPress={() => navigation.navigate('NewInvite', { teamId })}
-        />
-        <Button
-          compact
-          kind="secondary"
-          icon="plus"
-          label={t('roster.add')}
-          onPress={() => navigation.navigate('AddSpot', { teamId })}
-        />
-      </ButtonRow>
-      {roster.data?.active.length === 1 && (
-        <Notice
-          icon="file-table-outline"
-          text={t('roster.importHint')}
-          action={{
-            label: t('roster.import'),
-            onPress: () => navigation.navigate('ImportRoster', { teamId }),
-          }}
-        />
-      )}
-      <JoinRequests teamId={teamId} />
-    </View>
-  );
 
   function renderRoster({ active }) {
     if (active.length === 0) return empty;
@@ -72,7 +38,7 @@ export function RosterTab({ team, SpotAction }) {
     return (
       <SectionedList
         sections={sections}
-        header={isAdmin ? adminTools : null}
+        header={isAdmin ? <RosterTools teamId={teamId} spots={active} /> : null}
         renderRow={(spot) => (
           <SpotRow
             spot={spot}
@@ -90,7 +56,3 @@ export function RosterTab({ team, SpotAction }) {
     </QueryView>
   );
 }
-
-const styles = StyleSheet.create({
-  tools: { gap: space.gutter },
-});

@@ -1,26 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import { can, isActive } from '@rinkday/domain';
 import { uniq } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Notice, TeamGradient, Text } from '@shared/components';
+import { TeamGradient, Text } from '@shared/components';
 import { joinFacts } from '@shared/libs/joinFacts.js';
 import { useSession } from '@shared/session';
 import { radius, space } from '@shared/theme';
+import { UnclaimedNotice } from './UnclaimedNotice.jsx';
 
 /** The top of a player's profile: the back of their jersey. */
 export function SpotHero({ team, spot }) {
   const { t } = useTranslation('teams');
-  const navigation = useNavigation();
   const canInvite = can(useSession().access, team.id, 'manageTeam') && isActive(spot) && !spot.userId;
   const facts = [
     t(spot.plays ? `position.${spot.position}` : 'roster.staff'),
     ...spot.roles.map((role) => t(`role.${role}`)),
   ];
-  const invite = {
-    label: t('roster.invite'),
-    onPress: () => navigation.navigate('NewInvite', { teamId: team.id, spotId: spot.id }),
-  };
 
   return (
     <>
@@ -29,14 +24,14 @@ export function SpotHero({ team, spot }) {
           <Text variant="overline" className="uppercase">
             {team.name}
           </Text>
-          <Text variant="display" role="heading">
+          <Text variant="display" role="heading" maxFontSizeMultiplier={1.15}>
             {spot.name}
           </Text>
           <Text variant="caption">{isActive(spot) ? joinFacts(...uniq(facts)) : t('spot.left')}</Text>
         </View>
         {spot.jersey !== null && <Text variant="score">{spot.jersey}</Text>}
       </TeamGradient>
-      {canInvite && <Notice icon="account-outline" text={t('spot.unclaimed')} action={invite} />}
+      {canInvite && <UnclaimedNotice spot={spot} />}
     </>
   );
 }

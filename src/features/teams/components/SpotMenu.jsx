@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { can, isActive, unlinkSpotSchema } from '@rinkday/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Dialog, OptionsMenu } from '@shared/components';
+import { Button, Dialog, IconButton, OptionsMenu } from '@shared/components';
 import { askToConfirm } from '@shared/feedback';
 import { SubmitButton, TextField, useSchemaForm } from '@shared/forms';
 import { useGoBack } from '@shared/hooks';
@@ -47,14 +47,14 @@ export function SpotMenu({ spot }) {
 
   return (
     <>
+      <IconButton
+        icon="pencil-outline"
+        label={t('spot.editTitle')}
+        onPress={() => navigation.navigate('EditSpot', ids)}
+      />
       <OptionsMenu
         title={spot.name}
         options={[
-          {
-            label: t('spot.editTitle'),
-            icon: 'pencil-outline',
-            onPress: () => navigation.navigate('EditSpot', ids),
-          },
           spot.userId &&
             !isOwn && { label: t('spot.unlink'), icon: 'link-off', onPress: () => setUnlinking(true) },
           !isOwn && {

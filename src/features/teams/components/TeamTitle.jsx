@@ -1,11 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { Crest, Text } from '@shared/components';
 
+const FITS_ONE_LINE = 16;
+
 export function TeamTitle({ team }) {
   return (
     <View style={styles.title}>
       <Crest team={team} size={34} />
-      <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+      <Text
+        variant={team.name.length > FITS_ONE_LINE ? 'strong' : 'title'}
+        role="heading"
+        maxFontSizeMultiplier={1.15}
+        style={styles.name}
+      >
         {team.name}
       </Text>
     </View>

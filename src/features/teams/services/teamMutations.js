@@ -8,6 +8,7 @@ export const useLeaveTeam = () => useAction('teams.leave');
 export const useAddSpot = () => useAction('teams.addSpot');
 export const useUpdateSpot = () => useAction('teams.updateSpot');
 export const useRemoveSpot = () => useAction('teams.removeSpot');
+export const useRestoreSpot = () => useAction('teams.restoreSpot');
 export const useUnlinkSpot = () => useAction('teams.unlinkSpot');
 
 export const useInvite = () => useAction('teams.invite');

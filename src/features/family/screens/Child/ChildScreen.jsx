@@ -20,6 +20,7 @@ import {
 } from '@shared/components';
 import { askToConfirm } from '@shared/feedback';
 import { useGoBack, useNow } from '@shared/hooks';
+import { formatDate } from '@shared/libs/formatTime.js';
 import { useFamily, useSession } from '@shared/session';
 import { GuardianRow } from '../../components/GuardianRow.jsx';
 import { HideNameSwitch } from '../../components/HideNameSwitch.jsx';
@@ -56,7 +57,12 @@ function ChildDetails({ child, navigation }) {
   return (
     <ScreenFrame title={t('title')}>
       <ScrollBody>
-        <PersonHero name={child.displayName} position={child.position} hand={child.hand} />
+        <PersonHero
+          name={child.displayName}
+          position={child.position}
+          hand={child.hand}
+          detail={t('born', { date: formatDate(child.birthDate) })}
+        />
         {!isKept && <Notice text={t('handedOver', { name, age: ADULT_AGE })} />}
         <RowGroup>
           <ListRow

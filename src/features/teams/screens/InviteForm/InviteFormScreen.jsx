@@ -2,25 +2,34 @@ import { useNavigation } from '@react-navigation/native';
 import { INVITE_CHANNELS, inviteSchema, ROLES } from '@rinkday/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ListRow, Notice, RowGroup } from '@shared/components';
-import { ChoiceField, EmailField, FormScreen, SegmentField, TextField, useSchemaForm } from '@shared/forms';
+import { Avatar, ListRow, RowGroup } from '@shared/components';
+import {
+  ChoiceField,
+  EmailField,
+  FormScreen,
+  SegmentField,
+  SelectField,
+  TextField,
+  useSchemaForm,
+} from '@shared/forms';
 import { useGoBack, useNewId } from '@shared/hooks';
 import { TeamGate } from '../../components/TeamGate.jsx';
 import { useHandOverInvite } from '../../hooks/useHandOverInvite.js';
 import { useInvite } from '../../services/teamMutations.js';
 
-function InviteForm({ team, spot }) {
+function InviteForm({ team, roster, spotId }) {
   const { t } = useTranslation('teams');
   const navigation = useNavigation();
   const handOver = useHandOverInvite(team);
   const goBack = useGoBack();
   const teamId = team.id;
+  const freeSpots = roster.active.filter((spot) => !spot.userId);
   const form = useSchemaForm({
     schema: inviteSchema,
     defaultValues: {
       inviteId: useNewId(),
       teamId,
-      spotId: spot?.id ?? null,
+      spotId: freeSpots.some(({ id }) => id === spotId) ? spotId : null,
       channel: 'email',
       target: '',
       role: null,
@@ -31,7 +40,7 @@ function InviteForm({ team, spot }) {
       goBack();
     },
   });
-  const [channel, role] = useWatch({ control: form.control, name: ['channel', 'role'] });
+  const [channel, role, claimedId] = useWatch({ control: form.control, name: ['channel', 'role', 'spotId'] });
   const byMail = channel === 'email';
 
   return (
@@ -41,7 +50,22 @@ function InviteForm({ team, spot }) {
       glow={[team.colorPrimary]}
       submitLabel={t(byMail ? 'invite.send' : 'invite.share')}
     >
-      {spot && <Notice icon="account-outline" text={t('invite.forSpot', { name: spot.name })} />}
+      {freeSpots.length > 0 && (
+        <SelectField
+          optional
+          form={form}
+          name="spotId"
+          label={t('invite.spot')}
+          placeholder={t('invite.noSpot')}
+          hint={t('invite.spotHint')}
+          options={freeSpots.map(({ id, name, jersey }) => ({
+            value: id,
+            label: name,
+            leading: <Avatar name={name} jersey={jersey} />,
+          }))}
+          onPicked={() => form.setValue('role', null)}
+        />
+      )}
       <SegmentField
         form={form}
         name="channel"
@@ -59,7 +83,7 @@ function InviteForm({ team, spot }) {
           inputMode="tel"
         />
       )}
-      {!spot && (
+      {!claimedId && (
         <ChoiceField
           form={form}
           name="role"
@@ -89,7 +113,7 @@ export function InviteFormScreen({ route: { params } }) {
   const { t } = useTranslation('teams');
   return (
     <TeamGate teamId={params.teamId} permission="manageTeam" title={t('invite.title')}>
-      {(team, roster) => <InviteForm team={team} spot={roster.byId[params.spotId]} />}
+      {(team, roster) => <InviteForm team={team} roster={roster} spotId={params.spotId} />}
     </TeamGate>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { BlankSlate, LongList, QueryView, ScreenFrame } from '@shared/components';
+import { BlankSlate, IconButton, LongList, QueryView, ScreenFrame } from '@shared/components';
 import { TeamGate } from '../../components/TeamGate.jsx';
 import { useInvites } from '../../services/teamQueries.js';
 import { InviteRow } from './components/InviteRow.jsx';
@@ -20,7 +20,11 @@ export function InvitesScreen({ route: { params }, navigation }) {
   return (
     <TeamGate teamId={params.teamId} permission="manageTeam" title={t('invite.pending')}>
       {(team, roster) => (
-        <ScreenFrame title={t('invite.pending')} glow={[team.colorPrimary]}>
+        <ScreenFrame
+          title={t('invite.pending')}
+          glow={[team.colorPrimary]}
+          actions={invites.data?.length > 0 && <IconButton icon="plus" {...action} />}
+        >
           <QueryView query={invites} empty={empty}>
             {(pending) => (
               <LongList

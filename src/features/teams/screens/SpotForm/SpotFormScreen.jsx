@@ -1,87 +1,31 @@
-import {
-  jerseyClashes,
-  jerseyField,
-  newSpot,
-  POSITIONS,
-  ROLES,
-  spotSchema,
-  unclaimedSpotSchema,
-} from '@rinkday/domain';
-import { useWatch } from 'react-hook-form';
+import { formerNamesake, newSpot } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
-import { Notice, QueryScreen } from '@shared/components';
-import { showToast } from '@shared/feedback';
-import { ChoiceField, FormScreen, SegmentField, SwitchField, TextField, useSchemaForm } from '@shared/forms';
+import { QueryScreen } from '@shared/components';
+import { askToChoose, showToast } from '@shared/feedback';
 import { useGoBack, useNewId } from '@shared/hooks';
 import { TeamGate } from '../../components/TeamGate.jsx';
-import { useAddSpot, useUpdateSpot } from '../../services/teamMutations.js';
+import { useAddSpot, useRestoreSpot, useUpdateSpot } from '../../services/teamMutations.js';
+import { SpotForm } from './components/SpotForm.jsx';
 
-function JerseyClash({ control, roster, spotId }) {
-  const { t } = useTranslation('teams');
-  const jersey = jerseyField.safeParse(useWatch({ control, name: 'jersey' })).data ?? null;
-  const names = jerseyClashes(roster.active, { id: spotId, jersey }).map((spot) => spot.name);
-  if (names.length === 0) return null;
-  return (
-    <Notice
-      tone="warning"
-      text={t('spot.jerseyTaken', { names: names.join(', '), count: names.length, jersey })}
-    />
-  );
-}
-
-function SpotForm({ team, roster, spot, title, onSubmit, onDone }) {
-  const { t } = useTranslation('teams');
-  const form = useSchemaForm({
-    schema: spot.userId ? spotSchema : unclaimedSpotSchema,
-    defaultValues: {
-      ...spot,
-      teamId: team.id,
-      spotId: spot.id,
-      typedName: spot.userId ? null : (spot.name ?? ''),
-      jersey: String(spot.jersey ?? ''),
-    },
-    onSubmit,
-    onDone,
-  });
-  return (
-    <FormScreen form={form} title={title} glow={[team.colorPrimary]}>
-      {!spot.userId && (
-        <TextField
-          form={form}
-          name="typedName"
-          label={t('spot.name')}
-          hint={t('spot.nameHint')}
-          autoCapitalize="words"
-        />
-      )}
-      <TextField form={form} name="jersey" label={t('spot.jersey')} optional inputMode="numeric" />
-      <JerseyClash control={form.control} roster={roster} spotId={spot.id} />
-      <SegmentField
-        form={form}
-        name="position"
-        label={t('spot.position')}
-        options={POSITIONS.map((value) => ({ value, label: t(`position.${value}`) }))}
-      />
-      <ChoiceField
-        multiple
-        form={form}
-        name="roles"
-        label={t('spot.roles')}
-        hint={t('spot.rolesHint')}
-        options={ROLES.map((value) => ({ value, label: t(`role.${value}`) }))}
-      />
-      <SwitchField form={form} name="plays" label={t('spot.plays')} hint={t('spot.playsHint')} />
-    </FormScreen>
-  );
-}
-
-export function SpotFormScreen({ route: { params }, navigation }) {
+export function AddSpotScreen({ route: { params }, navigation }) {
   const { t } = useTranslation('teams');
   const addSpot = useAddSpot();
-  const updateSpot = useUpdateSpot();
+  const restoreSpot = useRestoreSpot();
   const goBack = useGoBack();
-  const newSpotId = useNewId();
-  const title = t(params.spotId ? 'spot.editTitle' : 'roster.add');
+  const spot = newSpot({ id: useNewId() });
+  const title = t('roster.add');
+
+  async function add(roster, fields) {
+    const former = formerNamesake(Object.values(roster.byId), fields.typedName);
+    if (!former) return addSpot.run(fields);
+    const choice = await askToChoose({
+      title: t('spot.returnTitle', { name: former.name }),
+      text: t('spot.returnText'),
+      choices: ['restore', 'addNew'].map((value) => ({ value, label: t(`spot.${value}`) })),
+    });
+    if (choice === 'restore') return restoreSpot.run({ ...fields, spotId: former.id });
+    return choice === 'addNew' && addSpot.run(fields);
+  }
 
   function offerAnother(_result, { typedName }) {
     goBack();
@@ -93,27 +37,31 @@ export function SpotFormScreen({ route: { params }, navigation }) {
 
   return (
     <TeamGate teamId={params.teamId} permission="manageTeam" title={title}>
-      {(team, roster) =>
-        params.spotId ? (
-          <QueryScreen title={title} query={{ data: roster.byId[params.spotId] ?? null }}>
-            {(spot) => (
-              <SpotForm
-                {...{ team, roster, spot }}
-                title={spot.name}
-                onSubmit={updateSpot.run}
-                onDone={goBack}
-              />
-            )}
-          </QueryScreen>
-        ) : (
-          <SpotForm
-            {...{ team, roster, title }}
-            spot={newSpot({ id: newSpotId })}
-            onSubmit={addSpot.run}
-            onDone={offerAnother}
-          />
-        )
-      }
+      {(team, roster) => (
+        <SpotForm
+          {...{ team, roster, spot, title }}
+          onSubmit={(fields) => add(roster, fields)}
+          onDone={offerAnother}
+        />
+      )}
+    </TeamGate>
+  );
+}
+
+export function EditSpotScreen({ route: { params } }) {
+  const { t } = useTranslation('teams');
+  const { run } = useUpdateSpot();
+  const goBack = useGoBack();
+  const title = t('spot.editTitle');
+  return (
+    <TeamGate teamId={params.teamId} permission="manageTeam" title={title}>
+      {(team, roster) => (
+        <QueryScreen title={title} query={{ data: roster.byId[params.spotId] ?? null }}>
+          {(spot) => (
+            <SpotForm {...{ team, roster, spot }} title={spot.name} onSubmit={run} onDone={goBack} />
+          )}
+        </QueryScreen>
+      )}
     </TeamGate>
   );
 }

@@ -18,6 +18,7 @@ function blankTeam(id) {
     currency: deviceCurrency(),
     timeZone: deviceTimeZone(),
     adult: false,
+    plays: true,
   };
 }
 
@@ -25,6 +26,7 @@ export function NewTeamScreen({ navigation }) {
   const { t } = useTranslation('teams');
   return (
     <TeamForm
+      isNew
       title={t('form.newTitle')}
       submitLabel={t('form.submit')}
       team={blankTeam(useNewId())}

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { CONTACT_VISIBILITIES, isMinor } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { HideNameSwitch, usePrivacyChoice } from '@features/family';
-import { ListRow, RowGroup, Section, Segments, SwitchRow } from '@shared/components';
+import { AvailabilitySwitch } from '@features/people';
+import { ListRow, RowGroup, Section, Segments } from '@shared/components';
 import { FieldShell } from '@shared/forms';
 import { useNow } from '@shared/hooks';
 
@@ -10,7 +11,6 @@ export function PrivacySection({ user }) {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const isAdult = !isMinor(user, useNow());
-  const availability = usePrivacyChoice(user, 'availableForHire');
   const visibility = usePrivacyChoice(user, 'contactVisibility');
   const audiences = CONTACT_VISIBILITIES.filter((value) => isAdult || value !== 'everyone');
 
@@ -19,14 +19,7 @@ export function PrivacySection({ user }) {
       <Section title={t('privacy.title')}>
         <RowGroup>
           <HideNameSwitch person={user} />
-          {isAdult && (
-            <SwitchRow
-              icon="account-search-outline"
-              title={t('privacy.available')}
-              subtitle={t('privacy.availableHint')}
-              {...availability}
-            />
-          )}
+          {isAdult && <AvailabilitySwitch />}
           <ListRow
             icon="account-cancel-outline"
             title={t('chat:block.title')}

@@ -1,27 +1,25 @@
 import { useLinkTo, useNavigation } from '@react-navigation/native';
-import { ADULT_AGE, redeemInviteSchema } from '@rinkday/domain';
-import { useEffect } from 'react';
-import { useWatch } from 'react-hook-form';
+import { isStaffRole, numberedName, redeemInviteSchema } from '@rinkday/domain';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRedeemInvite } from '@features/teams/services/teamMutations.js';
-import { Button, Crest, Notice, ScreenFrame, ScrollBody, Text } from '@shared/components';
+import { Crest, Notice, ScreenFrame, ScrollBody, Text } from '@shared/components';
 import { showToast } from '@shared/feedback';
-import { ChoiceField, SubmitButton, SwitchField, useSchemaForm } from '@shared/forms';
-import { useFamily, useSession } from '@shared/session';
+import { SubmitButton, SwitchField, useSchemaForm } from '@shared/forms';
+import { useSession } from '@shared/session';
 import { space } from '@shared/theme';
+import { JoinerField } from './JoinerField.jsx';
 
-const STAFF_ROLES = ['admin', 'coach', 'treasurer'];
-
-export function JoinForm({ code, invite: { team, role, spot, needsApproval } }) {
+export function JoinForm({ code, invite }) {
   const { t } = useTranslation('teams');
-  const { uid, user } = useSession();
-  const { everyone, acting } = useFamily();
+  const { team, role, spot, needsApproval } = invite;
+  const { uid } = useSession();
   const navigation = useNavigation();
   const linkTo = useLinkTo();
   const form = useSchemaForm({
     schema: redeemInviteSchema,
-    defaultValues: { code, forUserId: acting.id, plays: role !== 'coach' },
+    defaultValues: { code, forUserId: null, plays: role !== 'coach' },
     onSubmit: useRedeemInvite().run,
     onDone({ outcome, teamId }) {
       if (outcome === 'joined') return navigation.replace('Team', { teamId });
@@ -29,24 +27,20 @@ export function JoinForm({ code, invite: { team, role, spot, needsApproval } }) 
       linkTo('/teams');
     },
   });
-  // A child who was added from here comes back as the acting profile.
-  const { setValue } = form;
-  useEffect(() => setValue('forUserId', acting.id), [acting.id, setValue]);
   const isForSelf = useWatch({ control: form.control, name: 'forUserId' }) === uid;
-  const people = everyone.map(({ id, displayName }) => ({
-    value: id,
-    label: id === uid ? t('join.me') : displayName,
-  }));
+  const { errors } = useFormState({ control: form.control });
+  const footer = (
+    <>
+      {errors.forUserId && <Notice tone="danger" text={t('join.chooseWho')} />}
+      <SubmitButton form={form} label={t(needsApproval ? 'join.ask' : 'join.submit')} />
+    </>
+  );
 
   return (
-    <ScreenFrame
-      title={t('join.title')}
-      glow={[team.colorPrimary]}
-      footer={<SubmitButton form={form} label={t(needsApproval ? 'join.ask' : 'join.submit')} />}
-    >
+    <ScreenFrame title={t('join.title')} glow={[team.colorPrimary]} footer={footer}>
       <ScrollBody>
         <View style={styles.team}>
-          <Crest team={team} size={96} />
+          <Crest team={team} size={80} />
           <Text variant="display" role="heading" centered style={styles.name}>
             {team.name}
           </Text>
@@ -56,17 +50,9 @@ export function JoinForm({ code, invite: { team, role, spot, needsApproval } }) 
               : t('join.invitedAs', { role: t(`role.${role ?? 'player'}`) })}
           </Text>
         </View>
-        {spot && <Notice icon="account-outline" text={t('join.claims', { name: spot.name })} />}
-        <ChoiceField form={form} name="forUserId" label={t('join.who')} options={people} />
-        {user.age >= ADULT_AGE && (
-          <Button
-            kind="secondary"
-            icon="plus"
-            label={t('family:add')}
-            onPress={() => navigation.navigate('NewChild')}
-          />
-        )}
-        {isForSelf && !spot && STAFF_ROLES.includes(role) && (
+        {spot && <Notice icon="account-outline" text={t('join.claims', { player: numberedName(spot) })} />}
+        <JoinerField form={form} invite={invite} />
+        {isForSelf && !spot && isStaffRole(role) && (
           <SwitchField form={form} name="plays" label={t('join.plays')} hint={t('spot.playsHint')} />
         )}
       </ScrollBody>
@@ -75,6 +61,6 @@ export function JoinForm({ code, invite: { team, role, spot, needsApproval } }) 
 }
 
 const styles = StyleSheet.create({
-  team: { alignItems: 'center', gap: space.sm, paddingVertical: space.lg },
+  team: { alignItems: 'center', gap: space.sm },
   name: { maxWidth: '100%' },
 });

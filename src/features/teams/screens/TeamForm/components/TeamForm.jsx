@@ -1,4 +1,4 @@
-import { CURRENCY_DECIMALS, suggestAbbr, teamSchema } from '@rinkday/domain';
+import { CURRENCY_DECIMALS, newTeamSchema, suggestAbbr, teamSchema } from '@rinkday/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +15,6 @@ import {
 import { ColorField } from './ColorField.jsx';
 
 const LOGO_PIXELS = 256;
-const CURRENCIES = Object.keys(CURRENCY_DECIMALS).map((value) => ({ value, label: value }));
 
 function CrestPreview({ control }) {
   const team = useWatch({ control });
@@ -26,10 +25,10 @@ function CrestPreview({ control }) {
   );
 }
 
-export function TeamForm({ team, onSubmit, onDone, ...screen }) {
+export function TeamForm({ team, isNew = false, onSubmit, onDone, ...screen }) {
   const { t } = useTranslation('teams');
   const form = useSchemaForm({
-    schema: teamSchema,
+    schema: isNew ? newTeamSchema : teamSchema,
     defaultValues: { ...team, teamId: team.id },
     onSubmit,
     onDone,
@@ -37,7 +36,7 @@ export function TeamForm({ team, onSubmit, onDone, ...screen }) {
   const color = useWatch({ control: form.control, name: 'colorPrimary' });
 
   function followName(name) {
-    if (!team.abbr && !form.getFieldState('abbr').isTouched)
+    if (isNew && !form.getFieldState('abbr').isTouched)
       form.setValue('abbr', suggestAbbr(name), { shouldValidate: Boolean(name.trim()) });
   }
 
@@ -59,6 +58,7 @@ export function TeamForm({ team, onSubmit, onDone, ...screen }) {
         autoCapitalize="characters"
         autoCorrect={false}
       />
+      {isNew && <SwitchField form={form} name="plays" label={t('form.plays')} hint={t('form.playsHint')} />}
       <ColorField form={form} name="colorPrimary" label={t('form.colorPrimary')} />
       <ColorField form={form} name="colorSecondary" label={t('form.colorSecondary')} optional />
       <ImageField form={form} name="logoKey" label={t('form.logo')} longEdge={LOGO_PIXELS} format="png" />
@@ -66,7 +66,11 @@ export function TeamForm({ team, onSubmit, onDone, ...screen }) {
         form={form}
         name="currency"
         label={t('form.currency')}
-        options={CURRENCIES}
+        options={Object.keys(CURRENCY_DECIMALS).map((value) => ({
+          value,
+          label: value,
+          detail: t(`currency.${value}`),
+        }))}
         disabled={team.currencyLocked}
         hint={team.currencyLocked ? t('refusal.currencyLocked') : null}
       />

@@ -1,5 +1,6 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { requestPermissionsAsync, scheduleNotificationAsync } from 'expo-notifications';
+import { AppState } from 'react-native';
 import { createDeviceAlerts } from '@shared/adapters/deviceAlerts.js';
 import { renderScreen } from '../../../../test/app/renderScreen.jsx';
 import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen.jsx';
@@ -60,10 +61,16 @@ test('only news that the server flagged while the app runs raises an alert', asy
   ]);
 });
 
-test('with permission denied, the list still works and offers the settings', async () => {
+test('with permission denied, the list still works, and alerts start once the settings allow them', async () => {
   const { openSettings } = await renderWithPermission(false);
   await userEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
   expect(openSettings).toHaveBeenCalled();
   expect(screen.getByText('Cancelled')).toBeOnTheScreen();
   expect(scheduleNotificationAsync).not.toHaveBeenCalled();
+
+  requestPermissionsAsync.mockResolvedValue({ granted: true });
+  const [, onAppState] = AppState.addEventListener.mock.lastCall;
+  act(() => onAppState('active'));
+  await waitFor(() => expect(scheduleNotificationAsync).toHaveBeenCalled());
+  expect(screen.queryByText(/Alerts are off/)).toBeNull();
 });

@@ -101,6 +101,19 @@ describe('texts, which cost money,', () => {
   });
 });
 
+test('a number is one however it is typed, is shown spaced, and must exist in its country', async () => {
+  const person = await server.signUp();
+  await person.call('accounts.requestCode', { purpose: 'phone', address: '001 (416) 555-0105' });
+  const { to, text } = server.texts.at(-1);
+  expect(to).toBe('+14165550105');
+  await person.call('accounts.provePhone', { address: '+1 4165550105', code: text.slice(0, 9) });
+  expect((await server.read(`contacts/${person.id}`)).phone).toBe('+1 416 555 0105');
+
+  await person.call('accounts.removePhone');
+  expect(await server.read(`users/${person.id}`)).toMatchObject({ phone: null, spacedPhone: null });
+  await expect(request('+1 416 555 01')).rejects.toMatchObject({ reason: 'problem.phone', field: 'address' });
+});
+
 test('a phone number signs in only once proved, and as whoever proved it last', async () => {
   const phone = '+14165550101';
   const [first, second] = [await server.signUp(), await server.signUp()];

@@ -1,4 +1,3 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
 import { codeField, emailField, optionalField } from '../common/index.js';
 import { phoneField } from '../people/index.js';
@@ -9,8 +8,6 @@ export const CODE_MINUTES = 10;
 const passwordField = z.string().min(PASSWORD_LENGTH).max(200);
 
 export const isEmail = (address) => address.includes('@');
-
-export const formatPhone = (phone) => parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
 
 /** An e-mail address or a phone number. A mistake is explained as one in whichever it looks like. */
 const addressField = z.string().transform((typed, context) => {

@@ -21,12 +21,17 @@ export const onboardingSchema = z.object({
   hand: z.enum(HANDS),
 });
 
+/** `phone` is E.164, and `spacedPhone` is for showing. */
+export const NO_PHONE = { phone: null, spacedPhone: null };
+
+export const shownPhoneOf = (user) => user.spacedPhone ?? user.phone;
+
 /** A `users` document. `fields` has at least id, displayName, birthDate, position and createdAt. */
 export const newUser = (fields) => ({
   format: FORMAT_VERSION,
   email: null,
   provenEmail: null,
-  phone: null,
+  ...NO_PHONE,
   city: null,
   hand: null,
   hideName: false,
@@ -51,7 +56,7 @@ export const profileOf = (user, now) => ({
 /** A minor's contacts never reach beyond their teams. */
 export const contactOf = (user, teamIds, now) => ({
   email: user.email,
-  phone: user.phone,
+  phone: shownPhoneOf(user),
   visibility: user.contactVisibility === 'everyone' && isMinor(user, now) ? 'team' : user.contactVisibility,
   teamIds,
 });

@@ -1,14 +1,9 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
-import { problem } from '../common/index.js';
+import { problem, tidyText } from '../common/index.js';
 
-/** A number with its country code, however it is spaced, as E.164. */
+/** What looks like a number with its country code. The server knows whether that country has such a number. */
 export const phoneField = z
   .string()
+  .overwrite(tidyText)
   .max(40)
-  .transform((typed, context) => {
-    const number = parsePhoneNumberFromString(typed.trim().replace(/^00/, '+'));
-    if (number?.isPossible()) return number.number;
-    context.addIssue({ code: 'custom', message: problem('problem.phone') });
-    return z.NEVER;
-  });
+  .refine((typed) => /^(\+|00)\d{6,}$/.test(typed.replace(/[^+\d]/g, '')), problem('problem.phone'));

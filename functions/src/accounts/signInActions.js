@@ -2,14 +2,22 @@ import {
   codeRequestSchema,
   codeSignInSchema,
   isEmail,
+  NO_PHONE,
   provePhoneSchema,
   Refusal,
   resetPasswordSchema,
 } from '@rinkday/domain';
 import { z } from 'zod';
 import { readDoc, readQuery } from '../core/index.js';
+import { parsePhone } from '../people/index.js';
 import { checkCode, sendCode, spendCode } from './oneTimeCodes.js';
 import { accountOrNull, reviseUser } from './users.js';
+
+function requirePhone(typed) {
+  const number = parsePhone(typed);
+  if (!number) throw new Refusal('problem.phone', { field: 'address' });
+  return number;
+}
 
 async function findAccount({ auth, db }, email) {
   const account = await accountOrNull(auth.getUserByEmail(email));
@@ -29,7 +37,7 @@ async function claimAccount(context, { uid, isProven }, { address, password }) {
   const user = await reviseUser(context, uid, async (_user, draft) => {
     const invites = await draft.find('guardianInvites', 'invitedBy', '==', uid);
     invites.forEach(({ id }) => draft.delete('guardianInvites', id));
-    return { email: address, provenEmail: address, phone: null };
+    return { email: address, provenEmail: address, ...NO_PHONE };
   });
   await context.announce('accountClaimed', { user });
 }
@@ -37,8 +45,9 @@ async function claimAccount(context, { uid, isProven }, { address, password }) {
 const tokenFor = async ({ auth }, uid) => ({ token: await auth.createCustomToken(uid) });
 
 async function signInByPhone(context, proof) {
-  await spendCode(context, proof);
-  const [user] = await readQuery(context.db.collection('users').where('phone', '==', proof.address));
+  const { phone } = requirePhone(proof.address);
+  await spendCode(context, { ...proof, address: phone });
+  const [user] = await readQuery(context.db.collection('users').where('phone', '==', phone));
   if (!user) throw new Refusal('auth:refusal.unknownPhone');
   return tokenFor(context, user.id);
 }
@@ -56,7 +65,12 @@ async function signInByEmail(context, proof) {
 }
 
 export const signInActions = {
-  requestCode: { caller: 'anyone', schema: codeRequestSchema, run: sendCode },
+  requestCode: {
+    caller: 'anyone',
+    schema: codeRequestSchema,
+    run: (context, { purpose, address }) =>
+      sendCode(context, { purpose, address: isEmail(address) ? address : requirePhone(address).phone }),
+  },
 
   /** Returns `{ token }`, or `{ needsPassword }` with the code unspent when this is the address's first proof. */
   signInWithCode: {
@@ -80,13 +94,14 @@ export const signInActions = {
 
   provePhone: {
     schema: provePhoneSchema,
-    async run(context, { address: phone, code }) {
+    async run(context, { address, code }) {
+      const { phone, spacedPhone } = requirePhone(address);
       const spend = await checkCode(context, { purpose: 'phone', address: phone, code });
       await reviseUser(context, context.uid, async (_user, draft) => {
         // Numbers change hands, and belong to whoever proved them last.
         const holders = await draft.find('users', 'phone', '==', phone);
-        holders.forEach((holder) => draft.set('users', { ...holder, phone: null }));
-        return { phone };
+        holders.forEach((holder) => draft.set('users', { ...holder, ...NO_PHONE }));
+        return { phone, spacedPhone };
       });
       await spend();
     },
@@ -95,7 +110,7 @@ export const signInActions = {
   removePhone: {
     schema: z.object({}),
     async run(context) {
-      await reviseUser(context, context.uid, () => ({ phone: null }));
+      await reviseUser(context, context.uid, () => NO_PHONE);
     },
   },
 };

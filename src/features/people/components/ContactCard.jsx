@@ -1,4 +1,3 @@
-import { formatPhone } from '@rinkday/domain';
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { IconButton, ListRow, RowGroup, Section } from '@shared/components';
@@ -32,7 +31,7 @@ export const EmailRow = ({ email, subtitle }) => (
 export const CallRow = ({ phone, subtitle }) => (
   <ContactRow
     icon="phone-outline"
-    text={formatPhone(phone)}
+    text={phone}
     link={`tel:${phone.replace(/[\s()/]/g, '')}`}
     subtitle={subtitle}
   />

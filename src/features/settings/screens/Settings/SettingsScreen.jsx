@@ -1,4 +1,4 @@
-import { THEMES } from '@rinkday/domain';
+import { shownPhoneOf, THEMES } from '@rinkday/domain';
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { DownloadDataRow } from '@features/transfer';
@@ -50,7 +50,7 @@ export function SettingsScreen({ navigation }) {
         <PrivacySection user={user} />
         <Section title={t('account')}>
           <RowGroup>
-            {serverSendsSms && <PhoneRow phone={user.phone} />}
+            {serverSendsSms && <PhoneRow phone={shownPhoneOf(user)} />}
             <ListRow icon="lock-outline" title={t('password.title')} onPress={opening('ChangePassword')} />
             <DownloadDataRow />
             <ListRow

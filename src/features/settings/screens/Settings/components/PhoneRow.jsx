@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatPhone } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { useRemovePhone } from '@features/settings/services/settingsMutations.js';
 import { Button, ListRow } from '@shared/components';
@@ -23,7 +22,7 @@ export function PhoneRow({ phone }) {
     <ListRow
       icon="phone-outline"
       title={t(phone ? 'phone.title' : 'phone.add')}
-      subtitle={phone && formatPhone(phone)}
+      subtitle={phone}
       onPress={() => navigation.navigate('PhoneNumber')}
       actions={
         phone && (

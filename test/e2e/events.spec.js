@@ -8,6 +8,14 @@ const answerOf = (phone, about, name) =>
   phone.role('radiogroup', about).getByRole('radio', { name, exact: true });
 const calendarOf = async (phone) => Object.values((await phone.standIns()).calendarEntries);
 
+async function pickUntil(phone, { year, month, day }) {
+  await phone.tap(/^Until/);
+  const cell = phone.page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`);
+  await cell.click();
+  await phone.tap('Save');
+  await expect(cell).toBeHidden();
+}
+
 /** Adds players without accounts, all of them in. */
 async function fillEvent(team, event, ...players) {
   const spots = [];
@@ -91,10 +99,7 @@ test('a coach previews a weekly series, then changes and cancels parts of it', a
   const phone = await openPhone(team.admin, `/new-event?day=${first.toISODate()}`);
   await phone.tap('Repeat weekly', 'switch');
   await expect(phone.text('9 events')).toBeVisible();
-  await phone.tap(/^Until/);
-  const { year, month, day } = first.plus({ weeks: 5 });
-  await phone.page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`).click();
-  await phone.tap('Save');
+  await pickUntil(phone, first.plus({ weeks: 5 }));
   await expect(phone.text('6 events')).toBeVisible();
   await phone.tap('Create event');
   await expect(phone.text(/Weekly/)).toBeVisible();
@@ -115,6 +120,19 @@ test('a coach previews a weekly series, then changes and cancels parts of it', a
   await expect(phone.button(/Cancelled/)).toHaveText([/15Power skating/]);
   await expect(phone.button(/Power skating/)).toHaveCount(4);
   await expect(phone.button(/Practice/)).toHaveCount(2);
+
+  await phone.tap(/ 22 Power skating/);
+  await phone.tap('More options');
+  await phone.tap('Edit event');
+  for (const day of [first, first.plus({ days: 2 })])
+    await phone.tap(day.toFormat('ccc', { locale: 'en-US' }), 'checkbox');
+  await pickUntil(phone, first.set({ day: 25 }));
+  await phone.tap('Save');
+  await expect(phone.page.getByRole('dialog')).toContainText(/1 event moves.* 2 events are dropped/);
+  await phone.tap('Change the series');
+  await expect(phone.role('heading', 'Edit event')).toBeHidden();
+  await phone.tap('Back');
+  await expect(phone.button(/Power skating/)).toHaveText([/15Power/, /24Power/]);
 });
 
 test("Home's card looks past what is going on, to a game that leads to its match and its scoring", async ({

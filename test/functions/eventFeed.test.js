@@ -47,6 +47,9 @@ test('an entry has the right instants, and keeps its UID when it is moved or can
   const [cancelled] = entriesIn(await read());
   expect([cancelled.uid, cancelled.summary]).toEqual([entry.uid, 'Cancelled – Ice Owls: Practice']);
   expect(cancelled.component.getFirstPropertyValue('status')).toBe('CANCELLED');
+
+  await team.admin.call('events.hide', { eventId: event.id });
+  expect(entriesIn(await read())).toEqual([]);
 });
 
 test('an event whose time is to be decided fills its day', async () => {

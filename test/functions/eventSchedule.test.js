@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { attendeeIds, formOfEvent, NAMED_OPPONENT_ID } from '@rinkday/domain';
-import { range } from 'es-toolkit';
+import { range, sortBy } from 'es-toolkit';
 import { answerEvent, eventForm, scheduleFriendly, scheduleWeekly } from '../../dev/builders/events.js';
 import { play, playGame } from '../../dev/builders/games.js';
 import { foundTeam } from '../../dev/builders/teams.js';
@@ -22,6 +22,7 @@ test.each([
   ['update', formOfEvent],
   ['cancel', ({ id }) => ({ eventId: id })],
   ['restore', ({ id }) => ({ eventId: id })],
+  ['hide', ({ id }) => ({ eventId: id })],
   ['findOpponents', ({ teamId }) => ({ teamId, text: 'rusty' })],
   ['answerRequest', ({ id, teamId }) => ({ teamId, requestId: id, accept: false })],
 ])('only coaches and admins may %s', async (action, inputFor) => {
@@ -94,6 +95,69 @@ describe('a series', () => {
         link: '/calendar',
       },
     ]);
+  });
+
+  const daysOfSeries = async (event) => {
+    const series = await server.readAll('events', 'recurrenceId', (await reread(event)).recurrenceId);
+    const shown = sortBy(series, ['occurrence']).filter(({ hidden }) => !hidden);
+    return shown.map((one) => formOfEvent(one).day.slice(5));
+  };
+
+  test('moves to Thursdays and grows, with its sign-ups and only once', async () => {
+    const series = await tuesdaysUntil('2027-10-19');
+    await answerEvent(series[2], cast.player, 'in');
+    const change = { weekdays: [4], until: '2027-11-11', capacity: 12, scope: 'following', editId: 'once' };
+    await edit(series[1], change);
+    await edit(series[1], change);
+
+    const after = await rereadAll(series);
+    expect(after[0]).toEqual(series[0]);
+    expect(await daysOfSeries(series[1])).toEqual(['10-14', '10-21', '10-28', '11-04', '11-11']);
+    expect(await server.readAll('events', 'recurrenceId', after[1].recurrenceId)).toContainEqual(
+      expect.objectContaining({ start: '2027-11-12T02:00:00.000Z', rink: 'Larch Arena', capacity: 12 }),
+    );
+    expect(attendeeIds(after[2])).toEqual([cast.player.spotId]);
+    expect(await whoHeard(series[1], 'eventMoved')).toContain('player');
+  });
+
+  test('ends earlier, which those who were in are told, and can be made as long again', async () => {
+    const series = await tuesdaysUntil('2027-10-26');
+    await answerEvent(series[3], cast.player, 'in');
+    await answerEvent(series[0], cast.captain, 'in');
+    await edit(series[0], { until: '2027-10-12', scope: 'following' });
+    expect(await daysOfSeries(series[0])).toEqual(['10-05', '10-12']);
+    expect(await whoHeard(series[2], 'eventCancelled')).toEqual(['player']);
+
+    await edit(series[0], { until: '2027-10-26', scope: 'following' });
+    expect(await daysOfSeries(series[0])).toEqual(['10-05', '10-12', '10-19', '10-26']);
+    expect(await reread(series[3])).toMatchObject({ status: 'scheduled', hidden: false });
+  });
+
+  test('can grow from a single game, each with a game of its own', async () => {
+    const event = await schedule({ type: 'friendly', opponentName: 'Pond Herons' });
+    await edit(event, { until: '2027-10-19', scope: 'following' });
+    const series = await server.readAll('events', 'recurrenceId', (await reread(event)).recurrenceId);
+    expect(series).toHaveLength(3);
+    for (const one of series) expect((await gameOf(one)).start).toBe(one.start);
+  });
+
+  test.each([
+    [{ until: '2027-10-04' }, 'events:problem.noOccurrence'],
+    [{ until: '2028-10-03' }, 'events:problem.tooManyOccurrences'],
+    [{ weekdays: [] }, 'events:problem.noWeekday'],
+  ])('is not changed to %j', async (change, reason) => {
+    const [first] = await tuesdaysUntil('2027-10-12');
+    expect(await outcomeOf(edit(first, { ...change, scope: 'following' }))).toBe(reason);
+  });
+
+  test('has only its cancelled events taken out of the calendar, until they are restored', async () => {
+    const series = await tuesdaysUntil('2027-10-12');
+    const act = (action, scope) => cast.coach.call(`events.${action}`, { eventId: series[0].id, scope });
+    await act('cancel', 'one');
+    await act('hide', 'following');
+    expect(await daysOfSeries(series[0])).toEqual(['10-12']);
+    await act('restore', 'one');
+    expect(await daysOfSeries(series[0])).toEqual(['10-05', '10-12']);
   });
 
   test('of 53 events, or of none, is refused', async () => {

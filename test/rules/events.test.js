@@ -29,6 +29,12 @@ const noteOf = (name) => (world) => `answerNotes/${world.assigned.id}_${world[na
 rulesTable(arrange, [
   ...serverOwned('events', MEMBERS, ({ event }) => `events/${event.id}`),
   ["events: list the team's", MEMBERS, listOfTeam('events')],
+  [
+    'events: list a series',
+    MEMBERS,
+    (db, { team }) =>
+      db.collection('events').where('teamId', '==', team.id).where('recurrenceId', '==', 'any').get(),
+  ],
   ['events: get one with a spare', WITH_SPARE, (db, { assigned }) => db.doc(`events/${assigned.id}`).get()],
   [
     "events: list the spare's",

@@ -20,6 +20,7 @@ function deadlineOf({ start, timeZone, deadlineHours }) {
 /**
  * An `events` document. `fields` has at least id, teamId, type, start, end and timeZone.
  * The deadline follows the start, and an event whose time is to be decided lasts until its day ends.
+ * A cancelled event may be `hidden`: it is in no list then, and still opens from its notification.
  */
 export function newEvent(fields) {
   const event = {
@@ -51,7 +52,7 @@ export function newEvent(fields) {
     ...fields,
   };
   const end = event.timeTbd ? toInstant(inZone(event.start, event.timeZone).endOf('day')) : event.end;
-  return { ...event, end, deadline: deadlineOf(event) };
+  return { ...event, end, deadline: deadlineOf(event), ...(event.hidden && { hidden: isCancelled(event) }) };
 }
 
 /** From then on the sign-ups are a record of who came. */

@@ -47,6 +47,11 @@ const eventFields = z.object({
   note: optionalField(paragraphField(1000)),
 });
 
+const weekdaysField = z.array(z.int().min(1).max(7)).max(7);
+
+/** Whether an edit sets new weekdays or a new end. */
+export const changesSeries = ({ weekdays, until }) => Boolean(weekdays || until);
+
 function checkEventFields(form, context) {
   const refuse = (field, reason, params) =>
     context.addIssue({ code: 'custom', path: [field], message: problem(reason, params) });
@@ -59,22 +64,28 @@ function checkEventFields(form, context) {
   if (endsFirst) refuse('endTime', 'events:problem.endsFirst');
   if (days >= EVENT_DAYS_LIMIT) refuse('endDay', 'events:problem.tooLong', { limit: EVENT_DAYS_LIMIT });
   if (hasGame(form) && !form.opponentName && !form.opponentTeamId) refuse('opponentName', 'problem.required');
-  if (!form.repeats) return;
-  if (form.weekdays.length === 0) refuse('weekdays', 'events:problem.noWeekday');
-  if (!form.until) refuse('until', 'problem.required');
+  if (!(form.repeats ?? changesSeries(form))) return;
+  if (form.weekdays?.length === 0) refuse('weekdays', 'events:problem.noWeekday');
+  if (form.repeats && !form.until) refuse('until', 'problem.required');
   if (hasGame(form) && form.opponentTeamId) refuse('until', 'events:problem.repeatedRequest');
 }
 
 export const newEventSchema = eventFields
   .extend({
     repeats: z.boolean().default(false),
-    weekdays: z.array(z.int().min(1).max(7)).max(7).default([]),
+    weekdays: weekdaysField.default([]),
     until: optionalField(dayField),
   })
   .superRefine(checkEventFields);
 
 export const editEventSchema = eventFields
-  .extend({ scope: z.enum(SERIES_SCOPES).default('one') })
+  .extend({
+    scope: z.enum(SERIES_SCOPES).default('one'),
+    weekdays: optionalField(weekdaysField),
+    until: optionalField(dayField),
+    // Names the events that the edit adds to the series.
+    editId: optionalField(idField),
+  })
   .superRefine(checkEventFields);
 
 const AS_TYPED = ['type', 'title', 'rink', 'deadlineHours', 'capacity', 'goalieCapacity', 'note'];
@@ -113,7 +124,7 @@ export function fieldsOfForm(form, timeZone) {
   };
 }
 
-const movedToDay = (form, day) => ({
+export const movedToDay = (form, day) => ({
   ...form,
   day,
   endDay: form.endDay && shiftDay(day, { days: daysBetween(form.day, form.endDay) }),
@@ -123,13 +134,15 @@ const movedToDay = (form, day) => ({
 export const occurrencesOf = (form) =>
   form.repeats ? weeklyDays({ ...form, from: form.day }).map((day) => movedToDay(form, day)) : [form];
 
-/**
- * Carries an edit (the forms `before` and `after`) to a later event of the series. Only what was changed
- * carries, so that event keeps its own exceptions, and a new day moves just those on the same weekday.
- */
+/** Where an edit (the forms `before` and `after`) puts a later `day`: a new date moves those on its weekday. */
+export function carriedDay({ before, after }, day) {
+  if (before.day === after.day || daysBetween(before.day, day) % 7 !== 0) return day;
+  return shiftDay(day, { days: daysBetween(before.day, after.day) });
+}
+
+/** Carries an edit to a later event of the series. Only what was changed carries, so it keeps its exceptions. */
 export function carryEdit({ before, after }, later) {
-  const isSameWeekday = daysBetween(before.day, later.day) % 7 === 0;
-  const day = shiftDay(later.day, { days: isSameWeekday ? daysBetween(before.day, after.day) : 0 });
+  const day = carriedDay({ before, after }, later.day);
   const unedited = movedToDay(before, day);
   const changes = pickBy(movedToDay(after, day), (value, field) => value !== unedited[field]);
   // A start and its end belong together: half of the pair could make an exception last all night.

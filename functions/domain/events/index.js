@@ -4,3 +4,4 @@ export * from './event.js';
 export * from './eventForm.js';
 export * from './lineup.js';
 export * from './recurrence.js';
+export * from './series.js';

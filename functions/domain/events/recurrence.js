@@ -2,6 +2,9 @@ import { instantAt, inZone, Refusal } from '../common/index.js';
 
 const OCCURRENCE_LIMIT = 52;
 
+/** Monday is 1. */
+export const weekdayOf = (day) => inZone(day, 'utc').weekday;
+
 /** The days from `from` to `until` that fall on `weekdays` (Monday is 1). Refuses more than the limit. */
 export function weeklyDays({ from, weekdays, until }) {
   const days = [];

@@ -54,7 +54,7 @@ async function entriesOfTeam(context, access, team) {
   const events = await readQuery(ofTeam.where('end', '>', since).orderBy('end', 'desc'));
   const isAssigned = (event) => event.externalSpotIds.some((spotId) => access.spotIds.includes(spotId));
   return events
-    .filter((event) => isMember(access, team.id) || isAssigned(event))
+    .filter((event) => !event.hidden && (isMember(access, team.id) || isAssigned(event)))
     .map((event) => entryOf(context, event, team));
 }
 

@@ -1,44 +1,34 @@
 import {
-  carryEdit,
+  changesSeries,
   editEventSchema,
   fieldsOfForm,
-  formOfEvent,
-  hasGame,
   idField,
+  isCancelled,
+  isSameOrLater,
   newEventSchema,
   occurrencesOf,
   Refusal,
   SERIES_SCOPES,
-  timeOf,
 } from '@rinkday/domain';
-import { pick } from 'es-toolkit';
 import { z } from 'zod';
 import { hashedId, readQuery, recallDoc, requireFound, requirePermission } from '../core/index.js';
 import { teamAndRoster } from '../people/index.js';
 import { changeEvents } from './changeEvents.js';
 import { requireEvent } from './eventChecks.js';
 import { invitationFields, notifyInvitedTeams } from './gameRequestActions.js';
-
-// The league decides when, where and against whom; the team keeps its own sign-up terms.
-const OPEN_IN_A_SEASON = ['deadlineHours', 'capacity', 'goalieCapacity', 'note'];
+import { planEdit, planSeriesEdit } from './planEdit.js';
 
 const scopedSchema = z.object({ eventId: idField, scope: z.enum(SERIES_SCOPES).default('one') });
 
-/** "Following" goes by place in the series, so an event that was moved on its own still belongs. */
-async function eventsInScope({ db }, event, scope) {
-  if (scope === 'one' || !event.recurrenceId) return [event];
-  const series = await readQuery(db.collection('events').where('recurrenceId', '==', event.recurrenceId));
-  return series.filter(({ occurrence }) => occurrence >= event.occurrence);
-}
+const readSeries = async ({ db }, event) =>
+  event.recurrenceId
+    ? readQuery(db.collection('events').where('recurrenceId', '==', event.recurrenceId))
+    : [event];
 
-function editedFields(event, form) {
-  const fields = fieldsOfForm(form, event.timeZone);
-  if (event.seasonId) return pick(fields, OPEN_IN_A_SEASON);
-  if (hasGame(form) !== hasGame(event)) throw new Refusal('events:refusal.typeFixed', { field: 'type' });
-  const agreed = event.opponentTeamId ? pick(event, ['opponentName', 'isHome']) : {};
-  const timeTbd = event.timeTbd && form.startTime === timeOf(event.start, event.timeZone);
-  return { ...fields, ...agreed, timeTbd };
-}
+const eventsInScope = async (context, event, scope) =>
+  scope === 'one'
+    ? [event]
+    : (await readSeries(context, event)).filter((other) => isSameOrLater(other, event));
 
 const reschedule = async (context, plan) => notifyInvitedTeams(context, await changeEvents(context, plan));
 
@@ -80,24 +70,30 @@ export const scheduleActions = {
     schema: editEventSchema,
     async run(context, { scope, ...form }) {
       const event = await requireEvent(context, form.eventId, 'manageEvents');
-      const later = (await eventsInScope(context, event, scope)).filter(({ id }) => id !== event.id);
-      const invitation = await invitationFields(context, form, event);
-      if (later.length > 0 && invitation.invitedTeamId) throw new Refusal('events:problem.repeatedRequest');
-
-      const split = scope === 'following' &&
-        event.recurrenceId && { recurrenceId: hashedId('from', event.id) };
-      const forms = { before: formOfEvent(event), after: form };
-      const edits = [
-        { event, ...editedFields(event, form), ...invitation },
-        ...later.map((other) => ({
-          event: other,
-          ...editedFields(other, carryEdit(forms, formOfEvent(other))),
-        })),
-      ];
-      await reschedule(context, { edit: edits.map((edit) => ({ ...edit, ...split })) });
+      const edit = { event, form, invitation: await invitationFields(context, form, event) };
+      const spreads = scope === 'following' && !event.seasonId && (event.recurrenceId || changesSeries(form));
+      const plan = spreads
+        ? planSeriesEdit(edit, await readSeries(context, event), context.now)
+        : planEdit(edit);
+      await reschedule(context, plan);
     },
   },
 
   cancel: statusAction('cancel'),
   restore: statusAction('restore'),
+
+  /** Takes cancelled events out of the team's lists. */
+  hide: {
+    schema: scopedSchema,
+    async run(context, { eventId, scope }) {
+      const events = await eventsInScope(
+        context,
+        await requireEvent(context, eventId, 'manageEvents'),
+        scope,
+      );
+      await changeEvents(context, {
+        edit: events.filter(isCancelled).map((event) => ({ event, hidden: true })),
+      });
+    },
+  },
 };

@@ -2,7 +2,8 @@ import { PhoneCalendarKeeper } from './components/PhoneCalendarKeeper.js';
 import strings from './locales/en.json';
 import { CalendarFeedScreen } from './screens/CalendarFeed/CalendarFeedScreen.jsx';
 import { EventScreen } from './screens/Event/EventScreen.jsx';
-import { EditEventScreen, NewEventScreen } from './screens/EventForm/EventFormScreen.jsx';
+import { EditEventScreen } from './screens/EventForm/EditEventScreen.jsx';
+import { NewEventScreen } from './screens/EventForm/NewEventScreen.jsx';
 import { LineupScreen } from './screens/Lineup/LineupScreen.jsx';
 
 export { deviceCalendar } from './adapters/deviceCalendar.js';

@@ -2,12 +2,11 @@ import { groupBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BlankSlate, QueryView, ScrollBody, SectionedList } from '@shared/components';
-import { useLivePages } from '@shared/data';
 import { useNow } from '@shared/hooks';
 import { formatAs } from '@shared/libs/formatTime.js';
 import { space } from '@shared/theme';
 import { useAgenda, useAudience, useManagedTeamIds, useUpcomingAgenda } from '../hooks/useAgenda.js';
-import { eventQueries, useGameRequests } from '../services/eventQueries.js';
+import { eventQueries, useEventPages, useGameRequests } from '../services/eventQueries.js';
 import { EventRow, rowsOf } from './EventRow.jsx';
 import { GameRequestCard } from './GameRequestCard.jsx';
 import { NoEvents } from './NoEvents.jsx';
@@ -54,7 +53,7 @@ export function UpcomingEvents({ teamIds, Mark }) {
 
 export function PastEvents({ teamIds, Mark }) {
   const { t } = useTranslation('events');
-  const pages = useLivePages({ ...eventQueries.past(...useAudience(teamIds)), pageSize: PAGE_SIZE });
+  const pages = useEventPages(eventQueries.past(...useAudience(teamIds)), PAGE_SIZE);
   const empty = <BlankSlate icon="history" title={t('empty.pastTitle')} text={t('empty.pastText')} />;
   return <AgendaList agenda={useAgenda(teamIds, pages)} empty={empty} Mark={Mark} />;
 }

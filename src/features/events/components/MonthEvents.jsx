@@ -26,8 +26,9 @@ export function MonthEvents({ teamIds, Mark }) {
     teamIds,
     useLiveQuery(eventQueries.month(day.slice(0, 7), ...useAudience(teamIds))),
   );
+  const entries = agenda.data?.filter(({ event }) => !event.hidden) ?? [];
   const byDay = groupBy(
-    (agenda.data ?? []).flatMap((entry) => daysOf(entry.event).map((shownOn) => ({ ...entry, shownOn }))),
+    entries.flatMap((entry) => daysOf(entry.event).map((shownOn) => ({ ...entry, shownOn }))),
     ({ shownOn }) => shownOn,
   );
   const create = { label: t('month.add'), onPress: () => navigation.navigate('NewEvent', { teamId, day }) };

@@ -2,10 +2,10 @@ import { can, clashingIds, firstNameOf, isAskedTo, isMember } from '@rinkday/dom
 import { keyBy, partition, sortBy } from 'es-toolkit/array';
 import { useEffect } from 'react';
 import { useRosters, useTeams } from '@features/teams';
-import { combineQueries, useLivePages } from '@shared/data';
+import { combineQueries } from '@shared/data';
 import { useNow } from '@shared/hooks';
 import { useFamily, useSession } from '@shared/session';
-import { eventQueries } from '../services/eventQueries.js';
+import { eventQueries, useEventPages } from '../services/eventQueries.js';
 
 /** A parent sees the whole family, unless they are acting for one child. */
 function useShownPeople() {
@@ -69,7 +69,7 @@ export function useAgenda(teamIds, eventsQuery) {
 
 export function useUpcomingAgenda(teamIds, pageSize, listOf = eventQueries.upcoming) {
   const now = useNow();
-  const pages = useLivePages({ ...listOf(...useAudience(teamIds)), pageSize });
+  const pages = useEventPages(listOf(...useAudience(teamIds)), pageSize);
   const ahead = pages.data?.filter((event) => event.end > now);
   const hasEnded = ahead?.length !== pages.data?.length;
   const { refetch } = pages;

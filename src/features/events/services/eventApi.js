@@ -38,6 +38,9 @@ export const eventsEndedBy = (db, audience, instant) =>
 export const eventsOfGame = (db, teamId, gameId) =>
   query(events(db), where('teamId', '==', teamId), where('gameId', '==', gameId));
 
+export const eventsOfSeries = (db, teamId, recurrenceId) =>
+  query(events(db), where('teamId', '==', teamId), where('recurrenceId', '==', recurrenceId));
+
 /** Two, since the latest may be the event whose lineup is being edited. */
 export const lastLineups = (db, teamId) =>
   query(events(db), where('teamId', '==', teamId), orderBy('lineupPublishedAt', 'desc'), limit(2));

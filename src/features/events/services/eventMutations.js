@@ -4,6 +4,7 @@ export const useCreateEvent = () => useAction('events.create');
 export const useUpdateEvent = () => useAction('events.update');
 export const useCancelEvent = () => useAction('events.cancel');
 export const useRestoreEvent = () => useAction('events.restore');
+export const useHideEvent = () => useAction('events.hide');
 export const useAnswerGameRequest = () => useAction('events.answerRequest');
 
 // One player's answers go out one at a time, so that a quick "In, no, Out" ends as Out.

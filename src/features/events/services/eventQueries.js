@@ -1,6 +1,7 @@
 import { isMember, shiftInstant } from '@rinkday/domain';
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useLiveQuery } from '@shared/data';
+import { useEffect } from 'react';
+import { useLivePages, useLiveQuery } from '@shared/data';
 import { useServices } from '@shared/libs/services.js';
 import { useSession } from '@shared/session';
 import * as api from './eventApi.js';
@@ -37,12 +38,37 @@ export const eventQueries = {
   }),
 };
 
+/** Pages of one of `eventQueries`' lists, with further events in the place of hidden ones. */
+export function useEventPages(list, pageSize) {
+  const pages = useLivePages({ ...list, pageSize });
+  const shown = pages.data?.filter((event) => !event.hidden);
+  const fallsShort = pages.hasMore && (shown.length < pageSize || pages.data.at(-1).hidden);
+
+  useEffect(() => {
+    if (fallsShort) pages.loadMore();
+  });
+
+  const isUndecided = shown?.length === 0 && (pages.hasMore || pages.isLoadingMore);
+  return { ...pages, data: isUndecided ? undefined : shown };
+}
+
 /** Until the server answers, a list that holds the event stands in, so it opens at once and with no signal. */
 export function useEvent(eventId) {
   const lists = useQueryClient().getQueriesData({ queryKey: eventKeys.lists, type: 'active' });
   const { data, error, refetch, isFetching } = useLiveQuery(eventQueries.event(eventId));
   const listed = isFetching && lists.flatMap(([, events]) => events ?? []).find(({ id }) => id === eventId);
   return { data: listed || data, error, refetch };
+}
+
+/** The events of the event's series, or itself alone. Undefined until they are known. */
+export function useSeries(event) {
+  const { teamId, recurrenceId } = event;
+  const { data: series } = useLiveQuery({
+    queryKey: eventKeys.list('series', recurrenceId),
+    source: (db) => api.eventsOfSeries(db, teamId, recurrenceId),
+    enabled: Boolean(recurrenceId),
+  });
+  return recurrenceId ? series : [event];
 }
 
 const notesBySpot = (notes) => Object.fromEntries(notes.map(({ spotId, note }) => [spotId, note]));

@@ -1,14 +1,12 @@
-import { dayField, dayOf, editEventSchema, formOfEvent, newEventSchema, shiftDay } from '@rinkday/domain';
+import { dayField, dayOf, newEventSchema, shiftDay } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { useTeams } from '@features/teams';
-import { Notice, QueryScreen } from '@shared/components';
+import { QueryScreen } from '@shared/components';
 import { showToast } from '@shared/feedback';
 import { ChoiceField, FormScreen, useSchemaForm } from '@shared/forms';
-import { useGoBack, useNewId, useNow } from '@shared/hooks';
-import { EventGate } from '../../components/EventGate.jsx';
+import { useNewId, useNow } from '@shared/hooks';
 import { useManagedTeamIds } from '../../hooks/useAgenda.js';
-import { useCreateEvent, useUpdateEvent } from '../../services/eventMutations.js';
-import { askForScope } from '../../utils/askForScope.js';
+import { useCreateEvent } from '../../services/eventMutations.js';
 import { RepeatFields, usualSeriesFrom } from './components/RepeatFields.jsx';
 import { ScheduleFields } from './components/ScheduleFields.jsx';
 import { SignUpFields } from './components/SignUpFields.jsx';
@@ -76,39 +74,5 @@ export function NewEventScreen({ route: { params = {} }, navigation }) {
     <QueryScreen title={t('form.newTitle')} query={useTeams(teamIds)} isAllowed={teamIds.length > 0}>
       {(teams) => <NewEventForm {...{ teams, params, navigation }} />}
     </QueryScreen>
-  );
-}
-
-function EditEventForm({ event, team }) {
-  const { t } = useTranslation('events');
-  const { run } = useUpdateEvent();
-  const form = useSchemaForm({
-    schema: editEventSchema,
-    defaultValues: formOfEvent(event),
-    async onSubmit(values) {
-      const question = { title: t('scope.editTitle'), text: t('scope.editText') };
-      const scope = event.recurrenceId ? await askForScope(question) : 'one';
-      return scope ? run({ ...values, scope }) : false;
-    },
-    onDone: useGoBack(),
-  });
-  return (
-    <FormScreen form={form} title={t('form.editTitle')} glow={[team.colorPrimary]}>
-      {event.seasonId ? (
-        <Notice text={t('refusal.leagueGame')} />
-      ) : (
-        <ScheduleFields form={form} event={event} />
-      )}
-      <SignUpFields form={form} />
-    </FormScreen>
-  );
-}
-
-export function EditEventScreen({ route: { params } }) {
-  const { t } = useTranslation('events');
-  return (
-    <EventGate eventId={params.eventId} permission="manageEvents" title={t('form.editTitle')}>
-      {(loaded) => <EditEventForm {...loaded} />}
-    </EventGate>
   );
 }

@@ -1,0 +1,79 @@
+import { plannedDays, planSeries } from '@rinkday/domain';
+import { xor } from 'es-toolkit/array';
+import { attempt } from 'es-toolkit/util';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipRow, RowGroup, SwitchRow } from '@shared/components';
+import { DateField, FieldShell, useField } from '@shared/forms';
+import { useNow } from '@shared/hooks';
+import { describeSeriesChanges } from '@features/events/utils/describeSeriesChanges.js';
+import { WEEK } from '@features/events/utils/weeks.js';
+import { usualSeriesFrom } from './RepeatFields.jsx';
+import { SeriesPreview } from './SeriesPreview.jsx';
+
+const setRule = (form, rule) =>
+  Object.entries(rule).forEach(([name, value]) => form.setValue(name, value, { shouldDirty: true }));
+
+function WeekdaysField({ form, usual }) {
+  const { t } = useTranslation('events');
+  const { value, onChange, error } = useField(form, 'weekdays');
+  const chosen = value ?? usual;
+
+  function toggle(weekday) {
+    const next = xor(chosen, [weekday]);
+    onChange(xor(next, usual).length > 0 ? next : null);
+  }
+
+  return (
+    <FieldShell label={t('form.weekdays')} error={error}>
+      <ChipRow role="group" aria-label={t('form.weekdays')}>
+        {WEEK.map(({ value: weekday, label }) => (
+          <Chip
+            key={label}
+            role="checkbox"
+            label={label}
+            selected={chosen.includes(weekday)}
+            onPress={() => toggle(weekday)}
+          />
+        ))}
+      </ChipRow>
+    </FieldShell>
+  );
+}
+
+/** The weekdays and the end of a series from `event` on. Each stays null in the form until it is changed. */
+export function SeriesFields({ form, event, series }) {
+  const { t } = useTranslation('events');
+  const now = useNow();
+  const [day, startTime, weekdays, until] = useWatch({
+    control: form.control,
+    name: ['day', 'startTime', 'weekdays', 'until'],
+  });
+  const planWith = (rule) => planSeries({ series, event, form: { day, startTime, ...rule }, now });
+  const asItIs = planWith({});
+  const [refusal, steps] = attempt(() => planWith({ weekdays, until }).steps);
+  const repeats = Boolean(event.recurrenceId || until);
+  const switchTo = (isOn) =>
+    setRule(form, { weekdays: null, until: isOn ? usualSeriesFrom(day).until : null });
+
+  return (
+    <>
+      {!event.recurrenceId && (
+        <RowGroup>
+          <SwitchRow title={t('form.repeats')} value={repeats} onChange={switchTo} />
+        </RowGroup>
+      )}
+      {repeats && (
+        <>
+          <WeekdaysField form={form} usual={asItIs.weekdays} />
+          <DateField form={form} name="until" label={t('form.until')} fallback={asItIs.until} />
+          <SeriesPreview
+            refusal={refusal}
+            days={steps && plannedDays(steps)}
+            summary={steps && describeSeriesChanges(steps, t)}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -346,8 +346,15 @@ service cloud.firestore {
       allow get: if isSelf(uid);
     }
 
+    // The project's operator appoints them, in the console.
+    match /moderators/{uid} {
+      allow get: if isSelf(uid);
+    }
+
     match /messageReports/{reportId} {
-      allow read: if hasRole(resource.data.teamId, ['admin']);
+      allow read: if resource.data.teamId == null
+        ? isUser() && exists(/databases/$(database)/documents/moderators/$(request.auth.uid))
+        : hasRole(resource.data.teamId, ['admin']);
     }
 
     // A clip's audience starts as team~{teamId}. Only the server widens it, to league~{leagueId}.

@@ -18,6 +18,9 @@ export const attachmentOf = (fields) => ({
 export const openDirect = async (opener, other) =>
   (await opener.call('chat.openDirect', { userId: other.id })).threadId;
 
+/** What an operator does in the Firebase console. */
+export const appointModerator = (server, person) => server.db.doc(`moderators/${person.id}`).set({});
+
 /** Stores a message as its author's app would, and delivers it. Returns `{ threadId, messageId }`. */
 export async function postMessage(server, threadId, author, text, { sentAt, attachment = null } = {}) {
   const params = { threadId, messageId: randomUUID() };

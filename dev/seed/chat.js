@@ -1,5 +1,5 @@
 import { shiftInstant, teamThreadId } from '@rinkday/domain';
-import { openDirect, postMessage } from '../builders/chat.js';
+import { appointModerator, openDirect, postMessage } from '../builders/chat.js';
 
 // Each line is the minutes ago, the author and the text.
 const OWLS = [
@@ -33,6 +33,7 @@ export async function seedChat(server, { people, children, teams }) {
     }
   }
   await Promise.all([
+    appointModerator(server, people.organizer),
     converse(teamThreadId(teams.owls.id), OWLS),
     converse(teamThreadId(teams.owlets.id), OWLETS),
     converse(await openDirect(people.admin, people.coach), ADMIN_AND_COACH),

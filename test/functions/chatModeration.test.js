@@ -1,11 +1,14 @@
 import { teamThreadId } from '@rinkday/domain';
-import { attachmentOf, openDirect, postMessage } from '../../dev/builders/chat.js';
+import { appointModerator, attachmentOf, openDirect, postMessage } from '../../dev/builders/chat.js';
 import { castTeam, MEMBERS, whoSucceeds } from '../support/cast.js';
 import { outcomeOf, startTestServer } from './support/testServer.js';
 
 const server = startTestServer();
 let cast;
-beforeAll(async () => void (cast = await castTeam(server)));
+beforeAll(async () => {
+  cast = await castTeam(server);
+  await appointModerator(server, cast.stranger);
+});
 
 const sayToTeam = (text, fields) =>
   postMessage(server, teamThreadId(cast.team.id), cast.player, text, fields);
@@ -23,12 +26,56 @@ test("who may report, dismiss and remove in a team's chat", async () => {
   expect(await whoSucceeds(cast, (person) => remove(person, place))).toEqual(['player', 'admin']);
 });
 
-test('a direct thread is no business of the admins', async () => {
-  const place = await sayToCoach('Rude');
-  expect(await whoSucceeds(cast, (person) => report(person, place))).toEqual(['player', 'coach']);
-  expect(await whoSucceeds(cast, (person) => person.call('chat.dismissReport', place))).toEqual([]);
-  expect(await whoSucceeds(cast, (person) => remove(person, place))).toEqual(['player']);
-  expect(await reportsOf(place)).toMatchObject([{ teamId: null }]);
+describe('a direct message', () => {
+  const kindsHeardBy = async (person) => (await server.notificationsOf(person)).map(({ kind }) => kind);
+
+  test('is no business of the admins, nor of a moderator until it is reported', async () => {
+    const [unreported, place] = [await sayToCoach('Private'), await sayToCoach('Rude')];
+    expect(await whoSucceeds(cast, (person) => remove(person, unreported))).toEqual(['player']);
+    expect(await whoSucceeds(cast, (person) => report(person, place))).toEqual(['player', 'coach']);
+    expect(await whoSucceeds(cast, (person) => person.call('chat.dismissReport', place))).toEqual([
+      'stranger',
+    ]);
+    expect((await readMessage(place)).text).toBe('Rude');
+    expect(await kindsHeardBy(cast.coach)).toContain('reportDismissed');
+    expect(await kindsHeardBy(cast.admin)).not.toContain('directReported');
+  });
+
+  test('that is reported reaches the moderators, and only its reporter hears of the removal', async () => {
+    const place = await sayToCoach('Rude');
+    await report(cast.coach, place);
+    const [mail] = (await server.mailTo(cast.stranger.email)).filter(({ text }) => text.includes('/reports'));
+    expect(mail.text).not.toContain('Rude');
+
+    await remove(cast.stranger, place);
+    expect(await readMessage(place)).toMatchObject({ text: '', removedBy: 'moderator' });
+    expect(await reportsOf(place)).toEqual([]);
+    expect(await kindsHeardBy(cast.coach)).toContain('reportUpheld');
+    expect(await kindsHeardBy(cast.player)).not.toContain('reportUpheld');
+  });
+
+  test('is not judged by the moderator who wrote it', async () => {
+    const place = await postMessage(
+      server,
+      await openDirect(cast.stranger, cast.coach),
+      cast.stranger,
+      'Rude',
+    );
+    await report(cast.coach, place);
+    expect(await outcomeOf(cast.stranger.call('chat.dismissReport', place))).toBe('refusal.notAllowed');
+    await remove(cast.stranger, place);
+    expect(await reportsOf(place)).toHaveLength(1);
+  });
+
+  test('stays reported, by nobody, when its reporter deletes their account', async () => {
+    const leaver = await server.signUp();
+    await appointModerator(server, leaver);
+    const place = await postMessage(server, await openDirect(cast.player, leaver), cast.player, 'Rude');
+    await report(leaver, place);
+    await leaver.call('accounts.deleteAccount');
+    expect(await reportsOf(place)).toMatchObject([{ reporterIds: [] }]);
+    expect(await server.read(`moderators/${leaver.id}`)).toBeNull();
+  });
 });
 
 test('a deleted message leaves the preview and the unread count, even if its trigger runs again', async () => {

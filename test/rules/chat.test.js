@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { chatPersonIds, directThreadId, MESSAGE_LIMIT, teamThreadId } from '@rinkday/domain';
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
-import { attachmentOf, openDirect, postMessage } from '../../dev/builders/chat.js';
+import { appointModerator, attachmentOf, openDirect, postMessage } from '../../dev/builders/chat.js';
 import { foundTeam } from '../../dev/builders/teams.js';
 import { MEMBERS, USERS } from '../support/cast.js';
 import { rulesTable, serverOwned } from './support/rulesTable.js';
@@ -9,7 +9,10 @@ import { rulesTable, serverOwned } from './support/rulesTable.js';
 const ON_TEAM = ['external', ...MEMBERS];
 const READ_AT = '2027-10-01T12:00:00.000Z';
 
-async function arrange({ team, admin, coach, captain, player, stranger, child }, server) {
+async function arrange(
+  { team, admin, coach, captain, player, stranger, child, guardian, treasurer },
+  server,
+) {
   const archived = await foundTeam(admin, { name: 'Old Owls' });
   await admin.call('teams.setArchived', { teamId: archived.id, archived: true });
   const threads = {
@@ -23,13 +26,21 @@ async function arrange({ team, admin, coach, captain, player, stranger, child },
     madeUp: `${teamThreadId(team.id)}~private`,
   };
   const place = await postMessage(server, threads.team, player, 'Hello');
-  await postMessage(server, threads.child, coach, 'Hello');
+  const direct = await postMessage(server, threads.child, coach, 'Hello');
   for (const threadId of [threads.adults, threads.blocked])
     await postMessage(server, threadId, player, 'Hello');
   await captain.call('chat.setBlocked', { userId: player.id, blocked: true });
   await captain.call('chat.report', { ...place, reason: 'spam' });
   const [report] = await server.readAll('messageReports', 'teamId', team.id);
-  return { threads, report, messagePath: `threads/${threads.team}/messages/${place.messageId}` };
+  await appointModerator(server, treasurer);
+  await guardian.call('chat.report', { ...direct, reason: 'spam' });
+  const [directReport] = await server.readAll('messageReports', 'teamId', null);
+  return {
+    threads,
+    report,
+    directReport,
+    messagePath: `threads/${threads.team}/messages/${place.messageId}`,
+  };
 }
 
 const read =
@@ -122,4 +133,12 @@ rulesTable(arrange, [
     ['admin'],
     (db, { team }) => db.collection('messageReports').where('teamId', '==', team.id).get(),
   ],
+  ...serverOwned('direct reports', ['treasurer'], ({ directReport }) => `messageReports/${directReport.id}`),
+  [
+    'direct reports: list them',
+    ['treasurer'],
+    (db) => db.collection('messageReports').where('teamId', '==', null).get(),
+  ],
+  ...serverOwned('moderators', ['treasurer'], ({ treasurer }) => `moderators/${treasurer.id}`),
+  ['moderators: appoint oneself', [], (db, _world, { id }) => db.doc(`moderators/${id}`).set({})],
 ]);

@@ -130,6 +130,7 @@ const tour = {
   ],
   organizer: [
     people.organizer,
+    '/reports',
     ...under(
       league,
       '',

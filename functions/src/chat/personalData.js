@@ -5,6 +5,8 @@ import { dataOf, deleteAll, readDoc, readQuery, reviseDoc, writeAll } from '../c
 import { directThreadsOf, messagesIn, threadRef, withInstant } from './threads.js';
 
 const writtenBy = (db, user) => db.collectionGroup('messages').where('authorId', '==', user.id);
+const ownDocuments = (db, user) =>
+  ['blocks', 'readMarks', 'moderators'].map((name) => db.doc(`${name}/${user.id}`));
 const threadIdOf = (message) => message.ref.parent.parent.id;
 
 const summariseWithout = (db, threadId, user) =>
@@ -21,6 +23,13 @@ const summariseWithout = (db, threadId, user) =>
     );
   });
 
+async function strikeFrom(collection, field, user) {
+  const listing = await readQuery(collection.where(field, 'array-contains', user.id).select());
+  await writeAll(collection.firestore, listing, (batch, { id }) =>
+    batch.update(collection.doc(id), { [field]: FieldValue.arrayRemove(user.id) }),
+  );
+}
+
 export async function eraseChatOf({ db }, { user }) {
   const direct = await readQuery(directThreadsOf(db, user.id).select());
   await writeAll(db, direct, (batch, { id }) => batch.update(threadRef(db, id), { closed: true }));
@@ -31,23 +40,22 @@ export async function eraseChatOf({ db }, { user }) {
   await deleteAll(writtenBy(db, user));
   await deleteAll(db.collection('messageReports').where('message.authorId', '==', user.id));
 
-  const blocks = db.collection('blocks');
-  const blocking = await readQuery(blocks.where('userIds', 'array-contains', user.id).select());
-  await writeAll(db, blocking, (batch, { id }) =>
-    batch.update(blocks.doc(id), { userIds: FieldValue.arrayRemove(user.id) }),
-  );
-  await Promise.all([blocks.doc(user.id).delete(), db.doc(`readMarks/${user.id}`).delete()]);
+  await Promise.all([
+    strikeFrom(db.collection('messageReports'), 'reporterIds', user),
+    strikeFrom(db.collection('blocks'), 'userIds', user),
+    ...ownDocuments(db, user).map((ref) => ref.delete()),
+  ]);
 }
 
 export async function exportChatOf({ db }, { user }) {
-  const [{ docs }, blocks, marks] = await Promise.all([
+  const [{ docs }, blocks, marks, moderator] = await Promise.all([
     writtenBy(db, user).get(),
-    readDoc(db.doc(`blocks/${user.id}`)),
-    readDoc(db.doc(`readMarks/${user.id}`)),
+    ...ownDocuments(db, user).map((ref) => readDoc(ref)),
   ]);
   return {
     messages: docs.map((message) => ({ ...withInstant(dataOf(message)), threadId: threadIdOf(message) })),
     blockedUserIds: blocks?.userIds ?? [],
     mutedThreadIds: marks?.mutedIds ?? [],
+    isModerator: moderator !== null,
   };
 }

@@ -5,4 +5,7 @@ export const t = createTexts({
   directMessage: 'You have a new direct message',
   messageReported: 'A message in the chat of {{team}} was reported',
   clipReported: 'A clip of {{team}} was reported',
+  directReported: 'A direct message was reported to the moderators',
+  reportUpheld: 'A moderator removed the message that you reported',
+  reportDismissed: 'A moderator read the message that you reported, and left it. You can block its author',
 });

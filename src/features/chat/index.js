@@ -22,6 +22,7 @@ export const chatFeature = {
     { name: 'NewMessage', path: 'new-message', component: NewMessageScreen },
     { name: 'Viewer', path: 'attachment', component: ViewerScreen },
     { name: 'Reports', path: 'teams/:teamId/reports', component: ReportsScreen },
+    { name: 'DirectReports', path: 'reports', component: ReportsScreen },
     { name: 'Blocked', path: 'blocked', component: BlockedScreen },
   ],
   Background: OutboxKeeper,

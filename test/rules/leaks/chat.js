@@ -16,7 +16,8 @@ export async function exercise(
     await postMessage(server, threadId, stranger, 'Can you play on Friday?');
     // What someone wrote must go with their account.
     const text = person === leaver ? `Write to ${leaver.email}` : 'Count me in';
-    await postMessage(server, threadId, author, text);
+    const direct = await postMessage(server, threadId, author, text);
+    answers.push(await stranger.call('chat.report', { ...direct, reason: 'spam' }));
     const place = await postMessage(server, teamThreadId(team.id), author, text);
     answers.push(threadId, await external.call('chat.report', { ...place, reason: 'spam' }));
   }

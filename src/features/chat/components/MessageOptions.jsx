@@ -23,7 +23,11 @@ export function MessageOptions({ threadId, message, teammates, onClose }) {
   const { teamId } = readThreadId(threadId);
   const place = { threadId, messageId: message.id };
   const removal = useRemoval(place);
-  const reportOption = useReportOption(place, teamId);
+  const reportOption = useReportOption(
+    place,
+    teamId,
+    blockOption && { label: t('block.confirm'), onPress: blockOption.onPress },
+  );
 
   const isOwn = authorId === uid;
   const isStored = !status || status === 'sent';

@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { askToChoose, showToast } from '@shared/feedback';
 import { useReport } from '../services/chatMutations.js';
 
-/** The menu option that reports the message or the clip at `place`. With no `teamId`, it has no admins to go to. */
-export function useReportOption(place, teamId) {
+/**
+ * The menu option that reports the message or the clip at `place` to the team's admins, or with no `teamId`
+ * to the moderators. `nextStep` is a `{ label, onPress }` to offer once it is sent.
+ */
+export function useReportOption(place, teamId, nextStep) {
   const { t } = useTranslation('chat');
   const { attempt } = useReport(place);
   return {
@@ -13,10 +16,10 @@ export function useReportOption(place, teamId) {
     async onPress() {
       const reason = await askToChoose({
         title: t('report.question'),
-        text: t(teamId ? 'report.toAdmins' : 'report.toOperator'),
+        text: t(teamId ? 'report.toAdmins' : 'report.toModerators'),
         choices: REPORT_REASONS.map((value) => ({ value, label: t(`report.reason.${value}`) })),
       });
-      if (reason) attempt({ ...place, reason }, () => showToast(t('report.sent')));
+      if (reason) attempt({ ...place, reason }, () => showToast(t('report.sent'), nextStep));
     },
   };
 }

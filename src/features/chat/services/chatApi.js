@@ -17,6 +17,8 @@ export const readMarksDoc = (db, uid) => doc(db, 'readMarks', uid);
 
 export const blocksDoc = (db, uid) => doc(db, 'blocks', uid);
 
+export const moderatorDoc = (db, uid) => doc(db, 'moderators', uid);
+
 /** Those in which something has been said. */
 export const directThreads = (db, personIds) =>
   query(

@@ -5,5 +5,6 @@ export const chatKeys = {
   messages: (threadId) => ['chat', 'messages', threadId],
   readMarks: () => ['chat', 'readMarks'],
   blocks: () => ['chat', 'blocks'],
+  moderator: () => ['chat', 'moderator'],
   reports: (teamId) => ['chat', 'reports', teamId],
 };

@@ -8,6 +8,7 @@ import {
   directThreads,
   latestMessages,
   latestReports,
+  moderatorDoc,
   readMarksDoc,
   threadDoc,
 } from './chatApi.js';
@@ -69,8 +70,19 @@ export function useBlocks() {
 
 export const useBlockedIds = () => useBlocks().data ?? NOBODY;
 
-export const useReports = (teamId) =>
-  useLivePages({
+export function useIsModerator() {
+  const { uid } = useSession();
+  return Boolean(
+    useLiveQuery({ queryKey: chatKeys.moderator(), source: (db) => moderatorDoc(db, uid) }).data,
+  );
+}
+
+/** With a null `teamId`, those of direct threads. A moderator's own messages are for another to judge. */
+export function useReports(teamId) {
+  const { uid } = useSession();
+  const pages = useLivePages({
     queryKey: chatKeys.reports(teamId),
     source: (db) => latestReports(db, teamId),
   });
+  return { ...pages, data: pages.data?.filter(({ message }) => teamId || message.authorId !== uid) };
+}

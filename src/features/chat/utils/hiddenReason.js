@@ -1,3 +1,3 @@
-/** Why a message's content is not shown ('author', 'admin' or 'blocked'), or null. */
+/** Why a message's content is not shown ('author', 'admin', 'moderator' or 'blocked'), or null. */
 export const hiddenReason = ({ removedBy, authorId }, blockedIds) =>
   removedBy ?? (blockedIds.includes(authorId) ? 'blocked' : null);

@@ -4,9 +4,10 @@ import { BlankSlate, Button, LongList, QueryView, ScreenFrame } from '@shared/co
 import { useNow } from '@shared/hooks';
 import { useSession } from '@shared/session';
 import { space } from '@shared/theme';
+import { ReportsNotice } from '../../components/ReportsNotice.jsx';
 import { useTeammates } from '../../hooks/useTeammates.js';
 import { useThreadList } from '../../hooks/useThreadList.js';
-import { useBlockedIds } from '../../services/chatQueries.js';
+import { useBlockedIds, useIsModerator } from '../../services/chatQueries.js';
 import { ThreadRow } from './components/ThreadRow.jsx';
 
 export function MessagesScreen({ navigation }) {
@@ -14,6 +15,7 @@ export function MessagesScreen({ navigation }) {
   const pages = useThreadList();
   const teammates = useTeammates(useSession().access.memberTeamIds);
   const blockedIds = useBlockedIds();
+  const isModerator = useIsModerator();
   const now = useNow();
 
   const empty = (
@@ -45,6 +47,7 @@ export function MessagesScreen({ navigation }) {
 
   return (
     <ScreenFrame title={t('title')}>
+      {isModerator && <ReportsNotice teamId={null} />}
       <QueryView query={pages} empty={empty}>
         {(threads) => (
           <LongList

@@ -5,14 +5,19 @@ import { useTeammates } from '../../hooks/useTeammates.js';
 import { useReports } from '../../services/chatQueries.js';
 import { ReportCard } from './components/ReportCard.jsx';
 
-export function ReportsScreen({ route: { params } }) {
+/** A team's reports, or with no team, the reports of direct threads for a moderator. */
+export function ReportsScreen({ route: { params: { teamId = null } = {} } }) {
   const { t } = useTranslation('chat');
-  const pages = useReports(params.teamId);
-  const teammates = useTeammates([params.teamId]);
-  useReadOnSight('chat', params.teamId);
+  const pages = useReports(teamId);
+  const teammates = useTeammates(teamId ? [teamId] : []);
+  useReadOnSight('chat', teamId ?? 'reports');
 
   const empty = (
-    <BlankSlate icon="flag-outline" title={t('report.emptyTitle')} text={t('report.emptyText')} />
+    <BlankSlate
+      icon="flag-outline"
+      title={t('report.emptyTitle')}
+      text={t(teamId ? 'report.emptyText' : 'report.emptyDirect')}
+    />
   );
   return (
     <ScreenFrame title={t('report.title')}>

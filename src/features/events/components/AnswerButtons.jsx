@@ -33,6 +33,6 @@ export function AnswerButtons({ event, spot, about }) {
 }
 
 const styles = StyleSheet.create({
-  pair: { flex: 1, flexDirection: 'row', gap: space.sm },
+  pair: { flexDirection: 'row', gap: space.sm },
   half: { flex: 1, paddingHorizontal: space.xs },
 });

@@ -34,23 +34,24 @@ function PlayerAnswer({ event: stored, player, isNamed, now }) {
     return (
       <View style={styles.fact}>
         <Icon name="lock-outline" size={16} />
-        <Text variant="label">{joinFacts(name, answerLabel(event, player.id, t))}</Text>
+        <Text variant="label" style={styles.fill}>
+          {joinFacts(name, answerLabel(event, player.id, t), now < event.end && t('detail.closed'))}
+        </Text>
       </View>
     );
   }
   return (
-    <View style={styles.line}>
-      {isNamed && (
-        <Text variant="strong" numberOfLines={1} style={styles.name}>
-          {name}
-        </Text>
-      )}
+    <View style={styles.answer}>
+      {isNamed && <Text variant="label">{name}</Text>}
       <AnswerButtons event={event} spot={player} about={name} />
     </View>
   );
 }
 
-/** An event in its team's colours, with In and Out for each of the family's `players`. Home's opens the event. */
+/**
+ * An event in its team's colours, with In and Out for each of the family's `players`.
+ * Home's has `onPress`, and adds the type and the rink, which the event's own screen shows elsewhere.
+ */
 export function EventCard({ event, team, players, onPress }) {
   const { t } = useTranslation('events');
   const now = useNow();
@@ -58,7 +59,6 @@ export function EventCard({ event, team, players, onPress }) {
   // Without a ring, the team's own crest would melt into its card.
   const ringed = { ...team, colorSecondary: team.colorSecondary ?? teamPaint(team.colorPrimary).ink };
   const crest = event.opponentName ? (opponent ?? { abbr: suggestAbbr(event.opponentName) }) : ringed;
-  const kind = t(`${onPress ? 'next' : 'type'}.${event.type}`);
   const Summary = onPress ? Touchable : View;
 
   return (
@@ -66,7 +66,7 @@ export function EventCard({ event, team, players, onPress }) {
       <Summary onPress={onPress} style={styles.summary}>
         <View style={styles.line}>
           <Text variant="overline" className="uppercase" style={styles.fill}>
-            {joinFacts(kind, whenOf(event, now, t))}
+            {joinFacts(onPress && t(`next.${event.type}`), whenOf(event, now, t))}
           </Text>
           {hasGame(event) && (
             <Text variant="caption">{t(event.isHome === false ? 'side.away' : 'side.home')}</Text>
@@ -75,13 +75,13 @@ export function EventCard({ event, team, players, onPress }) {
         <View style={styles.line}>
           <Crest team={crest} size={52} />
           <View style={styles.fill}>
-            <Text variant="title" role="heading">
+            <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
               {eventName(event, t)}
             </Text>
-            {event.rink && (
+            {onPress && event.rink && (
               <View style={styles.fact}>
                 <Icon name="map-marker-outline" size={16} />
-                <Text variant="caption" numberOfLines={2} style={styles.fill}>
+                <Text variant="caption" style={styles.fill}>
                   {event.rink}
                 </Text>
               </View>
@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
   spread: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
-  name: { width: '22%' },
+  answer: { gap: space.xs },
 });

@@ -25,8 +25,8 @@ export const rowsOf = (entries) =>
     })),
   );
 
-/** Without its address or pad, and no more than a row has room for. */
-const shortRink = ({ rink }) => rink?.split(',')[0].replace(/^(.{28}).{2,}/u, '$1…');
+/** Without its address or pad, and no more words than a row has room for. */
+const shortRink = ({ rink }) => rink?.split(',')[0].replace(/^(?=.{30})(.{1,28}) .*/u, '$1…');
 
 function DayBlock({ day }) {
   return (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTeams } from '@features/teams';
 import { Button, ButtonRow, Card, Crest, ListRow } from '@shared/components';
-import { showToast } from '@shared/feedback';
+import { askToConfirm, showToast } from '@shared/feedback';
 import { formatDay } from '@shared/libs/formatTime.js';
 import { joinFacts } from '@shared/libs/joinFacts.js';
 import { space } from '@shared/theme';
@@ -16,13 +16,22 @@ export function GameRequestCard({ request }) {
   const { attempt, pendingInput } = useAnswerGameRequest();
   if (!opponent) return null;
 
+  const confirmDeclining = () =>
+    askToConfirm({
+      title: t('request.declineTitle'),
+      text: t('request.declineText', { opponent: opponent.name }),
+      confirmLabel: t('request.decline'),
+      destructive: true,
+    });
   const answer = (accept) => ({
     label: t(accept ? 'request.accept' : 'request.decline'),
     busy: pendingInput?.accept === accept,
-    onPress: () =>
+    async onPress() {
+      if (!accept && !(await confirmDeclining())) return;
       attempt({ teamId, requestId, accept }, () =>
         showToast(t(accept ? 'request.accepted' : 'request.declined')),
-      ),
+      );
+    },
   });
   return (
     <Card flush style={styles.card}>

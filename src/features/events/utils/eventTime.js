@@ -12,3 +12,7 @@ export function timeSpanOf(event) {
   const times = { start: startTimeOf(event), end: formatTime(end, timeZone), day: formatDay(end, timeZone) };
   return i18n.t(daysOf(event).length > 1 ? 'events:when.longSpan' : 'events:when.span', times);
 }
+
+/** "Toronto time" */
+export const zoneNameOf = ({ timeZone }) =>
+  i18n.t('events:when.zone', { city: timeZone.split('/').at(-1).replaceAll('_', ' ') });

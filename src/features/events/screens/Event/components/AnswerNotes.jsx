@@ -20,8 +20,16 @@ function NoteDialog({ event, spotId, note = '', onClose }) {
     onDone: onClose,
   });
   return (
-    <Dialog title={t('note.title')} text={t('note.hint')} onDismiss={onClose}>
-      <TextField form={form} name="note" label={t('note.label')} autoFocus onSubmitEditing={form.submit} />
+    <Dialog title={t('note.title')} text={t('note.hint')} onDismiss={onClose} hasCancel>
+      <TextField
+        form={form}
+        name="note"
+        label={t('note.label')}
+        autoFocus
+        multiline
+        submitBehavior="submit"
+        onSubmitEditing={form.submit}
+      />
       <SubmitButton form={form} label={t('action.save')} />
       <Button kind="quiet" label={t('action.cancel')} onPress={onClose} />
     </Dialog>

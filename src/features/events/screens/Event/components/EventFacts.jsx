@@ -6,7 +6,7 @@ import { ListRow, RowGroup } from '@shared/components';
 import { showError } from '@shared/feedback';
 import { deviceTimeZone, formatAs, formatNearDay, formatTime } from '@shared/libs/formatTime.js';
 import { joinFacts } from '@shared/libs/joinFacts.js';
-import { timeSpanOf } from '@features/events/utils/eventTime.js';
+import { timeSpanOf, zoneNameOf } from '@features/events/utils/eventTime.js';
 
 const MAP_SEARCH = Platform.select({ android: 'geo:0,0?q=', default: 'https://maps.apple.com/?q=' });
 
@@ -14,7 +14,6 @@ export function EventFacts({ event, now }) {
   const { t } = useTranslation('events');
   const { start, timeZone, rink, deadline, note } = event;
   const isElsewhere = inZone(start, timeZone).offset !== inZone(start, deviceTimeZone()).offset;
-  const city = timeZone.split('/').at(-1).replaceAll('_', ' ');
 
   return (
     <RowGroup>
@@ -23,7 +22,7 @@ export function EventFacts({ event, now }) {
         title={formatAs('cccc d LLLL yyyy', start, timeZone)}
         subtitle={joinFacts(
           timeSpanOf(event),
-          isElsewhere && t('when.zone', { city }),
+          isElsewhere && zoneNameOf(event),
           event.recurrenceId && t('when.weekly'),
         )}
       />
@@ -43,7 +42,7 @@ export function EventFacts({ event, now }) {
           subtitle={`${formatNearDay(deadline, now, timeZone)} ${formatTime(deadline, timeZone)}`}
         />
       )}
-      {note && <ListRow icon="note-text-outline" title={t('form.note')} subtitle={note} />}
+      {note && <ListRow icon="note-text-outline" title={note} isSentence />}
     </RowGroup>
   );
 }

@@ -15,6 +15,7 @@ import {
   Sheet,
   Text,
 } from '@shared/components';
+import { showToast } from '@shared/feedback';
 import { joinFacts } from '@shared/libs/joinFacts.js';
 import { useSession } from '@shared/session';
 import { answerLabel } from '@features/events/hooks/useAnswer.js';
@@ -23,11 +24,8 @@ import { describePlaces } from '@features/events/utils/describePlaces.js';
 
 const idsOf = (spots) => spots.map(({ id }) => id);
 
-function SparesPicker({ event, spares, onDone }) {
+function SparesPicker({ event, spares, spotIds, setSpotIds }) {
   const { t } = useTranslation('events');
-  const { attempt, isPending } = useAssignSpares();
-  const [spotIds, setSpotIds] = useState(intersection(event.externalSpotIds, idsOf(spares)));
-  const count = difference(spotIds, event.externalSpotIds).length;
   const places = describePlaces(event, t);
 
   function renderPosition(position) {
@@ -68,11 +66,6 @@ function SparesPicker({ event, spares, onDone }) {
           />
         ))}
       </RowGroup>
-      <Button
-        label={count > 0 ? t('spares.call', { count }) : t('action.save')}
-        busy={isPending}
-        onPress={() => attempt({ eventId: event.id, spotIds }, onDone)}
-      />
     </>
   );
 }
@@ -82,16 +75,31 @@ export function SparesSheet({ event, roster, onClose }) {
   const { access } = useSession();
   const navigation = useNavigation();
   const spares = roster.active.filter(isExternal);
+  const { attempt, isPending } = useAssignSpares();
+  const [spotIds, setSpotIds] = useState(intersection(event.externalSpotIds, idsOf(spares)));
+  const count = difference(spotIds, event.externalSpotIds).length;
+
+  function finish() {
+    onClose();
+    showToast(t('spares.called', { count }));
+  }
 
   function invite() {
     onClose();
     navigation.navigate('NewInvite', { teamId: event.teamId });
   }
 
+  const call = (
+    <Button
+      label={count > 0 ? t('spares.call', { count }) : t('action.save')}
+      busy={isPending}
+      onPress={() => attempt({ eventId: event.id, spotIds }, finish)}
+    />
+  );
   return (
-    <Sheet title={t('spares.title')} onClose={onClose}>
+    <Sheet title={t('spares.title')} footer={spares.length > 0 && call} onClose={onClose}>
       {spares.length > 0 ? (
-        <SparesPicker event={event} spares={spares} onDone={onClose} />
+        <SparesPicker {...{ event, spares, spotIds, setSpotIds }} />
       ) : (
         <BlankSlate
           icon="account-plus-outline"

@@ -6,6 +6,7 @@ import { useTeam } from '@features/teams';
 import { Crest, IconButton, ListRow, RowGroup } from '@shared/components';
 import { FieldShell, SegmentField, TextField } from '@shared/forms';
 import { useOpponentSearch } from '@features/events/services/eventQueries.js';
+import { zoneNameOf } from '@features/events/utils/eventTime.js';
 
 const TYPING_PAUSE_MS = 300;
 
@@ -32,7 +33,7 @@ function OpponentSearch({ form, teamId, onChoose }) {
               key={team.id}
               leading={<Crest team={team} />}
               title={team.name}
-              subtitle={t('form.onRinkday', { zone: team.timeZone.replaceAll('_', ' ') })}
+              subtitle={t('form.onRinkday', { zone: zoneNameOf(team) })}
               onPress={() => onChoose(team)}
             />
           ))}

@@ -1,5 +1,6 @@
 import { isMember, shiftInstant } from '@rinkday/domain';
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { sortBy, uniq, uniqBy } from 'es-toolkit/array';
 import { useEffect } from 'react';
 import { useLivePages, useLiveQuery } from '@shared/data';
 import { useServices } from '@shared/libs/services.js';
@@ -52,11 +53,14 @@ export function useEventPages(list, pageSize) {
   return { ...pages, data: isUndecided ? undefined : shown };
 }
 
+const listedEvents = (queryClient, type = 'all') =>
+  queryClient.getQueriesData({ queryKey: eventKeys.lists, type }).flatMap(([, events]) => events ?? []);
+
 /** Until the server answers, a list that holds the event stands in, so it opens at once and with no signal. */
 export function useEvent(eventId) {
-  const lists = useQueryClient().getQueriesData({ queryKey: eventKeys.lists, type: 'active' });
+  const queryClient = useQueryClient();
   const { data, error, refetch, isFetching } = useLiveQuery(eventQueries.event(eventId));
-  const listed = isFetching && lists.flatMap(([, events]) => events ?? []).find(({ id }) => id === eventId);
+  const listed = isFetching && listedEvents(queryClient, 'active').find(({ id }) => id === eventId);
   return { data: listed || data, error, refetch };
 }
 
@@ -69,6 +73,13 @@ export function useSeries(event) {
     enabled: Boolean(recurrenceId),
   });
   return recurrenceId ? series : [event];
+}
+
+/** The team's rinks, most used first. They come from the lists already loaded, so they cost no reads. */
+export function useKnownRinks(teamId) {
+  const events = uniqBy(listedEvents(useQueryClient()), ({ id }) => id);
+  const rinks = events.filter((event) => event.teamId === teamId && event.rink).map(({ rink }) => rink);
+  return sortBy(uniq(rinks), [(rink) => -rinks.filter((used) => used === rink).length]);
 }
 
 const notesBySpot = (notes) => Object.fromEntries(notes.map(({ spotId, note }) => [spotId, note]));

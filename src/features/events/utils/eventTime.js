@@ -1,5 +1,5 @@
 import { daysOf } from '@rinkday/domain';
-import { formatDay, formatTime } from '@shared/libs/formatTime.js';
+import { formatAs, formatDay, formatTime } from '@shared/libs/formatTime.js';
 import { i18n } from '@shared/libs/i18n.js';
 
 export const startTimeOf = ({ start, timeZone, timeTbd }) =>
@@ -16,3 +16,6 @@ export function timeSpanOf(event) {
 /** "Toronto time" */
 export const zoneNameOf = ({ timeZone }) =>
   i18n.t('events:when.zone', { city: timeZone.split('/').at(-1).replaceAll('_', ' ') });
+
+/** "Sat 9 Jan 2027": ice is booked by the weekday. */
+export const spellDay = (day) => formatAs('ccc d LLL yyyy', day, 'utc');

@@ -3,6 +3,7 @@ import { attempt } from 'es-toolkit/util';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, DateField, SwitchField } from '@shared/forms';
+import { spellDay } from '@features/events/utils/eventTime.js';
 import { WEEK } from '@features/events/utils/weeks.js';
 import { SeriesPreview } from './SeriesPreview.jsx';
 
@@ -23,7 +24,7 @@ export function RepeatFields({ form }) {
       {repeats && (
         <>
           <ChoiceField multiple form={form} name="weekdays" label={t('form.weekdays')} options={WEEK} />
-          <DateField form={form} name="until" label={t('form.until')} />
+          <DateField form={form} name="until" label={t('form.until')} describe={spellDay} />
           <SeriesPreview refusal={refusal} days={days} />
         </>
       )}

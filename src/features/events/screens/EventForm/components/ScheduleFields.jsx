@@ -1,10 +1,13 @@
 import { EVENT_TYPES, hasGame, inZone } from '@rinkday/domain';
+import { isEqual } from 'es-toolkit/predicate';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@shared/components';
 import { ChoiceField, DateField, FieldPair, TextField, TimeField } from '@shared/forms';
+import { spellDay } from '@features/events/utils/eventTime.js';
 import { OpponentFields } from './OpponentFields.jsx';
 import { usualSeriesFrom } from './RepeatFields.jsx';
+import { RinkField } from './RinkField.jsx';
 
 const MAY_TAKE_DAYS = ['tournament', 'camp'];
 
@@ -24,8 +27,12 @@ export function ScheduleFields({ form, event }) {
 
   function followDay(day, previous) {
     if (endDay) form.setValue('endDay', movedAlong(endDay, previous, day).toISODate());
-    if (event || form.getValues('repeats')) return;
-    Object.entries(usualSeriesFrom(day)).forEach(([name, value]) => form.setValue(name, value));
+    if (event) return;
+    // What the coach has not chosen yet follows the date.
+    const [was, usual] = [usualSeriesFrom(previous), usualSeriesFrom(day)];
+    for (const name of ['weekdays', 'until']) {
+      if (isEqual(form.getValues(name), was[name])) form.setValue(name, usual[name]);
+    }
   }
 
   const keepLength = (time, previous) =>
@@ -42,13 +49,15 @@ export function ScheduleFields({ form, event }) {
       ) : (
         hasGame({ type }) && <OpponentFields form={form} />
       )}
-      <DateField {...field('day')} onPicked={followDay} />
-      {(endDay || MAY_TAKE_DAYS.includes(type)) && <DateField {...field('endDay')} optional />}
+      <DateField {...field('day')} describe={spellDay} onPicked={followDay} />
+      {(endDay || MAY_TAKE_DAYS.includes(type)) && (
+        <DateField {...field('endDay')} describe={spellDay} optional />
+      )}
       <FieldPair>
         <TimeField {...field('startTime')} hint={event?.timeTbd && t('form.tbdHint')} onPicked={keepLength} />
         <TimeField {...field('endTime')} hint={!endDay && endTime < startTime && t('form.nextDay')} />
       </FieldPair>
-      <TextField {...field('rink')} optional placeholder={t('form.rinkExample')} autoCapitalize="words" />
+      <RinkField form={form} />
       <TextField {...field('title')} optional />
     </>
   );

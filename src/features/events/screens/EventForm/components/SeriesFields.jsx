@@ -7,6 +7,7 @@ import { Chip, ChipRow, RowGroup, SwitchRow } from '@shared/components';
 import { DateField, FieldShell, useField } from '@shared/forms';
 import { useNow } from '@shared/hooks';
 import { describeSeriesChanges } from '@features/events/utils/describeSeriesChanges.js';
+import { spellDay } from '@features/events/utils/eventTime.js';
 import { WEEK } from '@features/events/utils/weeks.js';
 import { usualSeriesFrom } from './RepeatFields.jsx';
 import { SeriesPreview } from './SeriesPreview.jsx';
@@ -51,7 +52,7 @@ export function SeriesFields({ form, event, series }) {
   });
   const planWith = (rule) => planSeries({ series, event, form: { day, startTime, ...rule }, now });
   const asItIs = planWith({});
-  const [refusal, steps] = attempt(() => planWith({ weekdays, until }).steps);
+  const [refusal, plan] = attempt(() => (weekdays || until ? planWith({ weekdays, until }) : asItIs));
   const repeats = Boolean(event.recurrenceId || until);
   const switchTo = (isOn) =>
     setRule(form, { weekdays: null, until: isOn ? usualSeriesFrom(day).until : null });
@@ -66,11 +67,17 @@ export function SeriesFields({ form, event, series }) {
       {repeats && (
         <>
           <WeekdaysField form={form} usual={asItIs.weekdays} />
-          <DateField form={form} name="until" label={t('form.until')} fallback={asItIs.until} />
+          <DateField
+            form={form}
+            name="until"
+            label={t('form.until')}
+            describe={spellDay}
+            fallback={(plan ?? asItIs).until}
+          />
           <SeriesPreview
             refusal={refusal}
-            days={steps && plannedDays(steps)}
-            summary={steps && describeSeriesChanges(steps, t)}
+            days={plan && plannedDays(plan.steps)}
+            summary={plan && describeSeriesChanges(plan.steps, t)}
           />
         </>
       )}

@@ -201,6 +201,17 @@ describe('a lineup', () => {
     expect(await send('publishLineup', event, lineup)).toBe('events:refusal.dropoutInLineup');
   });
 
+  test('that a captain drafts is news to those who publish it, once', async () => {
+    const event = await answeredEvent({}, { player: 'in' });
+    const save = (person) =>
+      person.call('events.saveLineup', { eventId: event.id, lineup: { 'F1-C': cast.player.spotId } });
+    await save(cast.coach);
+    expect(await whoHeard(event, 'lineupDrafted')).toEqual([]);
+    await save(cast.captain);
+    await save(cast.captain);
+    expect(await whoHeard(event, 'lineupDrafted')).toEqual(['coach', 'admin']);
+  });
+
   test("holds only the team's own players, each once", async () => {
     const event = await answeredEvent({}, { player: 'in' });
     const { spotId } = cast.player;

@@ -1,10 +1,10 @@
-import { answerOf, dropoutIds, idField, lineupField, Refusal } from '@rinkday/domain';
+import { answerOf, can, dropoutIds, idField, lineupField, Refusal } from '@rinkday/domain';
 import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
 import { requireFound } from '../core/index.js';
 import { readRoster } from '../people/index.js';
 import { requireEvent, requireScheduled } from './eventChecks.js';
-import { notifyOfEvent } from './notifyOfEvents.js';
+import { managesEvents, notifyOfEvent } from './notifyOfEvents.js';
 
 const lineupSchema = z.object({ eventId: idField, lineup: lineupField });
 
@@ -18,6 +18,15 @@ export const lineupActions = {
       const roster = await readRoster(context, event.teamId);
       Object.values(lineup).forEach((spotId) => requireFound(roster.find(({ id }) => id === spotId)));
       await draftRef(context, event).set({ lineup });
+      if (can(context.access, event.teamId, 'manageEvents') || event.end <= context.now) return;
+      await notifyOfEvent(context, event, {
+        kind: 'lineupDrafted',
+        topic: 'lineups',
+        key: [],
+        renew: true,
+        concerns: managesEvents,
+        link: `/events/${eventId}/lineup`,
+      });
     },
   },
 

@@ -37,6 +37,7 @@ export const t = createTexts({
   calledOff: '{{team}} no longer needs you for {{event}} on {{when}}',
   answerWanted: '{{team}}: in or out for {{event}} on {{when}}?',
   lineupPublished: '{{team}}: the lineup is out for {{event}} on {{when}}',
+  lineupDrafted: '{{team}}: a captain drafted the lineup for {{event}} on {{when}}',
   lineupDropout: '{{team}}: a player in the lineup dropped out of {{event}} on {{when}}',
 
   gameRequested: '{{opponent}} would like to play {{team}} on {{when}}',

@@ -1,4 +1,4 @@
-import { isMember, shiftInstant } from '@rinkday/domain';
+import { can, isMember, shiftInstant } from '@rinkday/domain';
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { sortBy, uniq, uniqBy } from 'es-toolkit/array';
 import { useEffect } from 'react';
@@ -98,7 +98,11 @@ export function useAnswerNotes({ id, teamId }) {
 }
 
 export const useLineupDraft = (event) =>
-  useLiveQuery({ queryKey: eventKeys.lineupDraft(event.id), source: (db) => api.lineupDraftDoc(db, event) });
+  useLiveQuery({
+    queryKey: eventKeys.lineupDraft(event.id),
+    source: (db) => api.lineupDraftDoc(db, event),
+    enabled: can(useSession().access, event.teamId, 'editLineup'),
+  });
 
 export function useLastLineup({ id, teamId }) {
   const { data: latest } = useLiveQuery({

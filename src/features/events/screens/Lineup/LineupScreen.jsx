@@ -1,29 +1,28 @@
 import { can, isCancelled } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
-import { BlankSlate, QueryScreen, ScreenFrame, ScrollBody } from '@shared/components';
+import { BlankSlate, QueryScreen } from '@shared/components';
 import { combineQueries } from '@shared/data';
 import { useSession } from '@shared/session';
 import { EventGate } from '../../components/EventGate.jsx';
 import { useLineupDraft } from '../../services/eventQueries.js';
 import { LineupBoard } from './components/LineupBoard.jsx';
 import { LineupEditor } from './components/LineupEditor.jsx';
+import { LineupFrame } from './components/LineupFrame.jsx';
 
 function PublishedLineup({ event, team, roster }) {
   const { t } = useTranslation('events');
   return (
-    <ScreenFrame title={t('lineup.title')} glow={[team.colorPrimary]}>
-      <ScrollBody>
-        {event.lineup ? (
-          <LineupBoard event={event} roster={roster} lineup={event.lineup} />
-        ) : (
-          <BlankSlate
-            icon="clipboard-account-outline"
-            title={t('lineup.notPublished')}
-            text={t('lineup.awaited')}
-          />
-        )}
-      </ScrollBody>
-    </ScreenFrame>
+    <LineupFrame event={event} team={team}>
+      {event.lineup ? (
+        <LineupBoard event={event} roster={roster} lineup={event.lineup} />
+      ) : (
+        <BlankSlate
+          icon="clipboard-account-outline"
+          title={t('lineup.notPublished')}
+          text={t('lineup.awaited')}
+        />
+      )}
+    </LineupFrame>
   );
 }
 

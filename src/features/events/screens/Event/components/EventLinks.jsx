@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { can, dropoutIds, isCancelled, LINEUP_SLOTS, slotOf } from '@rinkday/domain';
+import { isEqual } from 'es-toolkit/predicate';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, Tag } from '@shared/components';
 import { joinFacts } from '@shared/libs/joinFacts.js';
 import { useSession } from '@shared/session';
 import { useAddToPhoneCalendar } from '@features/events/hooks/useAddToPhoneCalendar.js';
+import { useLineupDraft } from '@features/events/services/eventQueries.js';
 
 function lineupStanding({ lineup }, players, t) {
   if (!lineup) return t('lineup.notPublished');
@@ -22,9 +24,11 @@ export function EventLinks({ event, team, players, now }) {
   const { access } = useSession();
   const navigation = useNavigation();
   const phoneCalendar = useAddToPhoneCalendar(event, team);
+  const { data: draft } = useLineupDraft(event);
   if (isCancelled(event)) return null;
 
   const { gameId, lineup, result } = event;
+  const hasNewDraft = draft && !isEqual(draft.lineup, lineup ?? {});
   const count = lineup ? dropoutIds(lineup, event).length : 0;
   return (
     <RowGroup>
@@ -47,7 +51,7 @@ export function EventLinks({ event, team, players, now }) {
         <ListRow
           icon="clipboard-account-outline"
           title={t('lineup.title')}
-          subtitle={lineupStanding(event, players, t)}
+          subtitle={hasNewDraft ? t('lineup.drafted') : lineupStanding(event, players, t)}
           trailing={count > 0 ? <Tag tone="warning" label={t('lineup.dropouts', { count })} /> : undefined}
           onPress={() => navigation.navigate('Lineup', { eventId: event.id })}
         />

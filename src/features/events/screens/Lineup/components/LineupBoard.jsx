@@ -15,6 +15,9 @@ const LOOKS = {
   empty: { surface: 'bg-clear border-outline', tone: 'muted', detail: 'muted' },
 };
 
+// A third of a small screen holds about this much at the usual size.
+const LONG_WORD = /[^\s-]{11}/;
+
 function SlotTile({ slot, spot, look, onPress }) {
   const { t } = useTranslation('events');
   const { surface, tone, detail } = LOOKS[look];
@@ -47,7 +50,13 @@ function SlotTile({ slot, spot, look, onPress }) {
         </Text>
       </View>
       {spot && (
-        <Text variant="label" tone={tone} centered numberOfLines={2} maxFontSizeMultiplier={1.2}>
+        <Text
+          variant={LONG_WORD.test(spot.name) ? 'overline' : 'label'}
+          tone={tone}
+          centered
+          maxFontSizeMultiplier={1.2}
+          style={styles.name}
+        >
           {spot.name}
         </Text>
       )}
@@ -104,6 +113,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.control,
   },
+  name: { alignSelf: 'stretch' },
   open: { borderStyle: 'dashed' },
   top: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -11,7 +11,7 @@ import { omit } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, Notice, ScreenFrame, ScrollBody } from '@shared/components';
+import { Button, ButtonRow, Notice } from '@shared/components';
 import { showToast } from '@shared/feedback';
 import { useLeaveGuard } from '@shared/forms';
 import { useSession } from '@shared/session';
@@ -19,6 +19,7 @@ import { usePublishLineup, useSaveLineup } from '@features/events/services/event
 import { useLastLineup } from '@features/events/services/eventQueries.js';
 import { Bench } from './Bench.jsx';
 import { LineupBoard } from './LineupBoard.jsx';
+import { LineupFrame } from './LineupFrame.jsx';
 
 function LineupStatus({ event, lineup, publishes }) {
   const { t } = useTranslation('events');
@@ -32,7 +33,7 @@ function LineupStatus({ event, lineup, publishes }) {
 export function LineupEditor({ event, team, roster, saved }) {
   const { t } = useTranslation('events');
   const publishes = can(useSession().access, team.id, 'manageEvents');
-  const lastLineup = useLastLineup(event);
+  const reusable = onlyAttendees(useLastLineup(event) ?? {}, event);
   const [save, publish] = [useSaveLineup(), usePublishLineup()];
   const [edited, setEdited] = useState(null);
   const [selectedId, select] = useState(null);
@@ -90,20 +91,18 @@ export function LineupEditor({ event, team, roster, saved }) {
   );
 
   return (
-    <ScreenFrame title={t('lineup.title')} glow={[team.colorPrimary]} footer={footer}>
-      <ScrollBody>
-        {isEmpty && lastLineup ? (
-          <Button
-            kind="secondary"
-            icon="history"
-            label={t('lineup.useLast')}
-            onPress={() => change(onlyAttendees(lastLineup, event))}
-          />
-        ) : (
-          <LineupStatus {...{ event, lineup, publishes }} />
-        )}
-        <LineupBoard {...{ event, roster, lineup, selectedId }} onPressSlot={pressSlot} />
-      </ScrollBody>
-    </ScreenFrame>
+    <LineupFrame {...{ event, team, footer }}>
+      {isEmpty && Object.keys(reusable).length > 0 ? (
+        <Button
+          kind="secondary"
+          icon="history"
+          label={t('lineup.useLast')}
+          onPress={() => change(reusable)}
+        />
+      ) : (
+        <LineupStatus {...{ event, lineup, publishes }} />
+      )}
+      <LineupBoard {...{ event, roster, lineup, selectedId }} onPressSlot={pressSlot} />
+    </LineupFrame>
   );
 }

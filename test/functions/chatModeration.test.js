@@ -55,6 +55,7 @@ describe('a direct message', () => {
   });
 
   test('is not judged by the moderator who wrote it', async () => {
+    await appointModerator(server, await server.signUp());
     const place = await postMessage(
       server,
       await openDirect(cast.stranger, cast.coach),
@@ -118,12 +119,22 @@ test('reports of one message become one, name no reporter, and end when an admin
   expect(await readMessage(place)).toMatchObject({ text: '', removedBy: 'admin' });
 });
 
-test('an author cannot get rid of a report by deleting the message', async () => {
-  const place = await sayToTeam('Rude');
-  await report(cast.coach, place);
-  await remove(cast.player, place);
-  expect(await reportsOf(place)).toMatchObject([{ message: { text: 'Rude' } }]);
-});
+test.each(['removeMessage', 'dismissReport'])(
+  'a report and its file outlast the author’s deletion, until %s',
+  async (verdict) => {
+    const attachment = attachmentOf();
+    const file = server.db.doc(`media/${attachment.storageKey}`);
+    await file.set({ ownerId: cast.player.id, personal: true });
+    const place = await sayToTeam('Rude', { attachment });
+    await report(cast.coach, place);
+    await remove(cast.player, place);
+    expect(await reportsOf(place)).toMatchObject([{ message: { text: 'Rude', attachment } }]);
+    expect((await file.get()).exists).toBe(true);
+
+    await cast.admin.call(`chat.${verdict}`, place);
+    expect((await file.get()).exists).toBe(false);
+  },
+);
 
 test('dismissing a report keeps the message', async () => {
   const place = await sayToTeam('Harmless');

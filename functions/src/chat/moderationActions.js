@@ -11,33 +11,42 @@ const placeSchema = z.object({ threadId: threadIdField, messageId: idField });
 const teamIdOf = ({ threadId }) => readThreadId(threadId).teamId;
 
 /** As what the caller may judge the message, if at all. A moderator judges only others' reported direct messages. */
-async function judgeRole(context, place) {
+async function judgeRole(context, place, report) {
   const { db, uid } = context;
   const teamId = teamIdOf(place);
   if (teamId) return moderates(context, teamId) ? 'admin' : null;
-  const [moderator, report] = await Promise.all([
-    readDoc(db.doc(`moderators/${uid}`)),
-    readDoc(reportRef(db, place)),
-  ]);
-  return moderator && report && report.message.authorId !== uid ? 'moderator' : null;
+  const isOthers = report && report.message.authorId !== uid;
+  return isOthers && (await readDoc(db.doc(`moderators/${uid}`))) ? 'moderator' : null;
 }
 
+async function readCase(context, place) {
+  const { db } = context;
+  const [message, report] = await Promise.all([readMessage(db, place), readDoc(reportRef(db, place))]);
+  return { message, report, role: await judgeRole(context, place, report) };
+}
+
+const eraseFileOf = (context, { attachment, authorId }) =>
+  attachment && eraseUpload(context, attachment.storageKey, authorId);
+
 export const moderationActions = {
+  /** A reported file outlasts its author's deletion, until the report has been judged. */
   removeMessage: {
     schema: placeSchema,
     async run(context, place) {
       const { db, uid } = context;
-      const [role, message] = await Promise.all([judgeRole(context, place), readMessage(db, place)]);
+      const { message, report, role } = await readCase(context, place);
       const isAuthor = message?.authorId === uid;
       requireThat(isAuthor || role);
-      const { attachment, authorId, removedBy } = requireFound(message);
+      const { removedBy } = requireFound(message);
 
-      if (attachment) await eraseUpload(context, attachment.storageKey, authorId);
+      const keepsFile = Boolean(report) && !role;
+      if (!keepsFile) await eraseFileOf(context, report?.message ?? message);
       await messagesIn(db, place.threadId)
         .doc(place.messageId)
         .update(removedMessage(removedBy ?? (isAuthor ? 'author' : role)));
       await noteMessage(db, place);
-      if (role) await closeReport(context, place, 'reportUpheld');
+      if (role && report) await closeReport(context, report, 'reportUpheld');
+      return { keepsFile };
     },
   },
 
@@ -55,8 +64,11 @@ export const moderationActions = {
   dismissReport: {
     schema: placeSchema,
     async run(context, place) {
-      requireThat(await judgeRole(context, place));
-      await closeReport(context, place, 'reportDismissed');
+      const { message, report, role } = await readCase(context, place);
+      requireThat(role);
+      if (!report) return;
+      if (message?.removedBy) await eraseFileOf(context, report.message);
+      await closeReport(context, report, 'reportDismissed');
     },
   },
 };

@@ -58,10 +58,7 @@ export async function fileReport(context, place, { teamId, message, reason }) {
 }
 
 /** Ends a message's report. `kind` is the outcome, which a direct message's reporters are told. */
-export async function closeReport(context, place, kind) {
-  const ref = reportRef(context.db, place);
-  const report = await readDoc(ref);
-  if (!report) return;
+export async function closeReport(context, report, kind) {
   await notify(context, {
     key: [kind, report.id, report.reportedAt],
     userIds: report.reporterIds ?? [],
@@ -69,7 +66,7 @@ export async function closeReport(context, place, kind) {
     kind,
     refId: report.id,
     text: t(kind),
-    link: `/messages/${place.threadId}`,
+    link: `/messages/${report.threadId}`,
   });
-  await ref.delete();
+  await reportRef(context.db, report).delete();
 }

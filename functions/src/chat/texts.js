@@ -7,5 +7,6 @@ export const t = createTexts({
   clipReported: 'A clip of {{team}} was reported',
   directReported: 'A direct message was reported to the moderators',
   reportUpheld: 'A moderator removed the message that you reported',
-  reportDismissed: 'A moderator read the message that you reported, and left it. You can block its author',
+  reportDismissed:
+    'A moderator read the message that you reported, and took no action. You can block its author',
 });

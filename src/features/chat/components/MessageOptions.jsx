@@ -36,7 +36,9 @@ export function MessageOptions({ threadId, message, teammates, onClose }) {
   async function remove() {
     const question = { title: t('options.deleteTitle'), text: t('options.deleteText') };
     if (!(await askToConfirm({ ...question, confirmLabel: t('action.delete'), destructive: true }))) return;
-    removal.attempt(place, () => isOwn && attachment && media.remove(attachment.storageKey).catch(noop));
+    removal.attempt(place, ({ keepsFile }) => {
+      if (isOwn && attachment && !keepsFile) media.remove(attachment.storageKey).catch(noop);
+    });
   }
 
   const options = [

@@ -26,7 +26,7 @@ function Document({ attachment: { name, size }, stamp }) {
         <Icon name="file-document-outline" size={26} />
       </View>
       <View style={styles.fill}>
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={4}>
           {name}
         </Text>
         <Text variant="small">{joinFacts(formatBytes(size), stamp)}</Text>

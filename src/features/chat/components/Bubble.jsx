@@ -65,7 +65,12 @@ export function Bubble({ message, hidden, isOwn, color, startsRun, onOptions }) 
           )}
           {text !== '' && (
             <Touchable role="article" style={styles.words} {...holding}>
-              <LinkedText text={text} linkTone={isPainted ? 'ink' : 'accent'} style={styles.text} />
+              <LinkedText
+                text={text}
+                linkTone={isPainted ? 'ink' : 'accent'}
+                onLongPress={showOptions}
+                style={styles.text}
+              />
               {time}
             </Touchable>
           )}

@@ -35,7 +35,7 @@ function Signed({ authorId, teammates, startsRun, endsRun, children }) {
       </View>
       <View style={styles.theirs}>
         {startsRun && (
-          <Text variant="overline" tone="muted" numberOfLines={1} style={styles.name}>
+          <Text variant="overline" tone="muted" style={styles.name}>
             {joinFacts(name, names && t('thread.guardianOf', { names }))}
           </Text>
         )}

@@ -18,12 +18,14 @@ export function MessagesScreen({ navigation }) {
   const isModerator = useIsModerator();
   const now = useNow();
 
+  const showBlocked = { label: t('block.title'), onPress: () => navigation.navigate('Blocked') };
   const empty = (
     <BlankSlate
       icon="message-outline"
       title={t('list.emptyTitle')}
       text={t('list.emptyText')}
       action={{ label: t('list.goToTeams'), onPress: () => navigation.navigate('Teams') }}
+      secondAction={blockedIds.length > 0 && showBlocked}
     />
   );
   const newMessage = (
@@ -35,14 +37,7 @@ export function MessagesScreen({ navigation }) {
     />
   );
   const blockedLink = (
-    <Button
-      compact
-      kind="quiet"
-      icon="account-cancel-outline"
-      label={t('block.title')}
-      style={styles.blocked}
-      onPress={() => navigation.navigate('Blocked')}
-    />
+    <Button compact kind="quiet" icon="account-cancel-outline" style={styles.blocked} {...showBlocked} />
   );
 
   return (

@@ -10,7 +10,7 @@ import { useFamily, useSession } from '@shared/session';
 import { space } from '@shared/theme';
 import { ThreadPreview } from './ThreadPreview.jsx';
 
-const PICTURE = 52;
+const PICTURE = 44;
 
 export function ThreadRow({ thread, teammates, blockedIds, now }) {
   const { t } = useTranslation('chat');
@@ -27,16 +27,7 @@ export function ThreadRow({ thread, teammates, blockedIds, now }) {
     <Touchable onPress={() => navigation.navigate('Thread', { threadId })} style={styles.row}>
       {teamId ? <Crest team={team} size={PICTURE} /> : <Avatar name={name} size={PICTURE} />}
       <View style={styles.words}>
-        <View style={styles.line}>
-          <Text variant="strong" numberOfLines={1} style={styles.fill}>
-            {team?.name ?? (child ? t('list.via', { name, child }) : name)}
-          </Text>
-          {lastSentAt && (
-            <Text variant="small" tone="muted">
-              {formatAgo(lastSentAt, now)}
-            </Text>
-          )}
-        </View>
+        <Text variant="strong">{team?.name ?? (child ? t('list.via', { name, child }) : name)}</Text>
         <View style={styles.line}>
           <View style={styles.fill}>
             <ThreadPreview
@@ -46,6 +37,11 @@ export function ThreadRow({ thread, teammates, blockedIds, now }) {
               blockedIds={blockedIds}
             />
           </View>
+          {lastSentAt && (
+            <Text variant="small" tone="muted" maxFontSizeMultiplier={1.2}>
+              {formatAgo(lastSentAt, now)}
+            </Text>
+          )}
           {isMuted && (
             <View role="img" aria-label={t('list.muted')}>
               <Icon name="bell-off-outline" size={18} tone="muted" />

@@ -1,17 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, Touchable } from '@shared/components';
-import { size } from '@shared/theme';
+import { size, space } from '@shared/theme';
 
 export function ThreadTitle({ picture, title, subtitle, onPress }) {
   return (
     <Touchable aria-label={title} onPress={onPress} style={styles.title}>
       {picture}
       <View style={styles.words}>
-        <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text variant="small" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {subtitle}
           </Text>
         )}
@@ -22,5 +22,5 @@ export function ThreadTitle({ picture, title, subtitle, onPress }) {
 
 const styles = StyleSheet.create({
   title: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  words: { flex: 1 },
+  words: { flex: 1, paddingVertical: space.xs },
 });

@@ -7,6 +7,7 @@ import { ThreadScreen } from './screens/Thread/ThreadScreen.jsx';
 import { ViewerScreen } from './screens/Viewer/ViewerScreen.jsx';
 
 export { ChatTab } from './components/ChatTab.jsx';
+export { LinkedText } from './components/LinkedText.jsx';
 export { MessageButton, MessageIconButton } from './components/MessageButton.jsx';
 export { UnreadTile } from './components/UnreadTile.jsx';
 export { useHasUnsentMessages } from './hooks/useOutbox.js';

@@ -7,9 +7,9 @@ import { splitLinks } from '../utils/splitLinks.js';
 const open = ({ url, text }) => Linking.openURL(url).catch(() => copyText(text));
 
 /** A link takes its touches from whatever is around it, so it needs that `onLongPress` too. */
-export function LinkedText({ text, linkTone, onLongPress, style }) {
+export function LinkedText({ text, linkTone, onLongPress, ...props }) {
   return (
-    <Text style={style}>
+    <Text {...props}>
       {splitLinks(text).map((part, index) =>
         part.url ? (
           <Text

@@ -1,11 +1,12 @@
 import { foldText } from '@rinkday/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, ChipRow } from '@shared/components';
 import { FieldShell, TextField } from '@shared/forms';
 import { useKnownRinks } from '@features/events/services/eventQueries.js';
 
-const MOST_OFFERED = 5;
+const MOST_OFFERED = 3;
 
 /** The rink, with the team's usual ones to tap instead of typing. */
 export function RinkField({ form }) {
@@ -25,7 +26,7 @@ export function RinkField({ form }) {
         autoCapitalize="words"
       />
       {offered.length > 0 && (
-        <ChipRow scrolls role="group" aria-label={t('form.usedRinks')}>
+        <ChipRow role="group" aria-label={t('form.usedRinks')}>
           {offered.map((rink) => (
             <Button
               key={rink}
@@ -33,6 +34,7 @@ export function RinkField({ form }) {
               kind="secondary"
               icon="history"
               label={rink}
+              style={styles.rink}
               onPress={() => form.setValue('rink', rink, { shouldDirty: true, shouldValidate: true })}
             />
           ))}
@@ -41,3 +43,7 @@ export function RinkField({ form }) {
     </FieldShell>
   );
 }
+
+const styles = StyleSheet.create({
+  rink: { maxWidth: '100%' },
+});

@@ -50,3 +50,14 @@ test('too many games are refused before anything is sent', async () => {
   expect(await screen.findByText(/^That makes 1065 games, and a season can have 1000/)).toBeOnTheScreen();
   expect(callServer).not.toHaveBeenCalled();
 });
+
+test('the dialog closes after each ice time that is added', async () => {
+  await open();
+  for (const rink of ['Pine Rink', 'Birch Pad']) {
+    await userEvent.press(screen.getByRole('button', { name: 'Add ice time' }));
+    await userEvent.paste(screen.getByLabelText('Rink'), rink);
+    await userEvent.press(screen.getByRole('button', { name: 'Add' }));
+    expect(screen.queryByLabelText('Rink')).toBeNull();
+    expect(screen.getByText(rink)).toBeOnTheScreen();
+  }
+});

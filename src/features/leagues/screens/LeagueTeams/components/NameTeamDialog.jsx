@@ -14,7 +14,7 @@ export function NameTeamDialog({ league, team, onClose }) {
     onDone: onClose,
   });
   return (
-    <Dialog title={t(team.name ? 'members.rename' : 'members.addByName')} onDismiss={onClose}>
+    <Dialog title={t(team.name ? 'members.rename' : 'members.addByName')} hasCancel onDismiss={onClose}>
       <TextField
         form={form}
         name="name"

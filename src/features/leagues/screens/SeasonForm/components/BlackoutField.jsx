@@ -3,25 +3,38 @@ import { difference, union } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { spanOfDays } from '@features/leagues/utils/leagueLabels.js';
-import { Button, Dialog, IconButton, ListRow, RowGroup } from '@shared/components';
-import { DateField, FieldShell, SubmitButton, useField, useSchemaForm } from '@shared/forms';
+import { IconButton, ListRow, RowGroup } from '@shared/components';
+import { DateField, FieldShell, useField } from '@shared/forms';
 import { formatDay } from '@shared/libs/formatTime.js';
+import { AddDialog } from './AddDialog.jsx';
+
+/** So that the second calendar opens on the month of the first. */
+function keepEndAfter(form, from) {
+  if ((form.getValues('until') ?? '') < from) form.setValue('until', from);
+}
 
 function AddBlackoutDialog({ onAdd, onClose }) {
   const { t } = useTranslation('leagues');
-  const form = useSchemaForm({
-    schema: blackoutSchema,
-    defaultValues: { from: null, until: null },
-    onSubmit: (blackout) => onAdd(daysOfBlackout(blackout)),
-    onDone: onClose,
-  });
   return (
-    <Dialog title={t('blackout.add')} onDismiss={onClose}>
-      <DateField form={form} name="from" label={t('blackout.from')} />
-      <DateField form={form} name="until" label={t('blackout.until')} optional />
-      <SubmitButton form={form} label={t('ice.submit')} />
-      <Button kind="quiet" label={t('action.cancel')} onPress={onClose} />
-    </Dialog>
+    <AddDialog
+      title={t('blackout.add')}
+      schema={blackoutSchema}
+      defaultValues={{ from: null, until: null }}
+      onAdd={(blackout) => onAdd(daysOfBlackout(blackout))}
+      onClose={onClose}
+    >
+      {(form) => (
+        <>
+          <DateField
+            form={form}
+            name="from"
+            label={t('blackout.from')}
+            onPicked={(from) => keepEndAfter(form, from)}
+          />
+          <DateField form={form} name="until" label={t('blackout.until')} />
+        </>
+      )}
+    </AddDialog>
   );
 }
 

@@ -3,17 +3,10 @@ import { sortBy, uniqBy, without } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Dialog, IconButton, ListRow, RowGroup } from '@shared/components';
-import {
-  ChoiceField,
-  FieldShell,
-  SubmitButton,
-  TextField,
-  TimeField,
-  useField,
-  useSchemaForm,
-} from '@shared/forms';
+import { IconButton, ListRow, RowGroup } from '@shared/components';
+import { ChoiceField, FieldShell, TextField, TimeField, useField } from '@shared/forms';
 import { formatAs, formatTime } from '@shared/libs/formatTime.js';
+import { AddDialog } from './AddDialog.jsx';
 
 const FIRST_SLOT = { weekdays: [], time: '21:00', rink: '' };
 
@@ -24,20 +17,22 @@ const keyOf = ({ weekday, time, rink }) => `${weekday} ${time} ${foldText(rink)}
 
 function AddIceDialog({ latest, onAdd, onClose }) {
   const { t } = useTranslation('leagues');
-  const form = useSchemaForm({
-    schema: weeklyIceSchema,
-    defaultValues: latest ? { ...latest, weekdays: [latest.weekday] } : FIRST_SLOT,
-    onSubmit: ({ weekdays, time, rink }) => onAdd(weekdays.map((weekday) => ({ weekday, time, rink }))),
-    onDone: onClose,
-  });
   return (
-    <Dialog title={t('ice.add')} onDismiss={onClose}>
-      <ChoiceField form={form} name="weekdays" label={t('ice.weekdays')} options={WEEKDAYS} multiple />
-      <TimeField form={form} name="time" label={t('ice.time')} />
-      <TextField form={form} name="rink" label={t('ice.rink')} autoCapitalize="words" />
-      <SubmitButton form={form} label={t('ice.submit')} />
-      <Button kind="quiet" label={t('action.cancel')} onPress={onClose} />
-    </Dialog>
+    <AddDialog
+      title={t('ice.add')}
+      schema={weeklyIceSchema}
+      defaultValues={latest ? { ...latest, weekdays: [latest.weekday] } : FIRST_SLOT}
+      onAdd={({ weekdays, time, rink }) => onAdd(weekdays.map((weekday) => ({ weekday, time, rink })))}
+      onClose={onClose}
+    >
+      {(form) => (
+        <>
+          <ChoiceField form={form} name="weekdays" label={t('ice.weekdays')} options={WEEKDAYS} multiple />
+          <TimeField form={form} name="time" label={t('ice.time')} />
+          <TextField form={form} name="rink" label={t('ice.rink')} autoCapitalize="words" />
+        </>
+      )}
+    </AddDialog>
   );
 }
 

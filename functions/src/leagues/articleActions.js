@@ -1,8 +1,19 @@
 import { articleSchema, FORMAT_VERSION, idField, teamsOfLeague } from '@rinkday/domain';
 import { z } from 'zod';
-import { readDoc, requireThat, reviseDoc } from '../core/index.js';
+import { readDoc, readQuery, requireThat, reviseDoc } from '../core/index.js';
+import { replacePicture } from '../media/index.js';
 import { requireOrganizer } from './guards.js';
 import { notifyOfLeague } from './notifyOfLeague.js';
+
+async function eraseArticle(context, { id, imageKey }) {
+  await context.db.doc(`articles/${id}`).delete();
+  await replacePicture(context, imageKey, null);
+}
+
+export async function eraseNewsOf(context, leagueId) {
+  const news = context.db.collection('articles').where('leagueId', '==', leagueId);
+  for (const article of await readQuery(news.select('imageKey'))) await eraseArticle(context, article);
+}
 
 export const articleActions = {
   saveArticle: {
@@ -16,6 +27,7 @@ export const articleActions = {
         const publishedAt = existing?.publishedAt ?? (fields.published ? now : null);
         return { ...fields, format: FORMAT_VERSION, publishedAt, updatedAt: now };
       });
+      await replacePicture(context, before?.imageKey, fields.imageKey);
       if (fields.published && !before?.publishedAt) {
         const league = await readDoc(db.doc(`leagues/${fields.leagueId}`));
         await notifyOfLeague(context, league, {
@@ -35,10 +47,10 @@ export const articleActions = {
     schema: z.object({ leagueId: idField, articleId: idField }),
     async run(context, { leagueId, articleId }) {
       requireOrganizer(context, leagueId);
-      const ref = context.db.doc(`articles/${articleId}`);
-      const article = await readDoc(ref);
-      requireThat(!article || article.leagueId === leagueId);
-      await ref.delete();
+      const article = await readDoc(context.db.doc(`articles/${articleId}`));
+      if (!article) return;
+      requireThat(article.leagueId === leagueId);
+      await eraseArticle(context, article);
     },
   },
 };

@@ -3,6 +3,7 @@ import { without } from 'es-toolkit';
 import { z } from 'zod';
 import { requireThat } from '../core/index.js';
 import { changePeople } from '../people/index.js';
+import { eraseNewsOf } from './articleActions.js';
 import { requireOrganizer } from './guards.js';
 
 export const leagueActions = {
@@ -31,13 +32,15 @@ export const leagueActions = {
     schema: z.object({ leagueId: idField, userId: idField }),
     async run(context, { leagueId, userId }) {
       requireOrganizer(context, leagueId);
-      await changePeople(context, async (draft) => {
+      const isClosed = await changePeople(context, async (draft) => {
         const league = await draft.get('leagues', leagueId);
         const organizerIds = without(league.organizerIds, userId);
         const hasMembers = teamsOfLeague(league).some(({ status }) => status === 'joined');
         if (organizerIds.length === 0 && hasMembers) throw new Refusal('leagues:refusal.lastOrganizer');
         draft.set('leagues', { ...league, organizerIds });
+        return organizerIds.length === 0;
       });
+      if (isClosed) await eraseNewsOf(context, leagueId);
     },
   },
 };

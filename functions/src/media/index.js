@@ -1,6 +1,8 @@
 import { idField } from '@rinkday/domain';
 import { deleteAll, readDoc, readQuery } from '../core/index.js';
 
+export { replacePicture } from './groupPictures.js';
+
 const uploadsOf = (db, userId) => db.collection('media').where('ownerId', '==', userId);
 
 /** Removes the file of a deleted message or clip. Its author chose the key, so it may be anyone's, or no key at all. */

@@ -1,6 +1,13 @@
 import { range, sortBy, uniq } from 'es-toolkit';
 import { draftStage, fairnessOf } from './draftStage.js';
-import { findIceClash, flipFixture, moveFixture, swapFixtures, teamsOfFixture } from './fixtureEdits.js';
+import {
+  findFreeIce,
+  findIceClash,
+  flipFixture,
+  moveFixture,
+  swapFixtures,
+  teamsOfFixture,
+} from './fixtureEdits.js';
 import { iceAt } from './iceTime.js';
 import { SEASON_DEFAULTS } from './suggestSeason.js';
 
@@ -16,6 +23,7 @@ const slotsOf = (text) =>
 const SEASON = {
   ...SEASON_DEFAULTS,
   timeZone: 'America/Toronto',
+  firstDay: '2027-11-01',
   lastDay: '2028-10-01',
   stages: [{ type: 'regular', rounds: 1 }],
   slots: slotsOf('2 19:30, 2 21:00, 2 22:30'),
@@ -96,6 +104,17 @@ describe('editing', () => {
     expect(move('2027-11-03', '20:00')[0].start).toBe('2027-11-04T00:00:00.000Z');
     expect(() => move('2027-11-02', '20:30', ' larch')).toThrow('iceTaken');
     expect(() => move('2027-11-09', '10:00')).toThrow('playsThatDay');
+  });
+
+  test('free ice is what no game has, on a day when neither team plays another', () => {
+    const freeFrom = (now) =>
+      findFreeIce(first, fixtures, SEASON, now).map(({ day, time }) => `${day} ${time}`);
+    expect(freeFrom('2027-10-01T00:00:00.000Z').slice(0, 2)).toEqual([
+      '2027-11-02 22:30',
+      '2027-11-23 19:30',
+    ]);
+    expect(freeFrom('2027-11-24T01:00:00.000Z')[0]).toBe('2027-11-23 21:00');
+    expect(freeFrom('2028-10-01T00:00:00.000Z')).toEqual([]);
   });
 
   test('two games swap their ice, unless a team would then play twice', () => {

@@ -1,10 +1,11 @@
 import { pick } from 'es-toolkit/object';
 import { Refusal } from '../common/index.js';
 import { seriesLeadsTo } from './bracket.js';
-import { leavesTimeFor, sharesIce } from './iceTime.js';
+import { firstDayLeft, iceOfSeason, leavesTimeFor, sharesIce } from './iceTime.js';
 import { flipSides } from './roundRobin.js';
 
 const ICE_FIELDS = ['day', 'time', 'rink', 'start'];
+const FREE_ICE_OFFERED = 6;
 
 /** Those of its two teams that are known. */
 export const teamsOfFixture = ({ homeTeamId, awayTeamId }) => [homeTeamId, awayTeamId].filter(Boolean);
@@ -28,6 +29,20 @@ export const findIceClash = (fixture, others, season) =>
     .filter((other) => other.id !== fixture.id && !other.cancelled && !other.timeTbd)
     .map((other) => clashBetween(fixture, other, season))
     .find(Boolean);
+
+/** The next few of the season's weekly slots that the fixture could be moved to, other than the one it had. */
+export function findFreeIce(fixture, fixtures, season, now) {
+  const free = [];
+  for (const ice of iceOfSeason(season, firstDayLeft(season, now))) {
+    if (ice.start < now || sharesIce(ice, fixture, season.gameMinutes)) continue;
+    // Most slots fail on their own day, which spares comparing them with the whole season.
+    const thatDay = fixtures.filter(({ day }) => day === ice.day);
+    if ([thatDay, fixtures].some((others) => findIceClash({ ...fixture, ...ice }, others, season))) continue;
+    free.push(ice);
+    if (free.length === FREE_ICE_OFFERED) break;
+  }
+  return free;
+}
 
 export function requireFixture(fixtures, fixtureId) {
   const fixture = fixtures.find(({ id }) => id === fixtureId);

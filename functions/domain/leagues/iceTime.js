@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit/array';
-import { foldText, instantAt, inZone, shiftDay } from '../common/index.js';
+import { dayOf, foldText, instantAt, inZone, shiftDay } from '../common/index.js';
 
 const NIGHT_ENDS = '04:00';
 const MINUTES_A_WEEK = 7 * 24 * 60;
@@ -36,6 +36,12 @@ export const findOverlappingSlot = (slots, gameMinutes) =>
       return other !== slot && minutesAfter < gameMinutes && isSameRink(slot, other);
     }),
   );
+
+/** Today, or the season's first day while that is still to come. */
+export function firstDayLeft({ firstDay, timeZone }, now) {
+  const today = dayOf(now, timeZone);
+  return today > firstDay ? today : firstDay;
+}
 
 /** The season's weekly slots from `fromDay` to its last day, in order and without the blackout days. */
 export function* iceOfSeason({ slots, blackoutDays, lastDay, timeZone }, fromDay) {

@@ -23,13 +23,13 @@ const DOCUMENTS = {
     stages: [{ type: 'regular' }, { type: 'playoffs', teamCount: 2, bestOf: 3 }],
   },
   standings: { id: 'winter', stages: [{ isComplete: true, tables: [{ rows }] }] },
-  schedules: { id: 'winter', draft: null },
+  schedules: { id: 'winter', draft: null, stages: [{ isComplete: true }], fixtures: [], results: {} },
 };
 
-const open = (organizerOf, services) =>
+const open = (organizerOf, services, documents) =>
   renderScreen(ScheduleScreen, {
     params: { leagueId: 'night', seasonId: 'winter' },
-    data: Object.entries(DOCUMENTS).map(([name, document]) => [
+    data: Object.entries({ ...DOCUMENTS, ...documents }).map(([name, document]) => [
       leagueKeys.document(name, document.id),
       document,
     ]),
@@ -57,6 +57,41 @@ test('a window that is too small says how many slots are missing', async () => {
   await open(['night'], { callServer: jest.fn().mockRejectedValue(refusal) });
   await generate();
   expect(await screen.findByText(/^2 ice slots are missing for the 3 games/)).toBeOnTheScreen();
+});
+
+test('an outdated draw shows whose place changes, and how many played games reseeding voids', async () => {
+  const drawn = { seeds: ['Yetis', 'Moose'], seeding: 'pending', bracket: [] };
+  const played = {
+    id: '1-0',
+    gameId: 'final',
+    stageIndex: 1,
+    series: { id: '1-0' },
+    homeTeamId: 'Yetis',
+    awayTeamId: 'Moose',
+  };
+  const stages = [...DOCUMENTS.standings.stages, drawn];
+  const { callServer } = await open(['night'], undefined, {
+    standings: { id: 'winter', stages },
+    schedules: {
+      id: 'winter',
+      stages,
+      fixtures: [played],
+      results: { final: { homeGoals: 1, awayGoals: 0 } },
+    },
+  });
+  for (const change of [
+    'Seed 1 · did not qualify before',
+    'Seed 2 · was Seed 1',
+    "Doesn't qualify · was Seed 2",
+  ])
+    expect(screen.getByText(change)).toBeOnTheScreen();
+  expect(screen.getByText(/^Reseeding voids 1 game/)).toBeOnTheScreen();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Reseed' }));
+  await userEvent.press(screen.getAllByRole('button', { name: 'Reseed' }).at(-1));
+  expect(callServer.mock.calls).toEqual([
+    ['leagues.reseed', { seasonId: 'winter', stageIndex: 1, order: teamIds, voidCount: 1 }],
+  ]);
 });
 
 test('a link to it is a dead end for anyone but an organizer', async () => {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { dayOf, generateSchema, stageToPlan } from '@rinkday/domain';
+import { firstDayLeft, generateSchema, stageToPlan } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { useGenerateSchedule } from '@features/leagues/services/leagueMutations.js';
 import { Button, Notice, Section, Text } from '@shared/components';
@@ -14,7 +14,7 @@ import { SeedList, useSeeding } from './SeedList.jsx';
 export function PlanStage({ frame, league, season, standings }) {
   const { t } = useTranslation('leagues');
   const navigation = useNavigation();
-  const today = dayOf(useNow(), season.timeZone);
+  const fromDay = firstDayLeft(season, useNow());
   const { type, rounds, groupCount, bestOf } = stageToPlan(season, standings);
   const stageIndex = standings.stages.length;
   const seeding = useSeeding(season, standings, stageIndex);
@@ -29,11 +29,7 @@ export function PlanStage({ frame, league, season, standings }) {
 
   const form = useSchemaForm({
     schema: generateSchema,
-    defaultValues: {
-      seasonId: season.id,
-      stageIndex,
-      fromDay: today > season.firstDay ? today : season.firstDay,
-    },
+    defaultValues: { seasonId: season.id, stageIndex, fromDay },
     onSubmit,
   });
 
@@ -58,6 +54,7 @@ export function PlanStage({ frame, league, season, standings }) {
       </Section>
       <DateField form={form} name="fromDay" label={t('plan.fromDay')} hint={t('plan.fromDayHint')} />
       {hasTie && <Notice tone="warning" text={tieText} />}
+      {type === 'groups' && stageIndex === 0 && <Text tone="muted">{t('plan.dealing')}</Text>}
       <NewcomerNotice league={league} season={season} />
       <SeedList league={league} seeding={seeding} />
     </FormScreen>

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LinkedText } from '@features/chat';
 import {
   Button,
   Notice,
@@ -37,6 +39,13 @@ function ArticleMenu({ article: { id: articleId, leagueId } }) {
   return <OptionsMenu title={t('news.article')} options={options} />;
 }
 
+/** It takes the picture's own shape, since a poster must not be cropped. */
+function WholeImage(props) {
+  const [aspectRatio, setAspectRatio] = useState(3 / 2);
+  const takeShape = ({ source }) => setAspectRatio(source.width / source.height);
+  return <StoredImage {...props} onLoad={takeShape} style={[styles.image, { aspectRatio }]} />;
+}
+
 function Article({ article }) {
   const { t } = useTranslation('leagues');
   const { data: league } = useLeague(article.leagueId);
@@ -59,10 +68,8 @@ function Article({ article }) {
             {joinFacts(league?.name, formatDate(article.publishedAt ?? article.updatedAt))}
           </Text>
         </View>
-        {article.imageKey && (
-          <StoredImage storageKey={article.imageKey} label={article.title} style={styles.image} />
-        )}
-        <Text selectable>{article.body}</Text>
+        {article.imageKey && <WholeImage storageKey={article.imageKey} label={article.title} />}
+        <LinkedText selectable text={article.body} linkTone="accent" />
       </ScrollBody>
     </ScreenFrame>
   );
@@ -79,5 +86,5 @@ export function ArticleScreen({ route }) {
 
 const styles = StyleSheet.create({
   top: { gap: space.xs },
-  image: { aspectRatio: 3 / 2, borderRadius: radius.card },
+  image: { borderRadius: radius.card },
 });

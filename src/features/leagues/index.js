@@ -18,6 +18,7 @@ import { SeasonsScreen } from './screens/Seasons/SeasonsScreen.jsx';
 import { SeriesScreen } from './screens/Series/SeriesScreen.jsx';
 
 export { LatestNews } from './components/LatestNews.jsx';
+export { OwnLeagues } from './components/OwnLeagues.jsx';
 export { LeaguesScreen } from './screens/Leagues/LeaguesScreen.jsx';
 export { useLeague, useSeasons } from './services/leagueQueries.js';
 

@@ -12,7 +12,9 @@ export function ChampionCard({ league, season }) {
       <Icon name="trophy-outline" size={44} />
       <View style={styles.words}>
         <Text variant="label">{t('standings.champions', { season: season.name })}</Text>
-        <Text variant="display">{team.name}</Text>
+        <Text variant="display" maxFontSizeMultiplier={1.15}>
+          {team.name}
+        </Text>
       </View>
     </TeamGradient>
   );

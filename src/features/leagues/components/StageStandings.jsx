@@ -11,6 +11,7 @@ export const partsOfStandings = ({ id, stages }) =>
       (stage.tables ?? [{}]).map(({ rows }, group) => ({
         id: `${id}/${index}/${group}`,
         stage,
+        stageIndex: index,
         group,
         rows,
       })),
@@ -18,16 +19,26 @@ export const partsOfStandings = ({ id, stages }) =>
     .reverse()
     .flat();
 
+/** "top 4 go on" */
+function describeQualifying(next, tables, t) {
+  if (!next?.teamCount) return null;
+  const count = next.teamCount / tables.length;
+  return Number.isInteger(count)
+    ? t('standings.topGoOn', { count })
+    : t('standings.inAllGoOn', { teams: next.teamCount });
+}
+
 /** One of `partsOfStandings`. */
-export function StageStandings({ league, season, part: { stage, group, rows } }) {
+export function StageStandings({ league, season, part: { stage, stageIndex, group, rows } }) {
   const { t } = useTranslation('leagues');
   const title =
     stage.tables?.length > 1 ? t('standings.group', { letter: groupLetter(group) }) : t('stage.regular');
+  const qualifying = describeQualifying(season.stages[stageIndex + 1], stage.tables, t);
   return (
     <>
       {group === 0 && <SeedingNotice season={season} stage={stage} />}
       {rows ? (
-        <StandingsCard league={league} season={season} title={title} rows={rows} />
+        <StandingsCard league={league} season={season} title={title} rows={rows} qualifying={qualifying} />
       ) : (
         <PlayoffRound league={league} season={season} stage={stage} />
       )}

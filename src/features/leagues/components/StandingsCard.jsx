@@ -33,7 +33,7 @@ function TieBreakNotes({ league, season, rows }) {
   });
 }
 
-export function StandingsCard({ league, season, title, rows }) {
+export function StandingsCard({ league, season, title, rows, qualifying }) {
   const { t } = useTranslation('leagues');
   const { memberTeamIds } = useSession().access;
   const [view, setView] = useState('results');
@@ -62,7 +62,7 @@ export function StandingsCard({ league, season, title, rows }) {
               {title}
             </Text>
             <Text variant="caption" tone="muted">
-              {joinFacts(season.name, t('standings.system', { system: season.pointSystem }))}
+              {joinFacts(season.name, t('standings.system', { system: season.pointSystem }), qualifying)}
             </Text>
           </View>
           <TeamTable

@@ -1,43 +1,32 @@
-import { teamsOfLeague } from '@rinkday/domain';
 import { sortBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BlankSlate, ListRow, QueryView, RowGroup, ScreenFrame, ScrollBody } from '@shared/components';
-import { joinFacts } from '@shared/libs/joinFacts.js';
 import { useSession } from '@shared/session';
 import { space } from '@shared/theme';
 import { ChampionCard } from '../../components/ChampionCard.jsx';
+import { LeagueRow } from '../../components/LeagueRow.jsx';
+import { OrganizerPrompt, useOrganizerTask } from '../../components/OrganizerPrompt.jsx';
 import { partsOfStandings, StageStandings } from '../../components/StageStandings.jsx';
 import { LEAGUE_GLOW } from '../../constants/leagueGlow.js';
-import {
-  useCurrentSeasonId,
-  useMyLeagues,
-  useOrganizes,
-  useSeasonStandings,
-} from '../../services/leagueQueries.js';
+import { useCurrentSeasonId, useMyLeagues, useSeasonStandings } from '../../services/leagueQueries.js';
 
 /** A league with what its members look for first: their own table, or the playoff round. */
-function LeagueOverview({ league, onOpen }) {
-  const { t } = useTranslation('leagues');
+function LeagueOverview({ league }) {
   const { memberTeamIds } = useSession().access;
-  const isOrganizer = useOrganizes(league.id);
   const { data: [season, standings] = [] } = useSeasonStandings(useCurrentSeasonId(league));
   const parts = standings
     ? partsOfStandings(standings).filter(({ stage }) => stage === standings.stages.at(-1))
     : [];
   const part =
     parts.find(({ rows }) => rows?.some(({ teamId }) => memberTeamIds.includes(teamId))) ?? parts[0];
-  const teams = t('teamCount', { count: teamsOfLeague(league).length });
+  const task = useOrganizerTask(league, season, standings);
   return (
     <View style={styles.league}>
       <RowGroup>
-        <ListRow
-          icon="trophy-outline"
-          title={league.name}
-          subtitle={joinFacts(teams, isOrganizer && t('organizer'))}
-          onPress={onOpen}
-        />
+        <LeagueRow league={league} />
       </RowGroup>
+      {task && <OrganizerPrompt task={task} />}
       {season && <ChampionCard league={league} season={season} />}
       {part && <StageStandings league={league} season={season} part={part} />}
     </View>
@@ -63,11 +52,7 @@ export function LeaguesScreen({ navigation }) {
         {(leagues) => (
           <ScrollBody>
             {sortBy(leagues, ['name']).map((league) => (
-              <LeagueOverview
-                key={league.id}
-                league={league}
-                onOpen={() => navigation.navigate('League', { leagueId: league.id })}
-              />
+              <LeagueOverview key={league.id} league={league} />
             ))}
             <RowGroup>
               <ListRow icon="plus" title={t('create')} onPress={create} />

@@ -41,7 +41,16 @@ export function GamesTab({ league, season }) {
       </View>
       <QueryView query={pages} empty={empty}>
         {(games) => (
-          <LongList key={list} data={games} pages={pages} renderRow={(game) => <GameRow game={game} />} />
+          <LongList
+            key={list}
+            data={games}
+            pages={pages}
+            renderRow={(game) => (
+              <View className="border-line" style={game !== games[0] && styles.ruled}>
+                <GameRow game={game} />
+              </View>
+            )}
+          />
         )}
       </QueryView>
     </>
@@ -56,4 +65,5 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
     paddingBottom: space.xs,
   },
+  ruled: { borderTopWidth: 1 },
 });

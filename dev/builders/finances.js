@@ -23,6 +23,10 @@ export async function chargeMembers(team, people, fields) {
 export const recordPayment = (team, chargeIds, fields) =>
   manageKitty(team, 'recordPayment', { paymentId: randomUUID(), chargeIds, method: 'cash', ...fields });
 
+/** `fields` has at least `amountMinor`, `owedMinor` and the `date`. */
+export const recordPartPayment = (team, chargeIds, fields) =>
+  manageKitty(team, 'recordPartPayment', { paymentId: randomUUID(), chargeIds, method: 'cash', ...fields });
+
 /** `fields` has at least the `date`. Returns `{ entryId }`. */
 export const addEntry = (team, fields) =>
   manageKitty(team, 'addEntry', {

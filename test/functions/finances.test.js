@@ -5,6 +5,7 @@ import {
   addPriceItem,
   chargeMembers,
   manageKitty,
+  recordPartPayment,
   recordPayment,
 } from '../../dev/builders/finances.js';
 import { addSpot, foundTeam, joinTeam } from '../../dev/builders/teams.js';
@@ -146,6 +147,69 @@ describe('a payment', () => {
     expect(await outcomeOf(report([voided]))).toBe('finances:refusal.void');
     expect(await newsFor(player, 'chargeVoided')).toHaveLength(1);
   });
+});
+
+describe('a part payment', () => {
+  const payPart = (ids, amountMinor, owedMinor, fields) =>
+    recordPartPayment(team, ids, { amountMinor, owedMinor, date: TODAY, ...fields });
+  const totals = async () => [(await kitty()).balanceMinor, (await kitty()).owed[player.spotId] ?? 0];
+
+  test('settles what is due first, on its own day, and leaves the rest to remind of and to pay', async () => {
+    const [dues] = await chargeMembers(team, [player], { amountMinor: 60000, dueDate: '2027-12-01' });
+    const [ice] = await chargeMembers(team, [player], { dueDate: '2027-10-15' });
+    await payPart([dues, ice], 22000, 62000, { date: '2027-09-30' });
+
+    expect(await Promise.all([ice, dues].map(chargeAt))).toMatchObject([
+      { status: 'paid' },
+      { status: 'open', amountMinor: 60000, payments: [{ amountMinor: 20000, date: '2027-09-30' }] },
+    ]);
+    expect((await kitty()).months).toEqual({ '2027-09': { income: 22000, expense: 0 } });
+    expect(await newsFor(player, 'paymentRecorded')).toEqual(['Ice Owls received your payment of $220.00']);
+    await manageKitty(team, 'remind');
+    expect(await newsFor(player, 'chargeReminder')).toEqual([expect.stringContaining('$400.00 is open')]);
+
+    await recordPayment(team, [dues]);
+    expect(await totals()).toEqual([62000, 0]);
+    await manageKitty(team, 'reverseEntry', { entryId: (await chargeAt(dues)).payments[0].entryId });
+    expect(await chargeAt(dues)).toMatchObject({ status: 'open', payments: [{ amountMinor: 40000 }] });
+    expect(await totals()).toEqual([42000, 20000]);
+  });
+
+  test('counts once when it is sent again, or typed in by two treasurers', async () => {
+    const ids = await chargeMembers(team, [player]);
+    const tap = { paymentId: randomUUID() };
+    await payPart(ids, 500, 2000, tap);
+    await payPart(ids, 500, 2000, tap);
+    expect(await outcomeOf(payPart(ids, 500, 2000))).toBe('finances:refusal.owedChanged');
+    await expect(payPart(ids, 1501, 1500)).rejects.toMatchObject({ field: 'amountMinor' });
+    await expect(payPart(ids, 1, 1500, { date: '2027-10-02' })).rejects.toMatchObject({ field: 'date' });
+    expect(await totals()).toEqual([500, 1500]);
+  });
+
+  test('stays when the rest is voided, and reversing it then leaves no debt', async () => {
+    const [chargeId] = await chargeMembers(team, [player]);
+    await payPart([chargeId], 500, 2000);
+    await manageKitty(team, 'voidCharge', { chargeId });
+    expect(await totals()).toEqual([500, 0]);
+    expect(await newsFor(player, 'chargeVoided')).toEqual([expect.stringContaining('$15.00')]);
+
+    await manageKitty(team, 'reverseEntry', { entryId: (await entries())[0].id });
+    expect(await totals()).toEqual([0, 0]);
+    expect(await newsFor(player, 'paymentReversed')).toEqual([]);
+  });
+});
+
+test('a whole bill is voided at once, but for those who have paid or say so', async () => {
+  const others = await Promise.all(['Kai', 'Ana', 'Bo'].map((typedName) => addSpot(team, { typedName })));
+  const ids = await chargeMembers(team, [team.admin, player, ...others]);
+  ids.push(...(await chargeMembers(team, [player])));
+  await report([ids[1]]);
+  await recordPayment(team, [ids[2]]);
+  await recordPartPayment(team, [ids[3]], { amountMinor: 1, owedMinor: 2000, date: TODAY });
+
+  expect(await manageKitty(team, 'voidCharge', { chargeId: ids[0], wholeBill: true })).toEqual({ kept: 3 });
+  const charges = await Promise.all(ids.map(chargeAt));
+  expect(charges.map(({ status }) => status)).toEqual(['void', 'open', 'paid', 'open', 'void', 'open']);
 });
 
 test("the ledger goes by the team's day, and takes no future one", async () => {

@@ -35,8 +35,13 @@ const NAMING_A_DOCUMENT = [
   ['charge', () => bill(cast.player.spotId)],
   ['voidCharge', () => ({ chargeId: ids.toVoid })],
   ['recordPayment', () => ({ paymentId: randomUUID(), chargeIds: [ids.toPay], method: 'cash' })],
+  [
+    'recordPartPayment',
+    () => ({ paymentId: ids.child, chargeIds: [ids.child], method: 'cash', owedMinor: 2000, date: DAY }),
+  ],
   ['declineReport', () => ({ chargeIds: [ids.player] })],
   ['answerSuggestion', () => ({ suggestionId: ids.suggestionId, confirm: false })],
+  ['restoreSuggestion', () => ({ suggestionId: ids.suggestionId })],
   ['reverseEntry', () => ({ entryId: ids.entryId })],
   ['savePriceItem', () => ({ priceItemId: ids.priceItemId, name: 'Very late' })],
   ['removePriceItem', () => ({ priceItemId: ids.priceItemId })],

@@ -40,7 +40,22 @@ const INPUTS = {
       .slice(0, 2)
       .map(({ id }) => id),
   }),
-  voidCharge: ({ charges }, choice) => ({ chargeId: charges[choice % charges.length].id }),
+  recordPartPayment({ charges, kitty }, choice) {
+    const { spotId } = charges[choice % charges.length];
+    const owedMinor = kitty.owed[spotId] ?? 0;
+    return {
+      paymentId: randomUUID(),
+      method: 'qr',
+      date: '2027-09-15',
+      chargeIds: charges.filter((one) => one.spotId === spotId && one.status === 'open').map(({ id }) => id),
+      owedMinor,
+      amountMinor: Math.ceil((owedMinor * choice) / 50),
+    };
+  },
+  voidCharge: ({ charges }, choice) => ({
+    chargeId: charges[choice % charges.length].id,
+    wholeBill: choice % 4 === 0,
+  }),
   addEntry: (_books, choice) => ({
     entryId: randomUUID(),
     type: choice % 2 ? 'income' : 'expense',
@@ -64,15 +79,18 @@ function expectToAddUp({ kitty, charges, entries }) {
       net,
     ),
   );
+  const paidOn = ({ id }) => net(entries.filter(({ chargeId }) => chargeId === id));
   const open = charges.filter(({ status }) => status === 'open');
   expect(kitty.owed).toEqual(
     mapValues(
       groupBy(open, ({ spotId }) => spotId),
-      total,
+      (own) => total(own) - sumBy(own, paidOn),
     ),
   );
-  for (const { id, status, amountMinor } of charges)
-    expect(net(entries.filter(({ chargeId }) => chargeId === id))).toBe(status === 'paid' ? amountMinor : 0);
+  for (const charge of charges) {
+    expect(total(charge.payments ?? [])).toBe(paidOn(charge));
+    expect(Math.sign(charge.amountMinor - paidOn(charge))).toBe(charge.status === 'paid' ? 0 : 1);
+  }
 }
 
 test('after any mix of charges, payments, repeats, voids and reversals, the books add up', async () => {

@@ -47,6 +47,10 @@ describe('a 3–0 win by one scorer', () => {
     expect(await charges()).toMatchObject([
       { spotId: team.admin.spotId, title: 'Hat trick', amountMinor: 1000, dueDate: '2027-10-15' },
     ]);
+
+    for (const { id } of [hatTrick, shutout])
+      await manageKitty(team, 'restoreSuggestion', { suggestionId: id });
+    expect(await suggestions()).toMatchObject([{ state: 'confirmed' }, { state: 'pending' }]);
   });
 
   test('withdraws what a correction undoes, and points out what was already charged', async () => {

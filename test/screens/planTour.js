@@ -121,6 +121,7 @@ const tour = {
       '?tab=finances',
       '/charges',
       '/new-charge',
+      `/record-payment?chargeIds=${charge.id}`,
       '/ledger',
       '/new-entry',
       '/prices',

@@ -1,4 +1,3 @@
-import { groupBy } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { sumBy } from 'es-toolkit/math';
 import { z } from 'zod';
@@ -54,9 +53,3 @@ export const splitAmount = (totalMinor, count) =>
 
 /** The sum of items in one currency. */
 export const sumAmounts = (items) => sumBy(items, (item) => item.amountMinor);
-
-/** One `{ currency, amountMinor }` for each currency among the items. */
-export const totalsByCurrency = (items) =>
-  Object.entries(groupBy(items, (item) => item.currency))
-    .map(([currency, group]) => ({ currency, amountMinor: sumAmounts(group) }))
-    .sort((a, b) => a.currency.localeCompare(b.currency));

@@ -1,4 +1,5 @@
-import { uniq } from 'es-toolkit/array';
+import { groupBy, uniq } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import { z } from 'zod';
 import {
   dayField,
@@ -11,10 +12,9 @@ import {
   shiftDay,
 } from '../common/index.js';
 import { ROSTER_LIMIT } from '../teams/index.js';
-import { splitAmount, teamAmountSchema } from './amounts.js';
+import { splitAmount, sumAmounts, teamAmountSchema } from './amounts.js';
 
 export const CHARGE_STATUSES = ['open', 'paid', 'void'];
-export const PAYMENT_METHODS = ['qr', 'card', 'cash'];
 export const CHARGES_PER_PAYMENT = 100;
 
 const USUAL_DAYS_TO_PAY = 14;
@@ -38,17 +38,13 @@ export const chargeSchema = teamAmountSchema
 
 export const chargeRefsSchema = z.object({ teamId: idField, chargeIds: idListField(CHARGES_PER_PAYMENT) });
 
-export const paymentReportSchema = chargeRefsSchema.extend({ method: z.enum(PAYMENT_METHODS) });
-
-export const paymentSchema = paymentReportSchema.extend({ paymentId: idField });
-
 /** What each of a bill's spots owes, in their order. */
 export const sharesOfBill = ({ amountMinor, split, spotIds }) =>
   split ? splitAmount(amountMinor, spotIds.length) : spotIds.map(() => amountMinor);
 
 export const usualDueDate = (team, now) => shiftDay(dayOf(now, team.timeZone), { days: USUAL_DAYS_TO_PAY });
 
-/** `reportedMethod` is the member's word that they have paid. `entryId` is the payment in the ledger. */
+/** `reportedMethod` is the member's word that they have paid. `entryId` is the payment that settled it. */
 export const UNPAID = {
   status: 'open',
   method: null,
@@ -58,8 +54,29 @@ export const UNPAID = {
   entryId: null,
 };
 
-/** A `charges` document. `fields` has teamId, spotId, title, amountMinor, currency, dueDate and number. */
+/**
+ * A `charges` document. `fields` has teamId, spotId, title, amountMinor, currency, dueDate and number, and
+ * perhaps the `bill` (`{ id, size }`) that made it along with others.
+ */
 export const newCharge = (fields) => ({ format: FORMAT_VERSION, priceItemId: null, ...UNPAID, ...fields });
+
+export const isOpenCharge = (charge) => charge.status === 'open';
+
+/** The `{ entryId, amountMinor, date, method }` of each payment. A charge that 0.1.0 settled has no list. */
+export function paymentsOf({ payments, status, entryId, amountMinor, paidAt, method }) {
+  return payments ?? (status === 'paid' ? [{ entryId, amountMinor, date: paidAt, method }] : []);
+}
+
+export const unpaidOn = (charge) => charge.amountMinor - sumAmounts(paymentsOf(charge));
+
+/** For charges in one currency. */
+export const sumUnpaid = (charges) => sumBy(charges, unpaidOn);
+
+/** One `{ currency, amountMinor }` for each currency among the charges. */
+export const unpaidByCurrency = (charges) =>
+  Object.entries(groupBy(charges, (charge) => charge.currency))
+    .map(([currency, group]) => ({ currency, amountMinor: sumUnpaid(group) }))
+    .sort((a, b) => a.currency.localeCompare(b.currency));
 
 /** The status, with 'open' told apart into 'reported', 'overdue' and 'open'. */
 export function chargeStanding({ status, reportedMethod, dueDate }, today) {
@@ -72,7 +89,7 @@ export const isOwnCharge = (access, { spotId }) =>
   access.spotIds.includes(spotId) || spotId in access.formerSpots;
 
 /** Open, and nobody has said that it is paid. */
-export const awaitsPayment = (charge) => charge.status === 'open' && !charge.reportedMethod;
+export const awaitsPayment = (charge) => isOpenCharge(charge) && !charge.reportedMethod;
 
 /** As many of the unpaid charges as one payment takes. */
 export const chargesToPay = (charges) => charges.filter(awaitsPayment).slice(0, CHARGES_PER_PAYMENT);

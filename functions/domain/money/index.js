@@ -3,6 +3,7 @@ export * from './charge.js';
 export * from './keepers.js';
 export * from './ledger.js';
 export * from './occasions.js';
+export * from './payment.js';
 export * from './paymentCodes.js';
 export * from './paymentDetails.js';
 export * from './priceList.js';

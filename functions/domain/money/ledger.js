@@ -10,6 +10,7 @@ import {
   shiftDay,
 } from '../common/index.js';
 import { teamAmountSchema } from './amounts.js';
+import { isOpenCharge, unpaidOn } from './charge.js';
 
 /** What a treasurer can choose. The payment of a charge has the category 'charges'. */
 export const LEDGER_CATEGORIES = {
@@ -72,7 +73,7 @@ export function kittyWithEntry(kitty, entry) {
   };
 }
 
-const owedOn = (charge) => (charge?.status === 'open' ? charge.amountMinor : 0);
+const owedOn = (charge) => (charge && isOpenCharge(charge) ? unpaidOn(charge) : 0);
 
 /** `before` is null for a new charge. */
 export function kittyWithCharge(kitty, before, after) {

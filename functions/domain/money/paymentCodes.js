@@ -1,4 +1,5 @@
-import { plainAmount, sumAmounts } from './amounts.js';
+import { plainAmount } from './amounts.js';
+import { sumUnpaid } from './charge.js';
 import { bankCodeFormat } from './paymentDetails.js';
 
 const EPC_BYTES = 331;
@@ -81,7 +82,7 @@ export function paymentRequest(team, details, charges) {
   const transfer = {
     ...details,
     currency,
-    amountMinor: sumAmounts(charges),
+    amountMinor: sumUnpaid(charges),
     reference: referenceFor(team, charges),
     variableSymbol: format === 'spayd' ? String(charges[0].number) : null,
   };

@@ -4,18 +4,22 @@ import {
   dayOf,
   hasWayToPay,
   idField,
+  paymentsOf,
   sharesOfBill,
   usualDueDate,
 } from '@rinkday/domain';
+import { partition, range } from 'es-toolkit';
 import { z } from 'zod';
 import { hashedId, readByIds, readQuery, recallDoc, requireFound } from '../core/index.js';
 import { readRoster } from '../people/index.js';
 import { changeBooks } from './changeBooks.js';
-import { refuseStatus } from './chargeChecks.js';
+import { refuseStatus } from './moneyChecks.js';
 import { tellDebtors, tellTreasurers } from './notifyOfMoney.js';
 import { systemPriceId } from './suggestions.js';
 import { t } from './texts.js';
 import { treasurerAction } from './treasurerAction.js';
+
+const chargeIdsOf = (team, bill) => range(bill.size).map((index) => hashedId(team.id, bill.id, index));
 
 async function tellOfCharges(context, team, charges) {
   await tellDebtors(context, team, charges, { kind: 'charged' });
@@ -26,8 +30,8 @@ async function tellOfCharges(context, team, charges) {
   });
 }
 
-async function charge(context, bill, team) {
-  const { billId, spotIds, title, currency, dueDate, priceItemId } = bill;
+async function charge(context, input, team) {
+  const { billId, spotIds, title, currency, dueDate, priceItemId } = input;
   const roster = await readRoster(context, team.id);
   spotIds.forEach((spotId) => requireFound(roster.some((spot) => spot.id === spotId)));
 
@@ -35,12 +39,13 @@ async function charge(context, bill, team) {
   const item = priceItemId && (await recallDoc(context, `priceItems/${priceItemId}`));
   const terms = { title, currency, dueDate, priceItemId: item?.teamId === team.id ? priceItemId : null };
 
-  const ids = spotIds.map((_, index) => hashedId(team.id, billId, index));
+  const bill = { id: billId, size: spotIds.length };
+  const ids = chargeIdsOf(team, bill);
   const charges = await changeBooks(context, team.id, async (books) => {
     const earlier = await readByIds(context.db.collection('charges'), ids);
     if (earlier.length > 0) return earlier;
-    return sharesOfBill(bill).map((amountMinor, index) =>
-      books.addCharge({ ...terms, id: ids[index], spotId: spotIds[index], amountMinor }),
+    return sharesOfBill(input).map((amountMinor, index) =>
+      books.addCharge({ ...terms, bill, id: ids[index], spotId: spotIds[index], amountMinor }),
     );
   });
   await tellOfCharges(context, team, charges);
@@ -68,13 +73,29 @@ async function answerSuggestion(context, { suggestionId, confirm }, team) {
   if (made) await tellOfCharges(context, team, [made]);
 }
 
-async function voidCharge(context, { chargeId }, team) {
-  const voided = await changeBooks(context, team.id, async (books) => {
-    const [stored] = refuseStatus(await books.require('charges', [chargeId]), 'paid');
-    if (stored.status === 'void') return stored;
-    return books.changeCharge(stored, { status: 'void', closedAt: context.now, reportedMethod: null });
+async function restoreSuggestion(context, { teamId, suggestionId }) {
+  await changeBooks(context, teamId, async (books) => {
+    const [suggestion] = await books.require('chargeSuggestions', [suggestionId]);
+    if (suggestion.state === 'dismissed')
+      books.write('chargeSuggestions', { ...suggestion, state: 'pending' });
   });
-  await tellDebtors(context, team, [voided], { kind: 'chargeVoided' });
+}
+
+/** With `wholeBill`, the charges made along with it go too. Those with money paid or reported are `kept`. */
+async function voidCharge(context, { chargeId, wholeBill }, team) {
+  const { voided, kept } = await changeBooks(context, team.id, async (books) => {
+    const [chosen] = refuseStatus(await books.require('charges', [chargeId]), 'paid');
+    const all =
+      wholeBill && chosen.bill ? await books.require('charges', chargeIdsOf(team, chosen.bill)) : [chosen];
+    const [toVoid, toKeep] = partition(
+      all.filter(({ status }) => status !== 'void'),
+      (one) => one.id === chargeId || (awaitsPayment(one) && paymentsOf(one).length === 0),
+    );
+    const changes = { status: 'void', closedAt: context.now, reportedMethod: null };
+    return { voided: toVoid.map((one) => books.changeCharge(one, changes)), kept: toKeep.length };
+  });
+  await tellDebtors(context, team, voided, { kind: 'chargeVoided' });
+  return { kept };
 }
 
 /** Each member hears it at most once a day, and not for what they have said is paid. */
@@ -85,15 +106,18 @@ async function remind(context, _input, team) {
   return { count: await tellDebtors(context, team, open.filter(awaitsPayment), news) };
 }
 
+const suggestionSchema = z.object({ teamId: idField, suggestionId: idField });
+
 export const chargeActions = {
   charge: treasurerAction(chargeSchema, charge, ({ teamId, priceItemId }) => [
     `paymentDetails/${teamId}`,
     priceItemId && `priceItems/${priceItemId}`,
   ]),
-  answerSuggestion: treasurerAction(
-    z.object({ teamId: idField, suggestionId: idField, confirm: z.boolean() }),
-    answerSuggestion,
+  answerSuggestion: treasurerAction(suggestionSchema.extend({ confirm: z.boolean() }), answerSuggestion),
+  restoreSuggestion: treasurerAction(suggestionSchema, restoreSuggestion),
+  voidCharge: treasurerAction(
+    z.object({ teamId: idField, chargeId: idField, wholeBill: z.boolean().default(false) }),
+    voidCharge,
   ),
-  voidCharge: treasurerAction(z.object({ teamId: idField, chargeId: idField }), voidCharge),
   remind: treasurerAction(z.object({ teamId: idField }), remind),
 };

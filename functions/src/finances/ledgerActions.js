@@ -1,14 +1,21 @@
-import { dayOf, idField, ledgerEntrySchema, Refusal, reversalFor, UNPAID } from '@rinkday/domain';
+import {
+  idField,
+  isOpenCharge,
+  ledgerEntrySchema,
+  paymentsOf,
+  Refusal,
+  reversalFor,
+  UNPAID,
+} from '@rinkday/domain';
 import { z } from 'zod';
 import { hashedId, readDoc } from '../core/index.js';
 import { changeBooks } from './changeBooks.js';
+import { refuseFutureDay } from './moneyChecks.js';
 import { tellDebtors } from './notifyOfMoney.js';
 import { treasurerAction } from './treasurerAction.js';
 
 async function addEntry(context, { entryId, currency, ...fields }, team) {
-  if (fields.date > dayOf(context.now, team.timeZone)) {
-    throw new Refusal('finances:problem.futureDate', { field: 'date' });
-  }
+  refuseFutureDay(context, team, fields.date);
   const id = hashedId('entry', team.id, entryId);
   await changeBooks(context, team.id, async (books) => {
     if (!(await readDoc(context.db.doc(`ledgerEntries/${id}`)))) books.addEntry({ ...fields, id });
@@ -16,7 +23,12 @@ async function addEntry(context, { entryId, currency, ...fields }, team) {
   return { entryId: id };
 }
 
-/** Adds the entry's opposite. A payment's charge is open again. */
+const withoutPayment = (charge, entryId) => ({
+  ...(charge.status !== 'void' && UNPAID),
+  payments: paymentsOf(charge).filter((payment) => payment.entryId !== entryId),
+});
+
+/** Adds the entry's opposite. A payment's charge is open again, unless its rest was voided. */
 async function reverseEntry(context, { entryId }, team) {
   const reopened = await changeBooks(context, team.id, async (books) => {
     const [entry] = await books.require('ledgerEntries', [entryId]);
@@ -25,7 +37,9 @@ async function reverseEntry(context, { entryId }, team) {
     books.addEntry({ ...reversalFor(entry), id: hashedId('reversal', team.id, entryId) });
     books.write('ledgerEntries', { ...entry, reversed: true });
     const charges = await books.require('charges', entry.chargeId ? [entry.chargeId] : []);
-    return charges.map((charge) => books.changeCharge(charge, UNPAID));
+    return charges
+      .map((charge) => books.changeCharge(charge, withoutPayment(charge, entryId)))
+      .filter(isOpenCharge);
   });
   await tellDebtors(context, team, reopened, { kind: 'paymentReversed', key: entryId });
 }

@@ -1,5 +1,5 @@
-import { formatAmount, kittyKeepers, sumAmounts } from '@rinkday/domain';
-import { groupBy } from 'es-toolkit';
+import { formatAmount, kittyKeepers, unpaidOn } from '@rinkday/domain';
+import { groupBy, sumBy } from 'es-toolkit';
 import { notify } from '../notifications/index.js';
 import { readRoster } from '../people/index.js';
 import { t } from './texts.js';
@@ -8,7 +8,7 @@ import { t } from './texts.js';
  * Tells each member, past ones too, once for each `key`, of their own among the charges. `kind` also names the text.
  * Returns how many members have an account to be told on.
  */
-export async function tellDebtors(context, team, charges, { kind, key, ...options }) {
+export async function tellDebtors(context, team, charges, { kind, key, amountOf = unpaidOn, ...options }) {
   if (charges.length === 0) return 0;
   const bySpot = groupBy(charges, (charge) => charge.spotId);
   const roster = await readRoster(context, team.id);
@@ -17,7 +17,7 @@ export async function tellDebtors(context, team, charges, { kind, key, ...option
   function tell(spot) {
     const own = bySpot[spot.id];
     const [{ id, title }] = own;
-    const amount = formatAmount(sumAmounts(own), team.currency);
+    const amount = formatAmount(sumBy(own, amountOf), team.currency);
     return notify(context, {
       key: [kind, spot.id, key ?? id],
       userIds: [spot.userId],

@@ -1,52 +1,19 @@
 import {
   awaitsPayment,
   chargeRefsSchema,
-  dayOf,
   financeManagers,
+  partPaymentSchema,
   paymentDetailsSchema,
   paymentReportSchema,
   paymentSchema,
 } from '@rinkday/domain';
 import { isEqual, omit } from 'es-toolkit';
-import { hashedId, readByIds, readDoc, reviseDoc } from '../core/index.js';
+import { readDoc, reviseDoc } from '../core/index.js';
 import { changeBooks } from './changeBooks.js';
-import { refuseStatus, requireOwnCharges } from './chargeChecks.js';
+import { refuseStatus, requireOwnCharges } from './moneyChecks.js';
 import { tellDebtors, tellTreasurers } from './notifyOfMoney.js';
+import { recordPartPayment, recordPayment } from './recordPayments.js';
 import { treasurerAction } from './treasurerAction.js';
-
-async function recordPayment(context, { paymentId, chargeIds, method }, team) {
-  const { db, now } = context;
-  const entryIdFor = (chargeId) => hashedId(paymentId, chargeId);
-
-  function settle(books, charge) {
-    const entry = books.addEntry({
-      id: entryIdFor(charge.id),
-      type: 'income',
-      category: 'charges',
-      amountMinor: charge.amountMinor,
-      date: dayOf(now, team.timeZone),
-      note: charge.title,
-      chargeId: charge.id,
-      spotId: charge.spotId,
-      method,
-    });
-    const payment = { method, paidAt: now, closedAt: now, entryId: entry.id };
-    return books.changeCharge(charge, { ...payment, status: 'paid', reportedMethod: null });
-  }
-
-  const paid = await changeBooks(context, team.id, async (books) => {
-    const [earlier, charges] = await Promise.all([
-      readByIds(db.collection('ledgerEntries'), chargeIds.map(entryIdFor)),
-      books.require('charges', chargeIds),
-    ]);
-    // A repeat that arrives after the payment was reversed must not pay it again.
-    if (earlier.length > 0) return [];
-    return refuseStatus(charges, 'void')
-      .filter((charge) => charge.status === 'open')
-      .map((charge) => settle(books, charge));
-  });
-  await tellDebtors(context, team, paid, { kind: 'paymentRecorded', key: paymentId });
-}
 
 async function reportPayment(context, input) {
   const reported = await changeBooks(context, input.teamId, async (books) =>
@@ -93,5 +60,6 @@ export const paymentActions = {
   withdrawReport: { schema: chargeRefsSchema, run: withdrawReport },
   declineReport: treasurerAction(chargeRefsSchema, declineReport),
   recordPayment: treasurerAction(paymentSchema, recordPayment),
+  recordPartPayment: treasurerAction(partPaymentSchema, recordPartPayment),
   savePaymentDetails: treasurerAction(paymentDetailsSchema, savePaymentDetails),
 };

@@ -6,6 +6,7 @@ import { LedgerScreen } from './screens/Ledger/LedgerScreen.jsx';
 import { MyChargesScreen } from './screens/MyCharges/MyChargesScreen.jsx';
 import { PayScreen } from './screens/Pay/PayScreen.jsx';
 import { PaymentDetailsScreen } from './screens/PaymentDetails/PaymentDetailsScreen.jsx';
+import { PaymentFormScreen } from './screens/PaymentForm/PaymentFormScreen.jsx';
 import { PriceFormScreen } from './screens/PriceForm/PriceFormScreen.jsx';
 import { PriceListScreen } from './screens/PriceList/PriceListScreen.jsx';
 import { TeamChargesScreen } from './screens/TeamCharges/TeamChargesScreen.jsx';
@@ -22,6 +23,7 @@ export const financesFeature = {
     { name: 'Pay', path: 'teams/:teamId/pay', component: PayScreen },
     { name: 'TeamCharges', path: 'teams/:teamId/charges', component: TeamChargesScreen },
     { name: 'NewCharge', path: 'teams/:teamId/new-charge', component: ChargeFormScreen },
+    { name: 'RecordPayment', path: 'teams/:teamId/record-payment', component: PaymentFormScreen },
     { name: 'Ledger', path: 'teams/:teamId/ledger', component: LedgerScreen },
     { name: 'NewLedgerEntry', path: 'teams/:teamId/new-entry', component: EntryFormScreen },
     { name: 'PriceList', path: 'teams/:teamId/prices', component: PriceListScreen },

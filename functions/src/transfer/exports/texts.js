@@ -38,7 +38,7 @@ export const t = createTexts({
     travel: 'Travel', social: 'Social', sponsors: 'Sponsors', fundraising: 'Fundraising',
     openingBalance: 'Opening balance', other: 'Other',
   },
-  method: { qr: 'QR transfer', card: 'Card', cash: 'Cash' },
+  method: { qr: 'QR or transfer', card: 'Card', cash: 'Cash' },
   stage: { regular: 'Regular season', groups: 'Groups', playoffs: 'Playoffs' },
   allGames: 'All games',
   allSeasons: 'All seasons',

@@ -1,12 +1,22 @@
-import { Button, IconButton, ListRow } from '@shared/components';
+import { StyleSheet, View } from 'react-native';
+import { Button, ButtonRow, ListRow } from '@shared/components';
+import { space } from '@shared/theme';
 
-/** Something that a treasurer settles with one tap. `accept` is a Button's props, and `reject` an IconButton's. */
-export function DecisionRow({ accept, reject, lines, ...row }) {
-  const actions = (
+/** Something that a treasurer settles with one tap. `accept` and `reject` are Buttons' props. */
+export function DecisionRow({ accept, reject, ...row }) {
+  return (
     <>
-      <Button compact {...accept} />
-      <IconButton icon="close" tone="muted" {...reject} />
+      <ListRow {...row} />
+      <View style={styles.buttons}>
+        <ButtonRow>
+          <Button compact {...accept} />
+          <Button compact kind="secondary" {...reject} />
+        </ButtonRow>
+      </View>
     </>
   );
-  return <ListRow subtitle={lines.join('\n')} actions={actions} {...row} />;
 }
+
+const styles = StyleSheet.create({
+  buttons: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

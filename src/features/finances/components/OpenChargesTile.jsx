@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { awaitsPayment, chargeStanding, dayOf, totalsByCurrency } from '@rinkday/domain';
+import { awaitsPayment, chargeStanding, dayOf, unpaidByCurrency } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { FigureTile } from '@shared/components';
 import { useNow } from '@shared/hooks';
@@ -12,7 +12,7 @@ export function OpenChargesTile({ onlyWhenOwing = false }) {
   const navigation = useNavigation();
   const today = dayOf(useNow());
   const unpaid = useMyOpenCharges().data?.filter(awaitsPayment);
-  const totals = totalsByCurrency(unpaid ?? []).map((total) => showAmount(total.amountMinor, total.currency));
+  const totals = unpaidByCurrency(unpaid ?? []).map((total) => showAmount(total.amountMinor, total.currency));
   if (onlyWhenOwing && totals.length === 0) return null;
   return (
     <FigureTile

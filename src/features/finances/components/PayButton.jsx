@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { chargesToPay, sumAmounts } from '@rinkday/domain';
+import { chargesToPay, sumUnpaid } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@shared/components';
 import { useSession } from '@shared/session';
+import { paramsFor } from '../utils/refsTo.js';
 import { showAmount } from '../utils/showAmount.js';
 
 /** Leads to paying what is unpaid among one spot's `charges`. */
@@ -19,8 +20,8 @@ export function PayButton({ charges }) {
   return (
     <Button
       icon="qrcode"
-      label={t('pay.action', { amount: showAmount(sumAmounts(unpaid), currency) })}
-      onPress={() => navigation.navigate('Pay', { teamId, chargeIds: unpaid.map(({ id }) => id).join(',') })}
+      label={t('pay.action', { amount: showAmount(sumUnpaid(unpaid), currency) })}
+      onPress={() => navigation.navigate('Pay', paramsFor(unpaid))}
     />
   );
 }

@@ -1,7 +1,8 @@
-import { byDueDate, CHARGES_PER_PAYMENT, sumAmounts } from '@rinkday/domain';
+import { useNavigation } from '@react-navigation/native';
+import { byDueDate, CHARGES_PER_PAYMENT, sumUnpaid } from '@rinkday/domain';
 import { chunk, groupBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
-import { RowGroup, Section } from '@shared/components';
+import { RowGroup, Section, Text } from '@shared/components';
 import { askToConfirm, showToast } from '@shared/feedback';
 import { joinFacts } from '@shared/libs/joinFacts.js';
 import { useDeclineReport, useRecordPayment } from '../services/financeMutations.js';
@@ -12,10 +13,12 @@ import { DecisionRow } from './DecisionRow.jsx';
 
 function ReportRow({ charges, name }) {
   const { t } = useTranslation('finances');
+  const navigation = useNavigation();
   const record = useRecordPayment();
   const decline = useDeclineReport();
-  const [{ title, currency, reportedMethod: method }] = charges;
-  const amount = showAmount(sumAmounts(charges), currency);
+  const [{ teamId, spotId, title, currency, reportedMethod: method }] = charges;
+  const amount = showAmount(sumUnpaid(charges), currency);
+  const numbers = t('charges.numbers', { numbers: charges.map(({ number }) => number).join(', ') });
 
   async function askAndDecline() {
     const question = { title: t('report.declineTitle', { amount }), text: t('report.declineText', { name }) };
@@ -26,11 +29,9 @@ function ReportRow({ charges, name }) {
   return (
     <DecisionRow
       title={name}
-      lines={[
-        joinFacts(amount, t(`method.${method}`)),
-        t('charges.some', { title, count: charges.length }),
-        t('charges.numbers', { numbers: charges.map(({ number }) => number).join(', ') }),
-      ]}
+      subtitle={`${t('charges.some', { title, count: charges.length })}\n${joinFacts(t(`method.${method}`), numbers)}`}
+      trailing={<Text variant="number">{amount}</Text>}
+      onPress={() => navigation.navigate('TeamCharges', { teamId, spotId })}
       accept={{
         label: t('report.confirm'),
         'aria-label': t('report.confirmFrom', { name, amount }),
@@ -39,8 +40,9 @@ function ReportRow({ charges, name }) {
           record.attempt({ ...refsTo(charges), method }, () => showToast(t('record.done', { amount }))),
       }}
       reject={{
-        label: t('report.declineFrom', { name }),
-        disabled: decline.isPending,
+        label: t('report.decline'),
+        'aria-label': t('report.declineFrom', { name }),
+        busy: decline.isPending,
         onPress: askAndDecline,
       }}
     />

@@ -5,7 +5,7 @@ import { useReverseEntry } from '../services/financeMutations.js';
 /** `reverse({ teamId, entryId }, kind)` asks first. `kind` is 'payment' or 'entry'. */
 export function useAskToReverse() {
   const { t } = useTranslation('finances');
-  const { attempt, isPending } = useReverseEntry();
+  const { attempt, pendingInput } = useReverseEntry();
 
   async function reverse(ids, kind) {
     const question = {
@@ -16,5 +16,5 @@ export function useAskToReverse() {
     if (await askToConfirm({ ...question, confirmLabel: t(`reverse.${kind}.action`) })) attempt(ids);
   }
 
-  return { reverse, isPending };
+  return { reverse, pendingId: pendingInput?.entryId };
 }

@@ -8,6 +8,7 @@ export const useClearSystemPrice = () => useAction('finances.clearSystemPrice');
 
 export const useChargeMembers = () => useAction('finances.charge');
 export const useAnswerSuggestion = () => useAction('finances.answerSuggestion');
+export const useRestoreSuggestion = () => useAction('finances.restoreSuggestion');
 export const useVoidCharge = () => useAction('finances.voidCharge');
 export const useRemindDebtors = () => useAction('finances.remind');
 
@@ -15,6 +16,7 @@ export const useSavePaymentDetails = () => useAction('finances.savePaymentDetail
 export const useReportPayment = () => useAction('finances.reportPayment');
 export const useWithdrawReport = () => useAction('finances.withdrawReport');
 export const useDeclineReport = () => useAction('finances.declineReport');
+export const useRecordPartPayment = () => useAction('finances.recordPartPayment');
 
 export function useRecordPayment() {
   const { newId } = useServices();

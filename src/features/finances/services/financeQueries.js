@@ -17,7 +17,7 @@ import {
 import { financeKeys } from './financeKeys.js';
 
 const SPOTS_PER_QUERY = 30;
-const SUGGESTIONS_SHOWN = 5;
+const SUGGESTIONS_SHOWN = 3;
 
 const orEmptyKitty = (kitty) => kitty ?? EMPTY_KITTY;
 
@@ -63,8 +63,14 @@ export const useSuggestedCharges = (teamId) =>
     pageSize: SUGGESTIONS_SHOWN,
   });
 
-export const useCharge = (chargeId) =>
-  useLiveQuery({ queryKey: financeKeys.charge(chargeId), source: (db) => chargeDoc(db, chargeId) });
+const chargeQuery = (chargeId) => ({
+  queryKey: financeKeys.charge(chargeId),
+  source: (db) => chargeDoc(db, chargeId),
+});
+
+export const useCharge = (chargeId) => useLiveQuery(chargeQuery(chargeId));
+
+export const useCharges = (chargeIds) => useLiveQueries(chargeIds.map(chargeQuery));
 
 /** `filter` is `{ teamId, status }`, and perhaps a `spotId`. */
 export const useTeamCharges = (filter) =>

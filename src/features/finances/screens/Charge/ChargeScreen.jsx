@@ -1,4 +1,4 @@
-import { isOwnCharge } from '@rinkday/domain';
+import { isOpenCharge, isOwnCharge, unpaidOn } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { SpotRow, useRoster, useTeam } from '@features/teams';
 import { ListRow, QueryView, RowGroup, ScreenFrame, ScrollBody, Text } from '@shared/components';
@@ -10,23 +10,30 @@ import { AmountHero } from '../../components/AmountHero.jsx';
 import { ChargeTag } from '../../components/ChargeRow.jsx';
 import { useCanKeepKitty } from '../../hooks/useCanKeepKitty.js';
 import { useCharge } from '../../services/financeQueries.js';
+import { showAmount } from '../../utils/showAmount.js';
 import { PayerActions } from './components/PayerActions.jsx';
+import { Payments } from './components/Payments.jsx';
 import { TreasurerActions } from './components/TreasurerActions.jsx';
 
 function ChargeFacts({ charge, spot }) {
   const { t } = useTranslation('finances');
   const now = useNow();
-  const method = charge.method ?? charge.reportedMethod;
+  const rest = unpaidOn(charge);
+  const isPartPaid = rest > 0 && rest < charge.amountMinor;
   const facts = [
+    [
+      t(isOpenCharge(charge) ? 'charge.restOpen' : 'charge.restVoid'),
+      isPartPaid && showAmount(rest, charge.currency),
+    ],
+    [t('charge.reportedAs'), charge.reportedMethod && t(`method.${charge.reportedMethod}`)],
     [t('charge.number'), charge.number],
     [t('charge.chargedOn'), formatDate(charge.createdAt)],
     [t('charge.dueDate'), formatDate(charge.dueDate)],
-    [t('charge.paidOn'), charge.paidAt && formatDate(charge.paidAt)],
-    [t('charge.method'), method && t(`method.${method}`)],
   ].filter(([, value]) => value);
   return (
     <RowGroup>
-      {spot && <SpotRow spot={spot} trailing={<ChargeTag charge={charge} now={now} />} onPress={null} />}
+      {spot && <SpotRow spot={spot} onPress={null} />}
+      <ListRow title={t('charges.status')} trailing={<ChargeTag charge={charge} now={now} />} />
       {facts.map(([title, value]) => (
         <ListRow key={title} title={title} trailing={<Text tone="muted">{value}</Text>} />
       ))}
@@ -56,7 +63,8 @@ export function ChargeScreen({ route: { params } }) {
             />
             {isOwnCharge(access, charge) && !team.archived && <PayerActions charge={charge} />}
             <ChargeFacts charge={charge} spot={roster.byId[charge.spotId]} />
-            {canChange && <TreasurerActions charge={charge} />}
+            {canChange && isOpenCharge(charge) && <TreasurerActions charge={charge} />}
+            <Payments charge={charge} canChange={canChange} />
           </ScrollBody>
         )}
       </QueryView>

@@ -32,7 +32,13 @@ function ChargeForm({ team, roster, spotId }) {
   });
 
   return (
-    <FormScreen form={form} title={t('charge.new')} glow={[team.colorPrimary]} submitLabel={t('bill.submit')}>
+    <FormScreen
+      form={form}
+      title={t('charge.new')}
+      glow={[team.colorPrimary]}
+      submitLabel={t('bill.submit')}
+      status={<BillPreview control={form.control} currency={team.currency} />}
+    >
       <PriceChips form={form} team={team} />
       <TextField form={form} name="title" label={t('bill.title')} placeholder={t('bill.titleExample')} />
       <AmountField form={form} />
@@ -46,9 +52,7 @@ function ChargeForm({ team, roster, spotId }) {
         ]}
       />
       <DateField form={form} name="dueDate" label={t('charge.dueDate')} />
-      <PayersField form={form} team={team} roster={roster}>
-        <BillPreview control={form.control} currency={team.currency} />
-      </PayersField>
+      <PayersField form={form} team={team} roster={roster} />
     </FormScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { awaitsPayment, totalsByCurrency } from '@rinkday/domain';
+import { awaitsPayment, unpaidByCurrency } from '@rinkday/domain';
 import { uniq } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,7 +19,7 @@ function StillOpen({ charges, titleOf }) {
   if (charges.length === 0)
     return <BlankSlate icon="check" title={t('mine.emptyTitle')} text={t('mine.emptyText')} />;
 
-  const totals = totalsByCurrency(charges.filter(awaitsPayment));
+  const totals = unpaidByCurrency(charges.filter(awaitsPayment));
   return (
     <View style={styles.open}>
       {totals.length > 0 && (
@@ -53,7 +53,7 @@ export function MyChargesScreen() {
         header={<StillOpen charges={open} titleOf={whose} />}
         sections={[{ title: t('mine.earlier'), rows: closed }]}
         pages={history}
-        renderRow={(charge) => <ChargeRow charge={charge} whose={whose(charge)} now={now} />}
+        renderRow={(charge) => <ChargeRow charge={charge} about={whose(charge)} now={now} />}
       />
     );
   }

@@ -18,9 +18,8 @@ function TeamCharges({ team, roster, spotId, onNew }) {
   const pages = useTeamCharges({ teamId: team.id, spotId, status });
   const create = useCanKeepKitty(team.id) && { label: t('charge.new'), onPress: onNew };
   const canSettle = create && Boolean(spotId) && status === 'open' && pages.data?.length > 0;
-  const renderRow = (charge) => (
-    <ChargeRow charge={charge} whose={!spotId && roster.byId[charge.spotId]?.name} now={now} />
-  );
+  const byName = (charge) => !spotId && { title: roster.byId[charge.spotId]?.name, about: charge.title };
+  const renderRow = (charge) => <ChargeRow numbered charge={charge} now={now} {...byName(charge)} />;
 
   return (
     <ScreenFrame

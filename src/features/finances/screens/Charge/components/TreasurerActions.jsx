@@ -1,39 +1,37 @@
+import { paymentsOf } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RecordPaymentButton } from '@features/finances/components/RecordPaymentButton.jsx';
-import { useAskToReverse } from '@features/finances/hooks/useAskToReverse.js';
 import { useVoidCharge } from '@features/finances/services/financeMutations.js';
 import { Button } from '@shared/components';
-import { askToConfirm } from '@shared/feedback';
+import { askToChoose, showToast } from '@shared/feedback';
 import { space } from '@shared/theme';
 
+/** For an open charge. */
 export function TreasurerActions({ charge }) {
   const { t } = useTranslation('finances');
-  const { teamId, entryId, status } = charge;
-  const reversal = useAskToReverse();
-  const voidCharge = useVoidCharge();
+  const { attempt, isPending } = useVoidCharge();
+  const isPartPaid = paymentsOf(charge).length > 0;
+  const words = (key) => t(`void.${isPartPaid ? 'rest' : 'whole'}.${key}`);
 
   async function askAndVoid() {
-    const question = { title: t('void.title'), text: t('void.text'), confirmLabel: t('void.action') };
-    if (await askToConfirm({ ...question, destructive: true }))
-      voidCharge.attempt({ teamId, chargeId: charge.id });
+    const count = isPartPaid ? 1 : (charge.bill?.size ?? 1);
+    const choices = [
+      { value: 'one', label: words('action'), destructive: true },
+      count > 1 && { value: 'bill', label: t('void.bill', { count }), destructive: true },
+    ].filter(Boolean);
+    const scope = await askToChoose({ title: words('title'), text: words('text'), choices });
+    if (!scope) return;
+    const wholeBill = scope === 'bill';
+    attempt({ teamId: charge.teamId, chargeId: charge.id, wholeBill }, ({ kept }) => {
+      if (wholeBill) showToast(t('void.billDone', { count: kept }));
+    });
   }
 
-  if (status === 'void') return null;
-  if (status === 'paid') {
-    return (
-      <Button
-        kind="danger"
-        label={t('reverse.payment.action')}
-        busy={reversal.isPending}
-        onPress={() => reversal.reverse({ teamId, entryId }, 'payment')}
-      />
-    );
-  }
   return (
     <View style={styles.actions}>
       <RecordPaymentButton charges={[charge]} />
-      <Button kind="danger" label={t('void.action')} busy={voidCharge.isPending} onPress={askAndVoid} />
+      <Button kind="danger" label={words('action')} busy={isPending} onPress={askAndVoid} />
     </View>
   );
 }

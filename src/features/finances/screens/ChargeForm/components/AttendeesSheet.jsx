@@ -7,6 +7,8 @@ import { formatDay } from '@shared/libs/formatTime.js';
 import { joinFacts } from '@shared/libs/joinFacts.js';
 
 const EVENTS_SHOWN = 8;
+// Leaves room for the day in a charge's title.
+const NAME_LENGTH = 48;
 
 /** The team's latest events. `onPick(spotIds, title)` gets those who were in, and a title for their charge. */
 export function AttendeesSheet({ team, onPick, onClose }) {
@@ -23,7 +25,9 @@ export function AttendeesSheet({ team, onPick, onClose }) {
         key={event.id}
         title={nameOf(event)}
         subtitle={joinFacts(day, t('bill.attended', { count: spotIds.length }))}
-        onPress={() => onPick(spotIds, t('bill.eventTitle', { event: nameOf(event), day }))}
+        onPress={() =>
+          onPick(spotIds, t('bill.eventTitle', { event: nameOf(event).slice(0, NAME_LENGTH).trim(), day }))
+        }
       />
     );
   }

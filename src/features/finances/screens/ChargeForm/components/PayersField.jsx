@@ -8,8 +8,8 @@ import { AttendeesSheet } from './AttendeesSheet.jsx';
 
 const idsOf = (spots) => spots.map(({ id }) => id);
 
-/** Who is charged: a whole group with one tap, and then anyone by name. `children` stand between the two. */
-export function PayersField({ form, team, roster, children }) {
+/** Who is charged: a whole group with one tap, and then anyone by name. */
+export function PayersField({ form, team, roster }) {
   const { t } = useTranslation('finances');
   const [isPickingEvent, setPickingEvent] = useState(false);
   const chosen = useWatch({ control: form.control, name: 'spotIds' });
@@ -42,7 +42,6 @@ export function PayersField({ form, team, roster, children }) {
         )}
         <Button compact kind="secondary" label={t('bill.attendees')} onPress={() => setPickingEvent(true)} />
       </ChipRow>
-      {children}
       <ChoiceField
         multiple
         form={form}

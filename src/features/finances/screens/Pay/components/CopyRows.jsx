@@ -1,14 +1,22 @@
 import { plainAmount } from '@rinkday/domain';
+import { getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 import { Icon, ListRow, RowGroup } from '@shared/components';
 import { copyText } from '@shared/feedback';
 
 const inFours = (iban) => iban.match(/.{1,4}/g).join(' ');
 
+// A German banking app takes the dot in "12.50" for a thousands mark.
+const withLocalDecimals = (amount) =>
+  amount.replace('.', getLocales()[0].decimalSeparator === ',' ? ',' : '.');
+
 /** Those of the payment's `fields` that it has. A tap copies one, in the form that a banking app takes. */
 export function CopyRows({ request, fields }) {
   const { t } = useTranslation('finances');
-  const values = { ...request, amount: plainAmount(request.amountMinor, request.currency) };
+  const values = {
+    ...request,
+    amount: withLocalDecimals(plainAmount(request.amountMinor, request.currency)),
+  };
   return (
     <RowGroup>
       {fields

@@ -1,9 +1,13 @@
-import { isOwnCharge, Refusal } from '@rinkday/domain';
+import { dayOf, isOwnCharge, Refusal } from '@rinkday/domain';
 import { readDoc, requireThat } from '../core/index.js';
 
 export function refuseStatus(charges, status) {
   if (charges.some((charge) => charge.status === status)) throw new Refusal(`finances:refusal.${status}`);
   return charges;
+}
+
+export function refuseFutureDay({ now }, team, date) {
+  if (date > dayOf(now, team.timeZone)) throw new Refusal('finances:problem.futureDate', { field: 'date' });
 }
 
 /** The charges, if all are the caller's own or their dependents', also on a team that they have left. */

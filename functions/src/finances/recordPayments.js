@@ -1,0 +1,64 @@
+import {
+  dayOf,
+  isOpenCharge,
+  paymentsOf,
+  Refusal,
+  spreadPayment,
+  sumUnpaid,
+  unpaidOn,
+} from '@rinkday/domain';
+import { hashedId, readByIds } from '../core/index.js';
+import { changeBooks } from './changeBooks.js';
+import { refuseFutureDay, refuseStatus } from './moneyChecks.js';
+import { tellDebtors } from './notifyOfMoney.js';
+
+function pay(books, { charge, amountMinor }, { entryId, date, method, now }) {
+  books.addEntry({
+    id: entryId,
+    type: 'income',
+    category: 'charges',
+    amountMinor,
+    date,
+    note: charge.title,
+    chargeId: charge.id,
+    spotId: charge.spotId,
+    method,
+  });
+  return books.changeCharge(charge, {
+    payments: [...paymentsOf(charge), { entryId, amountMinor, date, method }],
+    reportedMethod: null,
+    ...(amountMinor === unpaidOn(charge) && { status: 'paid', method, paidAt: now, closedAt: now, entryId }),
+  });
+}
+
+/** `amountFor(open)` says how much is paid on those of the charges that are still open. */
+async function record(context, { paymentId, chargeIds, method, date }, team, amountFor) {
+  const { db, now } = context;
+  const entryIdFor = (chargeId) => hashedId(paymentId, chargeId);
+  const paid = await changeBooks(context, team.id, async (books) => {
+    const [earlier, charges] = await Promise.all([
+      readByIds(db.collection('ledgerEntries'), chargeIds.map(entryIdFor)),
+      books.require('charges', chargeIds),
+    ]);
+    // A repeat that arrives after the payment was reversed must not pay it again.
+    if (earlier.length > 0) return [];
+    const open = refuseStatus(charges, 'void').filter(isOpenCharge);
+    return spreadPayment(amountFor(open), open).map((share) =>
+      pay(books, share, { entryId: entryIdFor(share.charge.id), date, method, now }),
+    );
+  });
+  const amountOf = (charge) => charge.payments.at(-1).amountMinor;
+  await tellDebtors(context, team, paid, { kind: 'paymentRecorded', key: paymentId, amountOf });
+}
+
+export const recordPayment = (context, input, team) =>
+  record(context, { ...input, date: dayOf(context.now, team.timeZone) }, team, sumUnpaid);
+
+export async function recordPartPayment(context, input, team) {
+  refuseFutureDay(context, team, input.date);
+  await record(context, input, team, (open) => {
+    // Another treasurer may have just recorded the same money.
+    if (sumUnpaid(open) !== input.owedMinor) throw new Refusal('finances:refusal.owedChanged');
+    return input.amountMinor;
+  });
+}

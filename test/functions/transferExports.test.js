@@ -1,6 +1,12 @@
 import Papa from 'papaparse';
 import { scheduleEvent, scheduleFriendly } from '../../dev/builders/events.js';
-import { addEntry, chargeMembers, recordPayment } from '../../dev/builders/finances.js';
+import {
+  addEntry,
+  chargeMembers,
+  manageKitty,
+  recordPartPayment,
+  recordPayment,
+} from '../../dev/builders/finances.js';
 import { play, playGame } from '../../dev/builders/games.js';
 import {
   enterLeague,
@@ -77,6 +83,7 @@ test.each([
   ['Stats', MEMBERS],
   ['Standings', MEMBERS],
   ['Ledger', ['treasurer', 'admin']],
+  ['Charges', ['treasurer', 'admin']],
   ['MyData', USERS],
 ])('who may export %s', async (name, allowed) => {
   expect(await whoSucceeds(cast, (person) => fileOf(person, name))).toEqual(allowed);
@@ -178,12 +185,26 @@ test('standings are ranked, and a draft has none', async () => {
   );
 });
 
-test("the ledger adds up, with the reader's decimal sign", async () => {
-  await addEntry(team, { date: '2027-09-01', amountMinor: 1250, category: 'ice', note: '-2+3' });
-  await recordPayment(team, await chargeMembers(team, [hidden], { amountMinor: 2000 }));
+test("the ledger and the charges add up, with the reader's decimal sign", async () => {
+  const ice = await addEntry(team, { date: '2027-09-01', amountMinor: 1250, category: 'ice', note: '-2+3' });
+  const [paid, partPaid, voided] = await chargeMembers(team, [hidden, cast.coach, cast.player]);
+  await recordPayment(team, [paid]);
   expect(await rowsOf(cast.treasurer, 'Ledger', { decimalComma: true })).toMatchObject([
     { Type: 'Expense', Category: 'Ice time', Amount: '-12,50', Balance: '-12,50', Note: "'-2+3" },
     { Amount: '20,00', Balance: '7,50', 'Paid by': 'H. Q.', Method: 'Cash' },
+  ]);
+
+  await manageKitty(team, 'reverseEntry', ice);
+  expect(await rowsOf(cast.treasurer, 'Ledger')).toContainEqual(
+    expect.objectContaining({ Type: 'Expense', Amount: '12.50', Status: 'Reversal' }),
+  );
+
+  await recordPartPayment(team, [partPaid], { amountMinor: 550, owedMinor: 2000, date: '2027-09-30' });
+  await manageKitty(team, 'voidCharge', { chargeId: voided });
+  expect(await rowsOf(cast.treasurer, 'Charges', { decimalComma: true })).toMatchObject([
+    { 'Charge number': '1001', Name: 'H. Q.', Paid: '20,00', Open: '0,00', Status: 'Paid' },
+    { Name: 'The coach', Amount: '20,00', Paid: '5,50', Open: '14,50', 'Last payment': '2027-09-30' },
+    { Paid: '0,00', Open: '0,00', Status: 'Void' },
   ]);
 });
 

@@ -52,6 +52,9 @@ const OPPOSITE = { income: 'expense', expense: 'income' };
 /** The entry that cancels another. It has the same date, so that the month still adds up. */
 export const reversalFor = (entry) => ({ ...entry, type: OPPOSITE[entry.type], reversalOf: entry.id });
 
+/** A reversed expense is no income: it comes off the expenses. */
+export const countedType = ({ type, reversalOf }) => (reversalOf ? OPPOSITE[type] : type);
+
 /** A `kitties` document: the running totals of a team's ledger, and in `owed`, of each spot's open charges. */
 export const EMPTY_KITTY = { balanceMinor: 0, months: {}, owed: {}, lastChargeNumber: 1000, revision: 0 };
 
@@ -62,10 +65,8 @@ export const ledgerMonthOf = (day) => day.slice(0, 7);
 export function kittyWithEntry(kitty, entry) {
   const month = ledgerMonthOf(entry.date);
   const totals = kitty.months[month] ?? QUIET_MONTH;
-  // A reversed expense is no income: it comes off the month's expenses.
-  const [type, change] = entry.reversalOf
-    ? [OPPOSITE[entry.type], -entry.amountMinor]
-    : [entry.type, entry.amountMinor];
+  const type = countedType(entry);
+  const change = entry.reversalOf ? -entry.amountMinor : entry.amountMinor;
   return {
     ...kitty,
     balanceMinor: kitty.balanceMinor + signedAmount(entry),

@@ -1,3 +1,4 @@
+import { plainAmount } from '@rinkday/domain';
 import Papa from 'papaparse';
 import { t } from './texts.js';
 
@@ -7,6 +8,8 @@ const FORMULA = /^(?!-\d+([.,]\d+)?$)'*[=+\-@\t\r]/;
 
 /** Marks text such as '12.50' as a number, so that it gets the reader's decimal sign. */
 export const decimal = (digits) => ({ digits });
+
+export const amountCell = (amountMinor, currency) => decimal(plainAmount(amountMinor, currency));
 
 /** `rows` are objects, keyed by the `columns`. Excel needs the mark to read UTF-8. */
 export function csvFile(name, { columns, rows }, decimalComma) {

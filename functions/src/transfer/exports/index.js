@@ -1,6 +1,7 @@
 import { isGranted, isMember, seasonExportSchema, teamExportSchema } from '@rinkday/domain';
 import { z } from 'zod';
 import { requireDoc, requireThat } from '../../core/index.js';
+import { chargesTable } from './chargesTable.js';
 import { csvFile } from './csvFile.js';
 import { ledgerTable } from './ledgerTable.js';
 import { exportMyData } from './myData.js';
@@ -19,13 +20,14 @@ const teamExport = (name, tableOf, mayRead = isMember) => ({
   },
 });
 
+const keepsKitty = (access, teamId) => isGranted(access, teamId, 'manageFinances');
+
 export const exportActions = {
   exportRoster: teamExport('roster', rosterTable),
   exportSchedule: teamExport('schedule', scheduleTable),
   exportStats: teamExport('stats', statsTable),
-  exportLedger: teamExport('ledger', ledgerTable, (access, teamId) =>
-    isGranted(access, teamId, 'manageFinances'),
-  ),
+  exportLedger: teamExport('ledger', ledgerTable, keepsKitty),
+  exportCharges: teamExport('charges', chargesTable, keepsKitty),
   exportStandings: { schema: seasonExportSchema, run: exportStandings },
   exportMyData: { schema: z.object({}), run: exportMyData },
 };

@@ -1,7 +1,7 @@
-import { plainAmount, signedAmount } from '@rinkday/domain';
+import { countedType, signedAmount } from '@rinkday/domain';
 import { sortBy } from 'es-toolkit';
 import { readQuery } from '../../core/index.js';
-import { decimal } from './csvFile.js';
+import { amountCell } from './csvFile.js';
 import { readPlayerCells } from './readPlayerCells.js';
 import { t } from './texts.js';
 
@@ -31,10 +31,10 @@ export async function ledgerTable(context, team) {
     const status = entry.reversalOf ? 'reversal' : entry.reversed ? 'reversed' : null;
     return {
       ...entry,
-      type: t(`type.${entry.type}`),
+      type: t(`type.${countedType(entry)}`),
       category: t(`category.${entry.category}`),
-      amount: decimal(plainAmount(signedAmount(entry), currency)),
-      balance: decimal(plainAmount(balance, currency)),
+      amount: amountCell(signedAmount(entry), currency),
+      balance: amountCell(balance, currency),
       currency,
       payer: entry.spotId && playerCells(entry.spotId).name,
       method: entry.method && t(`method.${entry.method}`),

@@ -5,7 +5,7 @@ import { createTexts } from '../../core/index.js';
 export const t = createTexts({
   file: {
     roster: '{{of}} roster', schedule: '{{of}} schedule', stats: '{{of}} stats', ledger: '{{of}} ledger',
-    standings: '{{of}} standings', myData: 'My Rinkday data {{day}}',
+    charges: '{{of}} charges', standings: '{{of}} standings', myData: 'My Rinkday data {{day}}',
   },
   column: {
     id: 'Rinkday ID', name: 'Name', jersey: 'Number', position: 'Position', roles: 'Roles', email: 'E-mail',
@@ -18,6 +18,7 @@ export const t = createTexts({
     goalsFor: 'Goals for', goalsConceded: 'Goals against',
 
     category: 'Category', amount: 'Amount', balance: 'Balance', currency: 'Currency', payer: 'Paid by', method: 'Method',
+    chargeNumber: 'Charge number', paid: 'Paid', open: 'Open', dueDate: 'Due date', lastPaidOn: 'Last payment',
 
     season: 'Season', competition: 'Competition', games: 'GP', goals: 'G', assists: 'A', points: 'PTS', pim: 'PIM',
     shots: 'SOG', ppg: 'PPG', shg: 'SHG', gamesInNet: 'GP in net', minutes: 'MIN', shotsAgainst: 'SA', saves: 'SV',
@@ -32,7 +33,10 @@ export const t = createTexts({
     practice: 'Practice', game: 'Game', friendly: 'Friendly', tournament: 'Tournament', camp: 'Camp',
     income: 'Income', expense: 'Expense',
   },
-  status: { scheduled: 'Scheduled', cancelled: 'Cancelled', reversed: 'Reversed', reversal: 'Reversal' },
+  status: {
+    scheduled: 'Scheduled', cancelled: 'Cancelled', reversed: 'Reversed', reversal: 'Reversal',
+    open: 'Open', paid: 'Paid', void: 'Void',
+  },
   category: {
     charges: 'Member payments', ice: 'Ice time', referees: 'Referees', leagueFees: 'League fees', equipment: 'Equipment',
     travel: 'Travel', social: 'Social', sponsors: 'Sponsors', fundraising: 'Fundraising',

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useLeague, useSeasons } from '@features/leagues';
-import { QueryView, RowGroup, Section, Text } from '@shared/components';
+import { ListRow, QueryView, RowGroup, Section, Text } from '@shared/components';
 import { combineQueries } from '@shared/data';
 import { ExportRow } from './ExportRow.jsx';
 
 export function StandingsExports({ leagueId }) {
   const { t } = useTranslation('transfer');
-  const query = combineQueries([useLeague(leagueId), useSeasons(leagueId)]);
+  const pages = useSeasons(leagueId);
+  const query = combineQueries([useLeague(leagueId), pages]);
 
   function renderSeasons([league, seasons]) {
     const published = seasons.filter(({ state }) => state !== 'draft');
@@ -24,6 +25,7 @@ export function StandingsExports({ leagueId }) {
               subtitle={name}
             />
           ))}
+          {pages.hasMore && <ListRow title={t('action.showMore')} trailing={null} onPress={pages.loadMore} />}
         </RowGroup>
       </Section>
     );

@@ -10,6 +10,7 @@ export function ExportScreen({ route }) {
   const { t } = useTranslation('transfer');
   const { access } = useSession();
   const { teamId } = route.params;
+  const keepsKitty = isGranted(access, teamId, 'manageFinances');
   const rowOf = (name, action, icon) => (
     <ExportRow
       action={action}
@@ -31,8 +32,8 @@ export function ExportScreen({ route }) {
                 {rowOf('roster', 'exportRoster', 'account-group-outline')}
                 {rowOf('schedule', 'exportSchedule', 'calendar-month-outline')}
                 {rowOf('stats', 'exportStats', 'chart-box-outline')}
-                {isGranted(access, teamId, 'manageFinances') &&
-                  rowOf('ledger', 'exportLedger', 'wallet-outline')}
+                {keepsKitty && rowOf('ledger', 'exportLedger', 'book-open-outline')}
+                {keepsKitty && rowOf('charges', 'exportCharges', 'receipt-text-outline')}
               </RowGroup>
             </Section>
             {team.leagueIds.map((leagueId) => (

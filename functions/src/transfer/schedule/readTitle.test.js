@@ -16,7 +16,7 @@ test.each([
   'Game #12 - Hogs', 'Playoff Game 2 - Hogs', 'Final: Hogs', 'Home: Hogs', 'Hogs (H)', 'Spiel: Hogs',
   'Ice Owls - Game - Hogs', '[Ice Owls] Game - Hogs', 'Ice Owls Game - Hogs', 'Ice Owls-Hogs', 'Ice Owls x Hogs',
   'vs.Hogs', 'Game against Hogs', 'Game w/ Hogs', 'Semi-final vs Hogs', 'Week 3 vs Hogs', 'Zápas proti Hogs',
-  'Regular season game vs Hogs', 'Div 3 | Ice Owls vs Hogs', 'Ice Owls (U12) vs Hogs [U12]', '🏒 Game vs Hogs 🏒',
+  'Regular season game vs Hogs', 'Div 3 | Ice Owls vs Hogs', 'Ice Owls (U12) vs Hogs [U12]', '🏒 Game vs Hogs 🙋🏽‍♂️🇨🇦',
   '9:15 PM Game vs Hogs', 'Game vs Hogs at 21:15', 'Ice Owls (Home) vs Hogs (Away)', 'Game vs Hogs at home',
 ])('a home game: %s', async (title) => {
   expect(await eventOf(title)).toMatchObject({ ...HOGS, isHome: true, rink: null });

@@ -8,7 +8,7 @@ const LONGEST_NAME_WORDS = 5;
 export const SIDE_MARK = /[([](home|away|h|a)[)\]]/i;
 
 const CLOCK = /(?:(?:\bat|@) ?)?\b\d\d?(?:[:h]\d\d(?: ?[ap]\.?m\b\.?| uhr)?|(?:\.\d\d)? ?[ap]\.?m\b\.?)/gi;
-const PICTURE = /\p{Extended_Pictographic}\uFE0F?/gu;
+const PICTURE = /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|\uFE0F|\u200D/gu;
 const SEPARATOR = / [-/x] |^- | -$|[–—|•·:()[\]]/;
 
 // These are tried on single words, without case or accents.

@@ -79,11 +79,16 @@ test('a coach pastes rows, assigns a column and settles the dates, and a lost si
   await phone.setOffline(false);
   await expect(phone.text(/^Offline/)).toBeHidden();
   await phone.tap('Preview');
+  await expect(phone.role('heading', 'What is in each column?')).toBeVisible();
+  await phone.tap('Back');
+  await phone.tap('Keep editing');
   await phone.tap("Column 3: Don't import");
   await phone.tap('Last name', 'radio');
   await phone.tap('Use these columns');
   await phone.tap(/^3 November 2015/);
   await expect(phone.text('It has no name.')).toBeVisible();
+  await phone.tap(/^Dates/);
+  await phone.tap('Back');
   await phone.tap('Import 1 player');
   await phone.tap('See the roster');
   await phone.tap(/Sam Berg/);

@@ -18,7 +18,12 @@ export function ExampleSheet({ kind }) {
             style={styles.row}
           >
             {cells.map((cell) => (
-              <Text key={cell} variant={index === 0 ? 'label' : 'caption'} style={styles.cell}>
+              <Text
+                key={cell}
+                variant={index === 0 ? 'label' : 'caption'}
+                maxFontSizeMultiplier={1.2}
+                style={styles.cell}
+              >
                 {cell}
               </Text>
             ))}

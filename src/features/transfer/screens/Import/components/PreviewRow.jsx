@@ -57,7 +57,7 @@ export function PreviewRow({ row, kind, timeZone, isCalendar }) {
       {Boolean(row.name) && <Avatar name={row.name} jersey={row.jersey} />}
       <View style={styles.fill}>
         <View style={styles.top}>
-          <Text variant={row.action === 'skip' ? 'caption' : 'strong'} numberOfLines={3} style={styles.fill}>
+          <Text variant={row.action === 'skip' ? 'caption' : 'strong'} style={styles.fill}>
             {title}
           </Text>
           <Text variant="small" tone="muted">

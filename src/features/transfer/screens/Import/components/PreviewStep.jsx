@@ -16,9 +16,7 @@ function Totals({ flow: { source, preview } }) {
   const { t } = useTranslation('transfer');
   return (
     <Card style={styles.totals}>
-      <Text variant="label" numberOfLines={1}>
-        {source.name ?? t('source.pasted')}
-      </Text>
+      <Text variant="label">{source.name ?? t('source.pasted')}</Text>
       <View style={styles.figures}>
         {Object.entries(TONES).map(([action, tone]) => (
           <View key={action} accessible style={styles.figure}>
@@ -123,6 +121,6 @@ export function PreviewStep({ flow, onReopen }) {
 const styles = StyleSheet.create({
   header: { gap: space.md },
   totals: { gap: space.sm },
-  figures: { flexDirection: 'row', gap: space.md },
-  figure: { flex: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  figure: { flexGrow: 1 },
 });

@@ -1,6 +1,6 @@
 import { pastedRowsSchema } from '@rinkday/domain';
 import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollBody, Segments } from '@shared/components';
 import { TextField, useSchemaForm } from '@shared/forms';
@@ -18,14 +18,14 @@ export function SourceStep({ flow }) {
     defaultValues: { content: source?.pasted ? source.content : '' },
     onSubmit: flow.paste,
   });
-  const { isDirty } = useFormState({ control: form.control });
+  const hasDraft = useWatch({ control: form.control, name: 'content', compute: Boolean });
   const actions = {
     file: { label: t('source.choose'), icon: 'file-upload-outline', onPress: flow.pickFile },
     paste: { label: t('source.preview'), onPress: form.submit },
   };
 
   return (
-    <StepFrame flow={flow} action={actions[way]} hasDraft={isDirty}>
+    <StepFrame flow={flow} action={actions[way]} hasDraft={hasDraft}>
       <ScrollBody>
         <StepIntro title={t(`${kind}.heading`)} text={t(`${kind}.text`)} />
         <Segments

@@ -8,12 +8,9 @@ const answerOf = (phone, about, name) =>
   phone.role('radiogroup', about).getByRole('radio', { name, exact: true });
 const calendarOf = async (phone) => Object.values((await phone.standIns()).calendarEntries);
 
-async function pickUntil(phone, { year, month, day }) {
+async function pickUntil(phone, day) {
   await phone.tap(/^Until/);
-  const cell = phone.page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`);
-  await cell.click();
-  await phone.tap('Save');
-  await expect(cell).toBeHidden();
+  await phone.tap(day.toFormat('cccc d LLLL', { locale: 'en' }), 'radio');
 }
 
 /** Adds players without accounts, all of them in. */

@@ -37,7 +37,12 @@ export function OptionsMenu({ title, label, options }) {
   if (!options.some(Boolean)) return null;
   return (
     <>
-      <IconButton icon="dots-horizontal" label={label ?? t('action.more')} onPress={() => setOpen(true)} />
+      <IconButton
+        icon="dots-horizontal"
+        aria-haspopup="dialog"
+        label={label ?? t('action.more')}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && <OptionsSheet title={title} options={options} onClose={() => setOpen(false)} />}
     </>
   );

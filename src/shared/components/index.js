@@ -14,6 +14,7 @@ export { IconButton } from './IconButton.jsx';
 export { Input, SearchInput } from './Input.jsx';
 export { ListRow, SwitchRow } from './ListRow.jsx';
 export { LongList } from './LongList.jsx';
+export { MonthGrid } from './MonthGrid.jsx';
 export { Notice } from './Notice.jsx';
 export { OptionsMenu, OptionsSheet } from './OptionsMenu.jsx';
 export { QrCode } from './QrCode.jsx';

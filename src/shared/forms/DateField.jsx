@@ -1,33 +1,12 @@
 import { readingsOfDay } from '@rinkday/domain';
-import { getCalendars, Weekday } from 'expo-localization';
-import { DateTime } from 'luxon';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DatePickerModal, en, registerTranslation } from 'react-native-paper-dates';
 import { IconButton } from '../components/index.js';
 import { formatDate } from '../libs/formatTime.js';
 import { PickerField } from './PickerField.jsx';
+import { DaySheet } from './pickers/DaySheet.jsx';
 import { TextField } from './TextField.jsx';
-
-registerTranslation('en', en);
-
-function DayPicker({ label, value, pick, close }) {
-  return (
-    <DatePickerModal
-      visible
-      mode="single"
-      locale="en"
-      label={label}
-      date={value ? DateTime.fromISO(value).toJSDate() : undefined}
-      startYear={1920}
-      inputEnabled={false}
-      startWeekOnMonday={getCalendars()[0].firstWeekday !== Weekday.SUNDAY}
-      onDismiss={close}
-      onConfirm={({ date }) => (date ? pick(DateTime.fromJSDate(date).toISODate()) : close())}
-    />
-  );
-}
 
 /** A day near today, picked from a calendar. The value is YYYY-MM-DD. */
 export function DateField(props) {
@@ -37,7 +16,7 @@ export function DateField(props) {
       icon="calendar-outline"
       placeholder={t('form.pickDate')}
       describe={formatDate}
-      renderPicker={(picker) => <DayPicker label={props.label} {...picker} />}
+      renderPicker={(picker) => <DaySheet title={props.label} {...picker} />}
       {...props}
     />
   );
@@ -58,6 +37,7 @@ export function TypedDateField({ form, name, label, ...props }) {
     <IconButton
       icon="calendar-outline"
       tone="muted"
+      aria-haspopup="dialog"
       label={t('form.openCalendar', { label })}
       onPress={() => setOpen(true)}
     />
@@ -74,9 +54,10 @@ export function TypedDateField({ form, name, label, ...props }) {
         {...props}
       />
       {isOpen && (
-        <DayPicker
-          label={label}
-          value={readingsOfDay(typed ?? '')[0]}
+        <DaySheet
+          isLongAgo
+          title={label}
+          value={readingsOfDay(typed ?? '')[0] ?? null}
           pick={pick}
           close={() => setOpen(false)}
         />

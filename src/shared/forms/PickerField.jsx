@@ -5,12 +5,16 @@ import { Icon, IconButton, Text, Touchable } from '../components/index.js';
 import { InputBox } from '../components/Input.jsx';
 import { FieldShell, useField } from './FieldShell.jsx';
 
-/** A field that shows `describe(value)` and, when tapped, `renderPicker({ value, pick, close })`. */
+/**
+ * A field that shows `describe(value)` and, when tapped, `renderPicker({ value, pick, close })`.
+ * `fallback` stands for the value until one is picked.
+ */
 export function PickerField({
   form,
   name,
   icon,
   placeholder,
+  fallback,
   describe,
   renderPicker,
   disabled,
@@ -18,7 +22,8 @@ export function PickerField({
   ...shell
 }) {
   const { t } = useTranslation();
-  const { value, onChange, error } = useField(form, name);
+  const { value: stored, onChange, error } = useField(form, name);
+  const value = stored ?? fallback;
   const [isOpen, setOpen] = useState(false);
   const hasValue = value !== null && value !== undefined && value !== '';
   const text = hasValue ? describe(value) : placeholder;
@@ -41,6 +46,7 @@ export function PickerField({
           <InputBox
             as={Touchable}
             aria-label={`${shell.label}: ${text}`}
+            aria-haspopup="dialog"
             invalid={Boolean(error)}
             disabled={disabled}
             onPress={open}

@@ -4,14 +4,13 @@ import { groupBy } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, QueryView, RowGroup, ScrollBody, Section, Text } from '@shared/components';
+import { ListRow, MonthGrid, QueryView, RowGroup, ScrollBody, Section, Text } from '@shared/components';
 import { useLiveQuery } from '@shared/data';
 import { useNow } from '@shared/hooks';
 import { formatNearDay } from '@shared/libs/formatTime.js';
 import { useAgenda, useAudience, useManagedTeamIds } from '../hooks/useAgenda.js';
 import { eventQueries } from '../services/eventQueries.js';
 import { EventRow, rowsOf } from './EventRow.jsx';
-import { MonthGrid } from './MonthGrid.jsx';
 
 const teamColorsOf = (entries) =>
   entries.filter(({ event }) => !isCancelled(event)).map(({ team }) => team.colorPrimary);

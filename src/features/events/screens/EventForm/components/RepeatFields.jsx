@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, DateField, SwitchField } from '@shared/forms';
 import { spellDay } from '@features/events/utils/eventTime.js';
-import { WEEK } from '@features/events/utils/weeks.js';
+import { WEEK } from '@shared/libs/weeks.js';
 import { SeriesPreview } from './SeriesPreview.jsx';
 
 /** Where a series starts from, so that switching it on shows a preview at once. */

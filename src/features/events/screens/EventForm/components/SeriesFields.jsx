@@ -8,7 +8,7 @@ import { DateField, FieldShell, useField } from '@shared/forms';
 import { useNow } from '@shared/hooks';
 import { describeSeriesChanges } from '@features/events/utils/describeSeriesChanges.js';
 import { spellDay } from '@features/events/utils/eventTime.js';
-import { WEEK } from '@features/events/utils/weeks.js';
+import { WEEK } from '@shared/libs/weeks.js';
 import { usualSeriesFrom } from './RepeatFields.jsx';
 import { SeriesPreview } from './SeriesPreview.jsx';
 

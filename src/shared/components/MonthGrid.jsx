@@ -4,17 +4,20 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { Card, IconButton, Text, Touchable } from '@shared/components';
-import { formatAs } from '@shared/libs/formatTime.js';
-import { radius, size, space } from '@shared/theme';
-import { WEEK, weeksAround } from '../utils/weeks.js';
+import { formatAs } from '../libs/formatTime.js';
+import { WEEK, weeksAround } from '../libs/weeks.js';
+import { radius, size, space } from '../theme/index.js';
+import { Card } from './Card.jsx';
+import { IconButton } from './IconButton.jsx';
+import { Text } from './Text.jsx';
+import { Touchable } from './Touchable.jsx';
 
 const MOST_DOTS = 3;
 const SWIPE = 30;
 
 // Compared by value, so that picking a day draws two cells again and not the month.
 const DayCell = memo(function DayCell({ day, isToday, selected, teamColors = [], onPick }) {
-  const { t } = useTranslation('events');
+  const { t } = useTranslation();
   const spelled = formatAs('cccc d LLLL', day, 'utc');
   const name = isToday ? t('month.today', { day: spelled }) : spelled;
   const ring = isToday ? 'border-outline' : 'border-clear';
@@ -40,16 +43,19 @@ const DayCell = memo(function DayCell({ day, isToday, selected, teamColors = [],
   );
 }, isEqual);
 
-/** `colorsByDay` has a team colour for each event of a day. Turning the month picks today, or else its first day. */
-export function MonthGrid({ day, today, colorsByDay, onPick }) {
-  const { t } = useTranslation('events');
+/**
+ * The month of `day`. `colorsByDay` has a team colour for each event of a day.
+ * Turning the month gives `onTurn` today, or else the month's first day.
+ */
+export function MonthGrid({ day, picked = day, today, colorsByDay = {}, onPick, onTurn = onPick }) {
+  const { t } = useTranslation();
   const month = inZone(day, 'utc').startOf('month');
   const title = formatAs('LLLL yyyy', day, 'utc');
   const holdsToday = (start) => start.hasSame(inZone(today, 'utc'), 'month');
 
   function turn(months) {
     const start = month.plus({ months });
-    onPick(holdsToday(start) ? today : start.toISODate());
+    onTurn(holdsToday(start) ? today : start.toISODate());
   }
 
   const swipe = Gesture.Pan()
@@ -64,7 +70,7 @@ export function MonthGrid({ day, today, colorsByDay, onPick }) {
         key={shown}
         day={shown}
         isToday={shown === today}
-        selected={shown === day}
+        selected={shown === picked}
         teamColors={colorsByDay[shown]}
         onPick={onPick}
       />
@@ -85,7 +91,7 @@ export function MonthGrid({ day, today, colorsByDay, onPick }) {
           {title}
         </Text>
         {!holdsToday(month) && (
-          <Touchable onPress={() => onPick(today)} style={styles.toToday}>
+          <Touchable onPress={() => onTurn(today)} style={styles.toToday}>
             <Text variant="label" tone="accent" maxFontSizeMultiplier={1.3}>
               {t('time.today')}
             </Text>

@@ -1,0 +1,35 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { renderScreen } from '../../../../test/app/renderScreen.jsx';
+import { DaySheet } from './DaySheet.jsx';
+import { TimeSheet } from './TimeSheet.jsx';
+
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getCalendars: () => [{ uses24hourClock: false, firstWeekday: 1, timeZone: 'America/Toronto' }],
+}));
+
+async function pickedWith(Picker, props, ...taps) {
+  const pick = jest.fn();
+  await renderScreen(() => <Picker title="When" pick={pick} close={() => {}} {...props} />);
+  for (const name of taps) await userEvent.press(await screen.findByRole(/radio|button/, { name }));
+  return pick.mock.calls.flat();
+}
+
+test.each([
+  [null, ['9 PM', ':45'], '21:45'],
+  ['06:30', ['12 AM'], '00:30'],
+  ['00:00', ['A minute earlier'], '23:59'],
+  ['19:05', ['A minute later', 'A minute later'], '19:07'],
+])('on a 12-hour phone, %s and %j give %s', async (value, taps, time) => {
+  expect(await pickedWith(TimeSheet, { value }, ...taps, 'Done')).toEqual([time]);
+});
+
+test('turning the month picks nothing until a day is tapped', async () => {
+  const taps = ['Next month', 'Next month', 'Tuesday 29 February'];
+  expect(await pickedWith(DaySheet, { value: '1999-12-31' }, ...taps)).toEqual(['2000-02-29']);
+});
+
+test('a birth date is found by its year and month', async () => {
+  const taps = ['1988', 'Mar', 'Monday 14 March'];
+  expect(await pickedWith(DaySheet, { value: null, isLongAgo: true }, ...taps)).toEqual(['1988-03-14']);
+});

@@ -113,7 +113,7 @@ for (const [proof, give] of Object.entries(PROOFS)) {
     const phone = await openPhone(leaver, '/settings/delete-account');
     await phone.type('Password', 'not-my-password');
     await phone.tap('Delete my account');
-    await expect(phone.text("That e-mail and password don't match.")).toBeVisible();
+    await expect(phone.text("That isn't your password.")).toBeVisible();
 
     await give(phone, leaver.email);
     await phone.tap('Delete my account');

@@ -38,9 +38,10 @@ function throwAsRefusal(error) {
 }
 
 const signInAgain = (user, password) =>
-  reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email, password)).catch(
-    throwAsRefusal,
-  );
+  reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email, password)).catch((error) => {
+    if (REFUSALS[error.code]?.[0] !== 'refusal.wrongPassword') throwAsRefusal(error);
+    throw new Refusal('refusal.wrongOwnPassword', { field: 'password' });
+  });
 
 export function connectFirebase(options, persistence, region) {
   const app = initializeApp(options);

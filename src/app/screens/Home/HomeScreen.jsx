@@ -14,8 +14,8 @@ export function HomeScreen() {
     <ScreenFrame title={<Wordmark />}>
       <ScrollBody>
         {!hasTeam && <FirstSteps />}
-        <NextEvent />
         <LiveGames />
+        <NextEvent />
         <ButtonRow>
           <OpenChargesTile onlyWhenOwing={!hasTeam} />
           {hasTeam && <UnreadTile />}

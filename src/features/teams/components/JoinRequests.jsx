@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Button, ButtonRow, ListRow, RowGroup, Section, Sheet, Text } from '@shared/components';
+import { joinFacts } from '@shared/libs/joinFacts.js';
 import { useProfile } from '@shared/session';
 import { space } from '@shared/theme';
 import { useAnswerJoinRequest } from '../services/teamMutations.js';
@@ -16,7 +17,12 @@ function SpotSheet({ name, likely, others, onChoose, onClose }) {
     spots.length > 0 && (
       <RowGroup>
         {spots.map((spot) => (
-          <SpotRow key={spot.id} spot={spot} onPress={() => onChoose(spot.id)} />
+          <SpotRow
+            key={spot.id}
+            spot={spot}
+            subtitle={joinFacts(...spot.roles.map((role) => t(`role.${role}`)))}
+            onPress={() => onChoose(spot.id)}
+          />
         ))}
       </RowGroup>
     );

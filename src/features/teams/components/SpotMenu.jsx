@@ -18,7 +18,7 @@ function UnlinkDialog({ ids, onClose }) {
     onDone: onClose,
   });
   return (
-    <Dialog title={t('spot.unlink')} text={t('spot.unlinkText')} onDismiss={onClose}>
+    <Dialog hasCancel title={t('spot.unlink')} text={t('spot.unlinkText')} onDismiss={onClose}>
       <TextField form={form} name="typedName" label={t('spot.unlinkName')} autoCapitalize="words" />
       <SubmitButton form={form} kind="danger" label={t('spot.unlink')} />
       <Button kind="quiet" label={t('action.cancel')} onPress={onClose} />

@@ -13,6 +13,7 @@ import {
   useSchemaForm,
 } from '@shared/forms';
 import { useGoBack, useNewId } from '@shared/hooks';
+import { joinFacts } from '@shared/libs/joinFacts.js';
 import { TeamGate } from '../../components/TeamGate.jsx';
 import { useHandOverInvite } from '../../hooks/useHandOverInvite.js';
 import { useInvite } from '../../services/teamMutations.js';
@@ -58,9 +59,10 @@ function InviteForm({ team, roster, spotId }) {
           label={t('invite.spot')}
           placeholder={t('invite.noSpot')}
           hint={t('invite.spotHint')}
-          options={freeSpots.map(({ id, name, jersey }) => ({
+          options={freeSpots.map(({ id, name, jersey, roles }) => ({
             value: id,
             label: name,
+            detail: joinFacts(...roles.map((held) => t(`role.${held}`))),
             leading: <Avatar name={name} jersey={jersey} />,
           }))}
           onPicked={() => form.setValue('role', null)}

@@ -147,7 +147,11 @@ describe('growing up', () => {
     expect((await accessOf(parent)).dependentIds).toEqual([child.id]);
 
     const { email } = await server.auth.createUser({ email: `${randomUUID()}@example.test` });
+    const second = await server.signUp();
+    await shareChild(parent, child, second);
     await handOver(parent, child, email);
+    expect(await kindsToldTo(second)).toEqual(['handedOver']);
+    expect(await kindsToldTo(child)).toEqual([]);
     expect(await signInByCode(server, email)).toBe(child.id);
     expect((await accessOf(parent)).dependentIds).toEqual([]);
   });

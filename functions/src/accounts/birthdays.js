@@ -1,27 +1,20 @@
 import { agingOf, hasAccount, isMinor, mayBeHandedOver } from '@rinkday/domain';
 import { readQuery } from '../core/index.js';
-import { notify } from '../notifications/index.js';
-import { t } from './texts.js';
+import { notifyOfChild } from './notifyOfChild.js';
 import { reviseUser } from './users.js';
 
 const BIRTHDAYS_PER_RUN = 200;
 
 async function markBirthday(context, person) {
   const { now } = context;
-  const tell = (kind, userIds, link) =>
-    notify(context, {
-      key: [kind, person.id],
-      userIds,
-      topic: 'team',
-      kind,
-      refId: person.id,
-      text: t(kind),
-      link,
-    });
-
-  if (mayBeHandedOver(person, now)) await tell('readyForHandOver', [person.id], `/family/${person.id}`);
+  if (mayBeHandedOver(person, now)) await notifyOfChild(context, person, { kind: 'readyForHandOver' });
   const outgrowsGuardians = hasAccount(person) && !isMinor(person, now) && person.guardianIds.length > 0;
-  if (outgrowsGuardians) await tell('guardianshipEnded', person.guardianIds, '/family');
+  if (outgrowsGuardians)
+    await notifyOfChild(context, person, {
+      kind: 'guardianshipEnded',
+      userIds: person.guardianIds,
+      link: '/family',
+    });
 
   const user = await reviseUser(context, person.id, () => ({
     ...agingOf(person.birthDate, now),

@@ -13,6 +13,7 @@ import { readDoc, requireActsFor, requireThat } from '../core/index.js';
 import { queueMail } from '../notifications/index.js';
 import { changePeople } from '../people/index.js';
 import { requireFitGuardian } from './guardianActions.js';
+import { notifyOfChild } from './notifyOfChild.js';
 import { checkCode } from './oneTimeCodes.js';
 import { t } from './texts.js';
 import { accountOrNull, addUser, requireKeeper, reviseUser } from './users.js';
@@ -77,6 +78,12 @@ export const childActions = {
       });
       await spend();
       await context.announce('guardiansChanged', { user });
+      await notifyOfChild(context, user, {
+        kind: 'handedOver',
+        userIds: [childId, ...child.guardianIds],
+        exceptIds: [childId],
+        link: '/family',
+      });
       await queueMail(context, ['handedOver', childId], {
         to: address,
         subject: t('handedOverSubject'),

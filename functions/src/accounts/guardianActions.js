@@ -14,8 +14,7 @@ import {
 } from '@rinkday/domain';
 import { z } from 'zod';
 import { limitRate, randomCode, readDoc, readQuery, requireThat, reviseDoc } from '../core/index.js';
-import { notify } from '../notifications/index.js';
-import { t } from './texts.js';
+import { notifyOfChild } from './notifyOfChild.js';
 import { requireKeeper, reviseUser } from './users.js';
 
 const CODE_TRIES = { limit: 10, minutes: 10 };
@@ -89,15 +88,7 @@ export const guardianActions = {
         return { guardianIds: [...child.guardianIds, uid] };
       });
       await context.announce('guardiansChanged', { user });
-      await notify(context, {
-        key: ['guardianAdded', user.id, code],
-        userIds: [user.id],
-        topic: 'team',
-        kind: 'guardianAdded',
-        refId: user.id,
-        text: t('guardianAdded'),
-        link: `/family/${user.id}`,
-      });
+      await notifyOfChild(context, user, { kind: 'guardianAdded', key: ['guardianAdded', user.id, code] });
       return { childId: user.id };
     },
   },

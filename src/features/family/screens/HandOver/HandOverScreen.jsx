@@ -22,7 +22,10 @@ export function HandOverScreen({ route: { params }, navigation }) {
         <CodeSteps
           purpose="handOver"
           title={t('handOver.open')}
-          intro={t('handOver.intro', { name: firstNameOf(child), age: ADULT_AGE })}
+          intro={t(child.age < ADULT_AGE ? 'handOver.intro' : 'handOver.introAdult', {
+            name: firstNameOf(child),
+            age: ADULT_AGE,
+          })}
           field={{ label: t('handOver.email', { name: firstNameOf(child) }), autoComplete: 'off' }}
           schema={handOverSchema.omit({ childId: true })}
           submitLabel={t('handOver.submit')}

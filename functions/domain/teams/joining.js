@@ -9,14 +9,13 @@ export const isStaffRole = (role) => ['admin', 'coach', 'treasurer'].includes(ro
 const sharesInitials = (name, other) => foldText(initialsOf(name)) === foldText(initialsOf(other));
 
 /**
- * Which of `people` (the family, less those on the team) an invite is most likely for, or null when they must
- * be asked. A parent who taps on without reading must not end up in their child's place.
+ * Which of the `family` an invite is most likely for, or null when they must be asked.
+ * A parent who taps on without reading must not end up in their child's place.
  */
-export function likelyJoinerId({ team, role, spot }, { people, selfId, actingId }) {
-  const ifFree = (id) => (people.some((person) => person.id === id) ? id : null);
-  if (team.adult || isStaffRole(role)) return ifFree(selfId);
-  if (!spot && actingId !== selfId) return ifFree(actingId);
-  const fitting = spot ? people.filter(({ displayName }) => sharesInitials(displayName, spot.name)) : people;
+export function likelyJoinerId({ team, role, spot }, { family, selfId, actingId }) {
+  if (team.adult || isStaffRole(role)) return selfId;
+  if (!spot && actingId !== selfId) return actingId;
+  const fitting = spot ? family.filter(({ displayName }) => sharesInitials(displayName, spot.name)) : family;
   return fitting.length === 1 ? fitting[0].id : null;
 }
 

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import { z } from 'zod';
 import { idField, optionalField, problem, wholeNumberField } from '../common/index.js';
 import { initialsOf, nameForPublic, nameForTeam, personNameField, POSITIONS } from '../people/index.js';
@@ -70,7 +71,7 @@ export function cardForPublic(spot, user, team, now) {
   };
 }
 
-export const numberedName = ({ name, jersey }) => (jersey === null ? name : `#${jersey} ${name}`);
+export const numberedName = ({ name, jersey }) => compact([jersey !== null && `#${jersey}`, name]).join(' ');
 
 /** Roster order: by number, those without one last, then by name. */
 export const byJersey = (a, b) =>

@@ -14,15 +14,15 @@ export function JoinerField({ form, invite }) {
   const { uid, user, access } = useSession();
   const { everyone, acting } = useFamily();
   const { value, onChange } = useField(form, 'forUserId');
-  const isOnTeam = ({ id }) => Boolean(access.teams[invite.team.id]?.spots[id]);
+  const isOnTeam = (id) => Boolean(access.teams[invite.team.id]?.spots[id]);
 
   // A child who was added from here comes back as the acting profile.
   const [knownIds] = useState([uid, ...access.dependentIds]);
-  const people = everyone.filter((person) => !isOnTeam(person));
   const likelyId = knownIds.includes(acting.id)
-    ? likelyJoinerId(invite, { people, selfId: uid, actingId: acting.id })
+    ? likelyJoinerId(invite, { family: everyone, selfId: uid, actingId: acting.id })
     : acting.id;
-  useEffect(() => void onChange(likelyId), [likelyId, onChange]);
+  const startId = isOnTeam(likelyId) ? null : likelyId;
+  useEffect(() => void onChange(startId), [startId, onChange]);
 
   return (
     <FieldShell label={t('join.who')}>
@@ -31,8 +31,8 @@ export function JoinerField({ form, invite }) {
           <PersonRadio
             key={person.id}
             person={person}
-            subtitle={isOnTeam(person) ? t('join.onTeam') : person.id === uid && t('person.you')}
-            disabled={isOnTeam(person)}
+            subtitle={isOnTeam(person.id) ? t('join.onTeam') : person.id === uid && t('person.you')}
+            disabled={isOnTeam(person.id)}
             isChosen={person.id === value}
             onPress={() => onChange(person.id)}
           />

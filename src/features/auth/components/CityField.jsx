@@ -9,7 +9,10 @@ export function CityField({ form, optional }) {
   const { t } = useTranslation('auth');
   const { openSettings } = useServices();
   const { mutate: findCity, isPending } = useFindCity({
-    onSuccess({ granted, city }) {
+    onMutate: () => form.getValues('city'),
+    onSuccess({ granted, city }, _input, typedBefore) {
+      // Indoors a fix can take so long that the user types the city first.
+      if (form.getValues('city') !== typedBefore) return;
       if (city) form.setValue('city', city, { shouldDirty: true, shouldValidate: true });
       else if (granted) showToast(t('city.notFound'));
       else showToast(t('city.denied'), { label: t('action.openSettings'), onPress: openSettings });

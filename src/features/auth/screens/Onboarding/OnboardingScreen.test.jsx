@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { renderScreen } from '../../../../../test/app/renderScreen.jsx';
 import { OnboardingScreen } from './OnboardingScreen.jsx';
 
@@ -18,6 +18,15 @@ test('the phone fills in the city, and a child’s birth date can be taken back 
   await press('Hit the ice');
   await press('Change the date');
   expect(callServer).not.toHaveBeenCalled();
+});
+
+test('a location that comes late does not replace a typed city', async () => {
+  let answer;
+  await locate(() => new Promise((resolve) => (answer = resolve)));
+  await userEvent.paste(screen.getByLabelText('City'), 'Kempele');
+  answer({ granted: true, city: 'Oulu' });
+  await waitForElementToBeRemoved(() => screen.getByText('Finding your city…'));
+  expect(screen.getByLabelText('City')).toHaveDisplayValue('Kempele');
 });
 
 test.each([

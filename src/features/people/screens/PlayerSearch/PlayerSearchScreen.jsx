@@ -1,7 +1,9 @@
+import { ADULT_AGE } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { MessageIconButton } from '@features/chat';
 import { Avatar, BlankSlate, ListRow, LongList, QueryView, ScreenFrame } from '@shared/components';
 import { joinFacts } from '@shared/libs/joinFacts.js';
+import { useSession } from '@shared/session';
 import { useSearchFilters } from '../../hooks/useSearchFilters.js';
 import { usePlayerSearch } from '../../services/peopleQueries.js';
 import { PlayerFilters } from './components/PlayerFilters.jsx';
@@ -9,11 +11,12 @@ import { PlayerFilters } from './components/PlayerFilters.jsx';
 export function PlayerSearchScreen({ navigation }) {
   const { t } = useTranslation('people');
   const { form, filters, clear } = useSearchFilters();
+  const isAdult = useSession().user.age >= ADULT_AGE;
   const search = usePlayerSearch(filters);
 
   const nextStep = Object.values(filters).some(Boolean)
     ? { label: t('search.clear'), onPress: clear }
-    : { label: t('search.listMe'), onPress: () => navigation.navigate('Settings') };
+    : isAdult && { label: t('search.listMe'), onPress: () => navigation.navigate('Settings') };
   const empty = (
     <BlankSlate
       icon="account-search-outline"

@@ -120,6 +120,8 @@ test('a phone number signs in only once proved, and as whoever proved it last', 
   expect(await outcomeOf(first.call('accounts.provePhone', { address: phone, code: 'AAAAAAAA' }))).toBe(
     WRONG_CODE,
   );
+  await first.call('accounts.saveContactPhone', { address: phone });
+  expect((await server.read(`contacts/${first.id}`)).phone).toBe('+1 416 555 0101');
   expect(await outcomeOf(signInByCode(server, phone))).toBe('auth:refusal.unknownPhone');
 
   await provePhone(first, phone);

@@ -27,6 +27,8 @@ export const signUpSchema = z.object({ email: emailField, password: passwordFiel
 
 export const changePasswordSchema = currentPasswordSchema.extend({ newPassword: passwordField });
 
+export const changePasswordByCodeSchema = z.object({ code: codeField, newPassword: passwordField });
+
 /** A code works only for the purpose that its message names. */
 export const codeRequestSchema = z.discriminatedUnion('purpose', [
   z.object({ purpose: z.literal('signIn'), address: addressField }),
@@ -46,7 +48,9 @@ export const resetPasswordSchema = z.object({
   password: passwordField,
 });
 
-export const provePhoneSchema = z.object({ address: phoneField, code: codeField });
+export const contactPhoneSchema = z.object({ address: phoneField });
+
+export const provePhoneSchema = contactPhoneSchema.extend({ code: codeField });
 
 export const deleteAccountSchema = z.object({ code: optionalField(codeField) });
 

@@ -21,7 +21,7 @@ export const onboardingSchema = z.object({
   hand: z.enum(HANDS),
 });
 
-/** `phone` is E.164, and `spacedPhone` is for showing. */
+/** `phone` is a proved number as E.164, and signs in. `spacedPhone` is for showing. */
 export const NO_PHONE = { phone: null, spacedPhone: null };
 
 export const shownPhoneOf = (user) => user.spacedPhone ?? user.phone;

@@ -3,6 +3,7 @@ import { markBirthdays } from './birthdays.js';
 import { childActions } from './childActions.js';
 import { deletionActions, resumeDeletions } from './deletionActions.js';
 import { guardianActions } from './guardianActions.js';
+import { phoneActions } from './phoneActions.js';
 import { profileActions } from './profileActions.js';
 import { searchActions } from './searchActions.js';
 import { signInActions } from './signInActions.js';
@@ -19,6 +20,7 @@ const dropExpired = ({ db, now }) =>
 export const accounts = {
   actions: {
     ...signInActions,
+    ...phoneActions,
     ...profileActions,
     ...childActions,
     ...guardianActions,

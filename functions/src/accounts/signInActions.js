@@ -3,21 +3,13 @@ import {
   codeSignInSchema,
   isEmail,
   NO_PHONE,
-  provePhoneSchema,
   Refusal,
   resetPasswordSchema,
 } from '@rinkday/domain';
-import { z } from 'zod';
 import { readDoc, readQuery } from '../core/index.js';
-import { parsePhone } from '../people/index.js';
 import { checkCode, sendCode, spendCode } from './oneTimeCodes.js';
+import { requirePhone } from './phoneActions.js';
 import { accountOrNull, reviseUser } from './users.js';
-
-function requirePhone(typed) {
-  const number = parsePhone(typed);
-  if (!number) throw new Refusal('problem.phone', { field: 'address' });
-  return number;
-}
 
 async function findAccount({ auth, db }, email) {
   const account = await accountOrNull(auth.getUserByEmail(email));
@@ -89,28 +81,6 @@ export const signInActions = {
       if (!account) throw new Refusal('auth:refusal.unknownEmail');
       await claimAccount(context, account, input);
       return tokenFor(context, account.uid);
-    },
-  },
-
-  provePhone: {
-    schema: provePhoneSchema,
-    async run(context, { address, code }) {
-      const { phone, spacedPhone } = requirePhone(address);
-      const spend = await checkCode(context, { purpose: 'phone', address: phone, code });
-      await reviseUser(context, context.uid, async (_user, draft) => {
-        // Numbers change hands, and belong to whoever proved them last.
-        const holders = await draft.find('users', 'phone', '==', phone);
-        holders.forEach((holder) => draft.set('users', { ...holder, ...NO_PHONE }));
-        return { phone, spacedPhone };
-      });
-      await spend();
-    },
-  },
-
-  removePhone: {
-    schema: z.object({}),
-    async run(context) {
-      await reviseUser(context, context.uid, () => NO_PHONE);
     },
   },
 };

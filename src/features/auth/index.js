@@ -9,7 +9,7 @@ import { WelcomeScreen } from './screens/Welcome/WelcomeScreen.jsx';
 export { CodeSteps } from './components/CodeSteps.jsx';
 export { CurrentPasswordField, NewPasswordField, SentCodeField } from './components/CredentialFields.jsx';
 export { PersonFields } from './components/PersonFields.jsx';
-export { useRequestCode } from './services/authMutations.js';
+export { useRequestCode, useResetPassword } from './services/authMutations.js';
 
 const stages = ['signedOut'];
 

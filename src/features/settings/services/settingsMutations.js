@@ -8,6 +8,7 @@ import { useServices } from '@shared/libs/services.js';
 import { useSession } from '@shared/session';
 
 export const useProvePhone = () => useAction('accounts.provePhone');
+export const useSaveContactPhone = () => useAction('accounts.saveContactPhone');
 export const useRemovePhone = () => useAction('accounts.removePhone');
 export const useDeleteAccount = () => useAction('accounts.deleteAccount');
 

@@ -1,13 +1,13 @@
 import { currentPasswordSchema, dependsOnlyOn, inviteCodeSchema } from '@rinkday/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CurrentPasswordField, SentCodeField, useRequestCode } from '@features/auth';
 import { useHasUnsyncedScoring } from '@features/games';
-import { Button, ListRow, Notice, RowGroup, ScreenFrame, ScrollBody } from '@shared/components';
+import { ListRow, Notice, RowGroup, ScreenFrame, ScrollBody } from '@shared/components';
 import { askToConfirm, showToast } from '@shared/feedback';
 import { SubmitButton, useSchemaForm } from '@shared/forms';
 import { useServices } from '@shared/libs/services.js';
 import { useFamily, useSession } from '@shared/session';
+import { ProofField } from '../../components/ProofField.jsx';
 import { useDeleteAccount } from '../../services/settingsMutations.js';
 
 export function DeleteAccountScreen() {
@@ -17,9 +17,7 @@ export function DeleteAccountScreen() {
   const leavingChildren = useFamily().dependents.filter((child) => dependsOnlyOn(child, user.id));
   const isUnsynced = useHasUnsyncedScoring();
   const deleteAccount = useDeleteAccount();
-  const requestCode = useRequestCode();
   const [usesCode, setUsesCode] = useState(false);
-  const request = { purpose: 'deletion', address: user.email };
 
   const form = useSchemaForm({
     schema: usesCode ? inviteCodeSchema : currentPasswordSchema,
@@ -52,19 +50,13 @@ export function DeleteAccountScreen() {
           />
         )}
         {isUnsynced && <Notice tone="warning" text={t('deletion.unsynced')} />}
-        {usesCode ? (
-          <SentCodeField form={form} request={request} />
-        ) : (
-          <>
-            <CurrentPasswordField form={form} hint={t('deletion.passwordHint')} />
-            <Button
-              kind="quiet"
-              label={t('deletion.useCode')}
-              busy={requestCode.isPending}
-              onPress={() => requestCode.attempt(request, () => setUsesCode(true))}
-            />
-          </>
-        )}
+        <ProofField
+          form={form}
+          purpose="deletion"
+          usesCode={usesCode}
+          onCodeSent={() => setUsesCode(true)}
+          hint={t('deletion.passwordHint')}
+        />
       </ScrollBody>
     </ScreenFrame>
   );

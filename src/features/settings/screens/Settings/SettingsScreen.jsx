@@ -12,7 +12,6 @@ import {
   Segments,
   Text,
 } from '@shared/components';
-import { useServices } from '@shared/libs/services.js';
 import { useSession } from '@shared/session';
 import { useSavePreference } from '../../services/settingsMutations.js';
 import { PhoneRow } from './components/PhoneRow.jsx';
@@ -22,7 +21,6 @@ import { SignOutRow } from './components/SignOutRow.jsx';
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation('settings');
   const { user } = useSession();
-  const { serverSendsSms } = useServices();
   const savePreference = useSavePreference();
   const opening = (route, params) => () => navigation.navigate(route, params);
 
@@ -50,7 +48,7 @@ export function SettingsScreen({ navigation }) {
         <PrivacySection user={user} />
         <Section title={t('account')}>
           <RowGroup>
-            {serverSendsSms && <PhoneRow phone={shownPhoneOf(user)} />}
+            <PhoneRow phone={shownPhoneOf(user)} />
             <ListRow icon="lock-outline" title={t('password.title')} onPress={opening('ChangePassword')} />
             <DownloadDataRow />
             <ListRow

@@ -10,6 +10,7 @@ import {
 } from '@rinkday/domain';
 import { z } from 'zod';
 import { hashedId, requirePermission, requireThat } from '../core/index.js';
+import { replacePicture } from '../media/index.js';
 import { changePeople } from '../people/index.js';
 
 async function updateTeam(context, { teamId, ...fields }) {
@@ -24,6 +25,7 @@ async function updateTeam(context, { teamId, ...fields }) {
     return { before: team, after };
   });
   await context.announce('teamChanged', change);
+  await replacePicture(context, change.before.logoKey, change.after.logoKey);
 }
 
 const createTeam = (context, { teamId, ...fields }, spot) =>
@@ -47,6 +49,7 @@ export const teamActions = {
       // A retry may carry corrections.
       if (can(context.access, teamId, 'manageTeam')) await updateTeam(context, input);
       else await createTeam(context, input, { id: spotId, plays });
+      await replacePicture(context, null, input.logoKey);
       return { teamId, spotId };
     },
   },

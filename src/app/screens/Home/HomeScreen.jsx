@@ -2,7 +2,7 @@ import { UnreadTile } from '@features/chat';
 import { ComingUp, NextEvent } from '@features/events';
 import { OpenChargesTile } from '@features/finances';
 import { LiveGames } from '@features/games';
-import { LatestNews } from '@features/leagues';
+import { LatestNews, OwnLeagues } from '@features/leagues';
 import { ButtonRow, ScreenFrame, ScrollBody, Wordmark } from '@shared/components';
 import { useSession } from '@shared/session';
 import { FirstSteps } from './components/FirstSteps.jsx';
@@ -13,7 +13,7 @@ export function HomeScreen() {
   return (
     <ScreenFrame title={<Wordmark />}>
       <ScrollBody>
-        {!hasTeam && <FirstSteps />}
+        {!hasTeam && (access.organizerOf.length > 0 ? <OwnLeagues /> : <FirstSteps />)}
         <LiveGames />
         <NextEvent />
         <ButtonRow>

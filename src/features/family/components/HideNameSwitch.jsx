@@ -9,7 +9,7 @@ export function HideNameSwitch({ person }) {
     <SwitchRow
       icon="eye-off-outline"
       title={t('hideName')}
-      subtitle={t('hideNameHint', { initials: initialsOf(person.displayName) })}
+      subtitle={t('hideNameHint', { initials: initialsOf(person.displayName).replace(' ', '\u00A0') })}
       {...usePrivacyChoice(person, 'hideName')}
     />
   );

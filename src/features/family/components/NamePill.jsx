@@ -7,7 +7,7 @@ import { radius, size, space } from '@shared/theme';
 // The rest of the header is for the tab's title and buttons.
 const WIDEST_SHARE = 0.28;
 
-function ShrinkingPill({ person, standsOut, maxWidth, ...props }) {
+function ShrinkingPill({ person, label, standsOut, maxWidth, ...props }) {
   const forms = [
     { text: firstNameOf(person), hasArrow: true },
     { text: firstNameOf(person), hasArrow: false },
@@ -24,6 +24,7 @@ function ShrinkingPill({ person, standsOut, maxWidth, ...props }) {
   return (
     <Touchable
       key={step}
+      aria-label={label.includes(text) ? label : `${label}, ${text}`}
       className={standsOut ? 'border-selected bg-selected' : 'border-line bg-card'}
       style={[styles.pill, hasArrow && styles.withArrow, { maxWidth }]}
       onLayout={shrinkIfFull}

@@ -27,7 +27,7 @@ export function ProfileSwitcher() {
       <NamePill
         person={acting}
         standsOut={acting.id !== uid}
-        aria-label={t('switcher.label', { name: firstNameOf(acting) })}
+        label={t('switcher.label', { name: firstNameOf(acting) })}
         onPress={() => setOpen(true)}
       />
       {isOpen && (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@shared/components';
+import { UNREAD_SHOWN } from '../services/notificationApi.js';
 import { useUnreadNotifications } from '../services/notificationQueries.js';
 
 export function NotificationBell() {
@@ -10,7 +11,7 @@ export function NotificationBell() {
   return (
     <IconButton
       icon="bell-outline"
-      label={t('bell', { count })}
+      label={count < UNREAD_SHOWN ? t('bell', { count }) : t('bellFull', { shown: UNREAD_SHOWN - 1 })}
       count={count}
       onPress={() => navigation.navigate('Notifications')}
     />

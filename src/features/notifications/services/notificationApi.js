@@ -11,7 +11,7 @@ import {
 import { confirmed } from '@shared/data';
 
 // The badge stops counting at "9+".
-const UNREAD_SHOWN = 10;
+export const UNREAD_SHOWN = 10;
 const BATCH_SIZE = 200;
 
 export const latestNotifications = (db, uid) =>

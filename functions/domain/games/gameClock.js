@@ -2,6 +2,8 @@ import { sum } from 'es-toolkit/math';
 
 // A clock is the time elapsed in a period, as mm:ss. A game time is seconds since the opening face-off.
 
+export const FIRST_FACE_OFF = { period: 1, clock: '00:00' };
+
 const twoDigits = (number) => String(number).padStart(2, '0');
 
 export const clockToSeconds = (clock) => Number(clock.slice(0, -3)) * 60 + Number(clock.slice(-2));

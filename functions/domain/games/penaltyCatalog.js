@@ -47,8 +47,7 @@ export const PENALTY_TYPES = [
   ...typesOf(
     'major',
     `checkingFromBehind fighting suckerPunch headButting kicking slewFooting buttEnding spearing
-     blockerPunch
-    dangerousAction`,
+     blockerPunch dangerousAction`,
   ).map((type) => ({ ...type, sendsOff: true })),
   ...typesOf(
     'misconduct',

@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit/array';
-import { sideOf } from './game.js';
+import { sideOf, SIDES } from './game.js';
 import { gameTimeOf } from './gameClock.js';
 import { PENALTY_TYPES, SEVERITIES, SEVERITY_MINUTES } from './penaltyCatalog.js';
 
@@ -35,5 +35,11 @@ export function playsOf(game, entries, rules) {
     if (play.kind === 'goal') play.assistIds = assistsOf(play);
     if (play.kind === 'penalty') Object.assign(play, classOf(play));
   }
-  return plays.sort((a, b) => a.period - b.period || a.time - b.time);
+  // A starting goalie who was named late also faced the shots entered before the clock first ran.
+  const starters = SIDES.map((side) =>
+    plays.find((play) => play.kind === 'goalieChange' && play.side === side && play.time === 0),
+  ).filter((play) => play?.playerId);
+  return plays.sort(
+    (a, b) => a.period - b.period || a.time - b.time || starters.includes(b) - starters.includes(a),
+  );
 }

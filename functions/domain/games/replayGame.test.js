@@ -40,6 +40,16 @@ describe('goalies', () => {
     expect(replayScript([...change, play.clock('1 9:00')]).clock).toBe('09:00');
   });
 
+  test('a starter who is named late has faced every shot, though the clock never ran', () => {
+    const late = [play.shots('away', '1 0:00', 3), play.goalie('home', '1 0:00', 'aho')];
+    expect(replayScript(late).goalies.aho.saves).toBe(3);
+    const relief = [play.goalie('home', '1 0:00', 'frost'), play.shots('away', '1 0:00', 1)];
+    expect(replayScript([...late, ...relief]).goalies).toMatchObject({
+      aho: { saves: 3 },
+      frost: { saves: 1 },
+    });
+  });
+
   test('the scorer’s word on an empty net counts, either way', () => {
     const goal = (emptyNet) => ({ ...play.goal('away', '3 19:00'), emptyNet });
     expect(replayScript([GOALIES, goal(true)]).goalies.aho.goalsAgainst).toBe(0);

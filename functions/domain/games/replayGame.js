@@ -5,7 +5,7 @@ import { DEFAULT_GAME_RULES } from './gameRules.js';
 import { runPenaltyBox } from './penaltyBox.js';
 import { playsOf, teamEntries } from './plays.js';
 import { leaderOf, progressOf, tally } from './progress.js';
-import { eventsThrough, sheetsOf } from './sheets.js';
+import { eventsThrough, sheetsOf, sheetsOfLog } from './sheets.js';
 
 /** Home and away may have been swapped while the score waited on a phone with no signal. */
 const enteredScore = (game, { teamId, home, away }) =>
@@ -22,13 +22,7 @@ function powerPlaysOf(goals, chances) {
   return forBothSides((side) => ({ goals: scored[side], chances: Math.max(chances[side], scored[side]) }));
 }
 
-/**
- * Folds a game's events into all that is shown of it. The scorer's phone, spectators and the server call
- * this alike. The events may come twice, in any order, and with malformed ones among them.
- */
-export function replayGame({ events, ...game }) {
-  const sheets = sheetsOf(events);
-  const { activeSheetId = [...sheets.keys()][0] } = game;
+function replaySheets(game, sheets, activeSheetId = [...sheets.keys()][0]) {
   const entries = standingEntries(eventsThrough(sheets, activeSheetId));
   const standing = [...entries.values()];
   const start = standing.findLast(({ kind }) => kind === 'gameStart');
@@ -75,6 +69,7 @@ export function replayGame({ events, ...game }) {
     winnerId: winner ? teamIdOn(game, winner) : null,
     forfeit: result?.forfeit ?? false,
     scoreOnly: Boolean(result) && !hasBegun,
+    overruled: Boolean(result) && hasBegun,
     periods: Array.from({ length: hasBegun ? progress.period : 0 }, (_, index) =>
       tally(goals.filter(({ period }) => period === index + 1)),
     ),
@@ -89,9 +84,14 @@ export function replayGame({ events, ...game }) {
   };
 }
 
+/**
+ * Folds a game's events into all that is shown of it. The scorer's phone, spectators and the server do
+ * this alike. The events may come twice, in any order, and with malformed ones among them.
+ */
+export const replayGame = (game) => replaySheets(game, sheetsOf(game.events), game.activeSheetId);
+
 /** `replayGame` for a game document and its log. */
-export const replayLog = (game, { events, activeSheetId }) =>
-  replayGame({ ...game, events: Object.values(events), activeSheetId });
+export const replayLog = (game, log) => replaySheets(game, sheetsOfLog(log), log.activeSheetId);
 
 /** What the game document repeats of a summary, so that lists need no log. */
 export const scorelineOf = ({ state, score, decidedIn, forfeit, period, periods, shots, powerPlays }) => ({

@@ -18,6 +18,14 @@ export function sheetsOf(events) {
   return sheets;
 }
 
+const sortedLogs = new WeakMap();
+
+/** A log's sheets, sorted once for all who ask. */
+export function sheetsOfLog({ events }) {
+  if (!sortedLogs.has(events)) sortedLogs.set(events, sheetsOf(Object.values(events)));
+  return sortedLogs.get(events);
+}
+
 /** The sheet that is active once `arrivals` are in. A new sheet counts only if it goes on from the active one. */
 const activeSheetAfter = (activeSheetId, arrivals) =>
   arrivals.reduce(
@@ -41,15 +49,14 @@ export function eventsThrough(sheets, sheetId) {
   return [...parts.values()].reverse().flat();
 }
 
-export const countedEvents = ({ events, activeSheetId }) =>
-  eventsThrough(sheetsOf(Object.values(events)), activeSheetId);
+export const countedEvents = (log) => eventsThrough(sheetsOfLog(log), log.activeSheetId);
 
 const BOOKKEEPING = ['takeOver', 'clock', 'unreadable'];
 
 /** The sheets with entries that do not count: a rival's, or an old scorer's after the hand-over. */
-export function setAsideSheets({ events, activeSheetId }) {
-  const sheets = sheetsOf(Object.values(events));
-  const counted = new Set(eventsThrough(sheets, activeSheetId));
+export function setAsideSheets(log) {
+  const sheets = sheetsOfLog(log);
+  const counted = new Set(countedEvents(log));
   const isSetAside = (event) => !counted.has(event) && !BOOKKEEPING.includes(event.kind);
   const choices = [...sheets]
     .filter(([, sheet]) => sheet.some(isSetAside))
@@ -57,7 +64,7 @@ export function setAsideSheets({ events, activeSheetId }) {
   // A sheet that another continues in full is no choice of its own.
   return choices
     .filter((entries) => !choices.some((others) => others !== entries && others.includes(entries.at(-1))))
-    .map((entries) => ({ ...pick(entries.at(-1), ['sheetId', 'recorderId']), count: entries.length }));
+    .map((entries) => ({ ...pick(entries.at(-1), ['sheetId', 'recorderId']), entries }));
 }
 
 /** A log is `{ events, activeSheetId }`, with the events by clientId. */

@@ -20,6 +20,8 @@ const goalBy = (playerId, fields) => ({
 });
 const logOf = (lines) => extendLog(EMPTY_LOG, sheetOf(lines));
 const scorersIn = (log) => replayLog(GAME, log).goals.map(({ playerId }) => playerId);
+const setAsideIn = (log) =>
+  setAsideSheets(log).map(({ entries, ...sheet }) => ({ ...sheet, count: entries.length }));
 
 describe('two scorers', () => {
   const first = sheetOf([START, goalBy('roy'), goalBy('late')], 'first', 'dana');
@@ -27,7 +29,7 @@ describe('two scorers', () => {
   test('of unrelated sheets the first to arrive counts, and the other can be chosen', () => {
     const log = extendLog(extendLog(EMPTY_LOG, sheetOf([START, goalBy('ito')], 'rival', 'marek')), first);
     expect(scorersIn(log)).toEqual(['ito']);
-    expect(setAsideSheets(log)).toEqual([{ sheetId: 'first', recorderId: 'dana', count: 3 }]);
+    expect(setAsideIn(log)).toEqual([{ sheetId: 'first', recorderId: 'dana', count: 3 }]);
     expect(scorersIn({ ...log, activeSheetId: 'first' })).toEqual(['roy', 'late']);
   });
 
@@ -37,7 +39,7 @@ describe('two scorers', () => {
       sheetOf([...sheetOpening(seen), goalBy(`by-${sheetId}`)], sheetId, sheetId);
     const log = extendLog(seen, [...takingOver('marek'), ...first, ...takingOver('priya')]);
     expect(scorersIn(log)).toEqual(['roy', 'by-marek']);
-    expect(setAsideSheets(log)).toMatchObject([
+    expect(setAsideIn(log)).toMatchObject([
       { recorderId: 'dana', count: 1 },
       { recorderId: 'priya', count: 1 },
     ]);
@@ -49,7 +51,7 @@ describe('two scorers', () => {
       ...sheetOf([...sheetOpening(begun), goalBy('ito')], 'next', 'marek'),
       ...sheetOf([START], 'rival'),
     ]);
-    expect(setAsideSheets({ ...log, activeSheetId: 'rival' })).toEqual([
+    expect(setAsideIn({ ...log, activeSheetId: 'rival' })).toEqual([
       { sheetId: 'next', recorderId: 'marek', count: 4 },
     ]);
   });

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Text, Touchable } from '@shared/components';
 import { size } from '@shared/theme';
 
-const Cell = ({ width, ...props }) => (
-  <Text maxFontSizeMultiplier={1.2} numberOfLines={1} style={[styles.cell, { width }]} {...props} />
-);
+const Cell = memo(function Cell({ width, ...props }) {
+  return <Text maxFontSizeMultiplier={1.2} numberOfLines={1} style={[styles.cell, { width }]} {...props} />;
+});
 
-function RowLabel({ label, onPress }) {
+const RowLabel = memo(function RowLabel({ label, onPress }) {
   const text = (
-    <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+    <Text variant="caption" maxFontSizeMultiplier={1.2}>
       {label}
     </Text>
   );
@@ -25,7 +25,7 @@ function RowLabel({ label, onPress }) {
       )}
     </View>
   );
-}
+});
 
 /** Draws one of utils/tables.js. `strongColumn` is an index, from the end if negative. `linkOf(row)` may give a row a tap. */
 export const FigureTable = memo(function FigureTable({
@@ -69,7 +69,7 @@ export const FigureTable = memo(function FigureTable({
 
 const styles = StyleSheet.create({
   row: { minHeight: 23, flexDirection: 'row', alignItems: 'center' },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: 2 },
   link: { minHeight: size.target, justifyContent: 'center' },
   cell: { textAlign: 'right' },
 });

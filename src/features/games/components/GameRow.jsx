@@ -8,6 +8,11 @@ import { space } from '@shared/theme';
 import { useGameTeam } from '../hooks/useGameTeam.js';
 import { describeState, periodName } from '../utils/wording.js';
 
+// Any larger, and a long word of a name would not fit beside the time.
+const TEXT_GROWTH = 1.3;
+
+const Aside = (props) => <Text centered maxFontSizeMultiplier={TEXT_GROWTH} {...props} />;
+
 function TeamLine({ game, side }) {
   const team = useGameTeam(game, side);
   const { score, state } = game;
@@ -16,7 +21,7 @@ function TeamLine({ game, side }) {
   return (
     <View style={styles.team}>
       <Crest team={team} size={26} />
-      <Text variant="strong" tone={tone} numberOfLines={1} style={styles.fill}>
+      <Text variant="strong" tone={tone} maxFontSizeMultiplier={TEXT_GROWTH} style={styles.fill}>
         {team.name}
       </Text>
       {score && (
@@ -35,9 +40,9 @@ function Standing({ game }) {
     return (
       <>
         <Tag tone="danger" label={t('state.live')} />
-        <Text variant="small" tone="muted" centered>
+        <Aside variant="small" tone="muted">
           {periodName(game.rules, game.period)}
-        </Text>
+        </Aside>
       </>
     );
   }
@@ -48,12 +53,10 @@ function Standing({ game }) {
   };
   return (
     <>
-      <Text variant="label" centered>
-        {describe[state]()}
-      </Text>
-      <Text variant="small" tone="muted" centered>
+      <Aside variant="label">{describe[state]()}</Aside>
+      <Aside variant="small" tone="muted">
         {formatDay(start, timeZone)}
-      </Text>
+      </Aside>
     </>
   );
 }

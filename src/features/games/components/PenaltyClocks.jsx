@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Tag, Text } from '@shared/components';
 import { joinFacts } from '@shared/libs/joinFacts.js';
-import { playerOf, shortPlayerLabel } from '../utils/players.js';
+import { playerOf, shortPlayerLabel, surnameOf } from '../utils/players.js';
 
 /** The skaters on the ice, home first, and who is in the box for how long. */
 export function PenaltyClocks({ match: { summary, benches }, moment, style }) {
@@ -15,7 +15,9 @@ export function PenaltyClocks({ match: { summary, benches }, moment, style }) {
     ...serving.map(({ penalty: { side, playerId }, left, status }) =>
       t(`box.${status}`, {
         team: teamOn(side),
-        player: playerId ? shortPlayerLabel(playerOf(benches[side], playerId)) : t('penalty.bench'),
+        player: playerId
+          ? surnameOf(shortPlayerLabel(playerOf(benches[side], playerId)))
+          : t('penalty.bench'),
         time: formatSeconds(left),
       }),
     ),
@@ -30,7 +32,7 @@ export function PenaltyClocks({ match: { summary, benches }, moment, style }) {
         <Tag tone="warning" label={joinFacts(t('box.skaters', skaters), formatSeconds(nextChange))} />
       )}
       {lines.map((line, index) => (
-        <Text key={index} variant="small" tone="muted" numberOfLines={1}>
+        <Text key={index} variant="small" tone="muted" maxFontSizeMultiplier={1.2} style={styles.line}>
           {line}
         </Text>
       ))}
@@ -40,4 +42,5 @@ export function PenaltyClocks({ match: { summary, benches }, moment, style }) {
 
 const styles = StyleSheet.create({
   clocks: { gap: 2 },
+  line: { maxWidth: '100%', textAlign: 'right' },
 });

@@ -1,11 +1,10 @@
-import { choosesSheet, isOpenForScoring, isScorer, replayLog, setAsideSheets } from '@rinkday/domain';
+import { isScorer, setAsideSheets } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@shared/components';
-import { askToChoose, askToConfirm } from '@shared/feedback';
+import { askToChoose } from '@shared/feedback';
 import { useSession } from '@shared/session';
-import { useRecorderName } from '../hooks/useRecorderName.js';
-import { useChooseSheet } from '../services/gameMutations.js';
 import { useQueuedItems, useScoringStore } from '../store/scoringQueue.js';
+import { SetAsideNotice } from './SetAsideNotice.jsx';
 
 export function reasonNotToScore(game) {
   if (game.locked) return 'refusal.locked';
@@ -35,37 +34,8 @@ export function RefusedNotice({ gameId, reason }) {
   return <Notice tone="danger" text={text} action={{ label: t('sync.resolve'), onPress: resolve }} />;
 }
 
-function SetAsideNotice({ match: { game, log, summary }, sheet: { sheetId, recorderId, count } }) {
-  const { t } = useTranslation('games');
-  const { access } = useSession();
-  const name = useRecorderName(recorderId);
-  const chooseSheet = useChooseSheet();
-  const mayChoose = choosesSheet(access, game) && isOpenForScoring(game);
-
-  async function choose() {
-    const { score } = replayLog(game, { ...log, activeSheetId: sheetId });
-    const question = {
-      title: t('sheets.chooseTitle', { name }),
-      text: t('sheets.chooseText', { from: summary.score, to: score }),
-      confirmLabel: t('sheets.choose'),
-    };
-    if (await askToConfirm(question)) chooseSheet.attempt({ gameId: game.id, sheetId });
-  }
-
-  return (
-    <Notice
-      tone="warning"
-      text={[
-        t('sheets.setAside', { name, count }),
-        ...(mayChoose ? [] : [t(game.leagueId ? 'sheets.askOrganizer' : 'sheets.askHomeCoach')]),
-      ].join(' ')}
-      action={mayChoose ? { label: t('sheets.compare'), busy: chooseSheet.isPending, onPress: choose } : null}
-    />
-  );
-}
-
 /** Tells a game's scorers of entries that do not count: refused by the server, or on a sheet that was set aside. */
-export function SyncNotices({ match }) {
+export function SyncNotices({ match, toldOnce = false }) {
   const { uid, access } = useSession();
   const { game, log } = match;
 
@@ -74,7 +44,7 @@ export function SyncNotices({ match }) {
     <>
       <RefusedNotice gameId={game.id} reason={reasonNotToScore(game)} />
       {sheets.map((sheet) => (
-        <SetAsideNotice key={sheet.sheetId} match={match} sheet={sheet} />
+        <SetAsideNotice key={sheet.sheetId} match={match} sheet={sheet} toldOnce={toldOnce} />
       ))}
     </>
   );

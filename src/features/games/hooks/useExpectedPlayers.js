@@ -1,16 +1,9 @@
-import { attendeeIds, isExternal, isGoalie, isMember, STARTING_GOALIE_SLOT } from '@rinkday/domain';
-import { eventQueries } from '@features/events';
-import { useLiveQuery } from '@shared/data';
-import { useSession } from '@shared/session';
+import { attendeeIds, isExternal, isGoalie, STARTING_GOALIE_SLOT } from '@rinkday/domain';
+import { useTeamEvent } from './useTeamEvent.js';
 
 /** Who will probably dress, and start in goal: by the lineup, else the sign-ups, else the whole roster. */
 export function useExpectedPlayers(gameId, { teamId, roster }) {
-  const { access } = useSession();
-  const { data: events } = useLiveQuery({
-    ...eventQueries.ofGame(teamId, gameId),
-    enabled: isMember(access, teamId),
-  });
-  const event = events?.[0];
+  const event = useTeamEvent(gameId, teamId);
   const spots = roster?.active ?? [];
   const among = (spotIds) => spots.filter(({ id }) => spotIds.includes(id));
 

@@ -25,6 +25,11 @@ export const playerLabel = ({ jersey, name }) => compact([jersey !== null && `#$
 /** "#11", or the name of a player with no number. */
 export const shortPlayerLabel = ({ jersey, name }) => (jersey === null ? name : `#${jersey}`);
 
+const NOT_A_SURNAME = /\.$|^(Jr|Sr|II|III|IV)$/;
+
+/** "Smith" of "Sam Smith Jr.". Initials are kept whole. */
+export const surnameOf = (name) => name?.split(' ').findLast((word) => !NOT_A_SURNAME.test(word)) ?? name;
+
 /** The ids of a team's players in `summary.players` or `summary.goalies`. */
 export const idsOnTeam = (lines, { teamId }) =>
   Object.keys(lines).filter((id) => lines[id].teamId === teamId);

@@ -6,7 +6,7 @@ import { joinFacts } from '@shared/libs/joinFacts.js';
 import { colors } from '@shared/theme';
 import { playerLabel, playerOf, shortPlayerLabel } from './players.js';
 import { goalieTable, periodTable, skaterTable, teamTable } from './tables.js';
-import { describeState, goalFacts, penaltyName, periodMark } from './wording.js';
+import { describeState, fullName, goalFacts, penaltyName, periodMark } from './wording.js';
 
 const t = i18n.getFixedT(null, 'games');
 
@@ -111,7 +111,7 @@ export function scoresheetOf(match) {
         game.rink,
       ),
     ),
-    sideBySide([periodTable(match), teamTable(match)].map(figures)),
+    sideBySide([periodTable(match, fullName), teamTable(match, fullName)].map(figures)),
     sideBySide(halves),
     sideBySide(['scorekeeper', 'referee'].map((role) => element('footer', t(`scoresheet.${role}`)))),
   ];

@@ -2,7 +2,7 @@ import { formatSeconds, formatStat, SIDES } from '@rinkday/domain';
 import { range } from 'es-toolkit/math';
 import { i18n } from '@shared/libs/i18n.js';
 import { idsOnTeam, playerLabel, playersOf } from './players.js';
-import { periodMark } from './wording.js';
+import { briefName, periodMark } from './wording.js';
 
 // The Match Page and the scoresheet draw the same tables: `{ title, columns, rows: [{ id, label, cells }] }`.
 
@@ -10,7 +10,10 @@ const t = i18n.getFixedT(null, 'games');
 
 const columnsNamed = (...names) => names.map((name) => t(`column.${name}`));
 
-export function periodTable({ summary: { rules, periods, shootout, score, state }, benches }) {
+export function periodTable(
+  { summary: { rules, periods, shootout, score, state }, benches },
+  nameOf = briefName,
+) {
   const shown = range(Math.max(periods.length, state === 'final' ? 0 : rules.periodSeconds.length));
   return {
     title: '',
@@ -20,7 +23,7 @@ export function periodTable({ summary: { rules, periods, shootout, score, state 
     ],
     rows: SIDES.map((side) => ({
       id: side,
-      label: benches[side].team.name,
+      label: nameOf(benches[side].team),
       cells: [
         ...shown.map((index) => periods[index]?.[side] ?? '–'),
         ...(shootout ? [shootout.score[side]] : []),
@@ -30,7 +33,7 @@ export function periodTable({ summary: { rules, periods, shootout, score, state 
   };
 }
 
-export function teamTable({ summary: { shots, powerPlays, penalties }, benches }) {
+export function teamTable({ summary: { shots, powerPlays, penalties }, benches }, nameOf = briefName) {
   const minutesOf = (side) =>
     penalties.reduce((sum, penalty) => sum + (penalty.side === side ? penalty.minutes : 0), 0);
   return {
@@ -38,11 +41,22 @@ export function teamTable({ summary: { shots, powerPlays, penalties }, benches }
     columns: columnsNamed('teamShots', 'powerPlays', 'pim'),
     rows: SIDES.map((side) => ({
       id: side,
-      label: benches[side].team.name,
+      label: nameOf(benches[side].team),
       cells: [shots[side], `${powerPlays[side].goals}/${powerPlays[side].chances}`, minutesOf(side)],
     })),
   };
 }
+
+/** The `counted` summary beside the `other` one, which a sheet that was set aside would give. */
+export const sheetsTable = (summaries) => ({
+  title: '',
+  columns: columnsNamed('score', 'teamShots'),
+  rows: Object.entries(summaries).map(([id, { score, shots }]) => ({
+    id,
+    label: t(`sheets.${id}`),
+    cells: [score, shots].map(({ home, away }) => `${home}–${away}`),
+  })),
+});
 
 const rowsOf = (players, cellsOf) =>
   players.map((player) => ({ id: player.id, label: playerLabel(player), cells: cellsOf(player) }));

@@ -6,6 +6,13 @@ import { playerLabel, playerOf } from './players.js';
 
 const t = i18n.getFixedT(null, 'games');
 
+const LONGEST_BRIEF_NAME = 16;
+
+export const fullName = (team) => team.name;
+
+/** For where there is no room to wrap: a team's name, or its abbreviation if the name is long. */
+export const briefName = ({ name, abbr }) => (name.length > LONGEST_BRIEF_NAME && abbr) || name;
+
 const overtimeNumber = (rules, period) => period - rules.periodSeconds.length;
 
 /** "2nd period", "Overtime" */
@@ -61,6 +68,6 @@ export function describeEntry(entry, { summary, benches }) {
   };
   const who = playerId
     ? `${playerLabel(playerOf(bench, playerId))} (${bench.team.abbr ?? bench.team.name})`
-    : bench.team.name;
+    : briefName(bench.team);
   return t('entry.line', { what: what[kind] ?? t(`kind.${kind}`), who });
 }

@@ -9,6 +9,7 @@ import { space } from '@shared/theme';
 import { useClockFace } from '../../hooks/useClockFace.js';
 import { useRecorder } from '../../hooks/useRecorder.js';
 import { goalieIdsOf, idsOnTeam } from '../../utils/players.js';
+import { briefName } from '../../utils/wording.js';
 import { GoalFields } from './GoalFields.jsx';
 import { PenaltyFields } from './PenaltyFields.jsx';
 import { AttemptFields, GoalieFields, ShooterFields } from './PlayerFields.jsx';
@@ -77,8 +78,8 @@ export function EntrySheet({ match, entry, asksTime = false, onClose }) {
         <Text variant="heading" role="heading">
           {t(`kind.${kind}`)}
         </Text>
-        <Text variant="caption" tone="muted" numberOfLines={1}>
-          {bench.team.name}
+        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
+          {briefName(bench.team)}
         </Text>
       </View>
       {draft.clock && (

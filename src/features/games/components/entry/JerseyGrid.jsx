@@ -8,7 +8,7 @@ import { Dialog, Icon, Text, Touchable } from '@shared/components';
 import { SubmitButton, TextField, useSchemaForm } from '@shared/forms';
 import { radius } from '@shared/theme';
 import { useSteadyCallback } from '../../hooks/useSteadyCallback.js';
-import { playerLabel, playersOf } from '../../utils/players.js';
+import { playerLabel, playersOf, surnameOf } from '../../utils/players.js';
 
 const MOST_IN_FOUR_COLUMNS = 12;
 const ROW_HEIGHT = 68;
@@ -62,16 +62,20 @@ const Tile = memo(function Tile({ value, width, figure, icon, caption, mark, onP
         </Text>
       )}
       {Boolean(words) && (
-        <Text variant="small" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        <Text
+          variant="small"
+          tone={tone}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.8}
+          maxFontSizeMultiplier={1.1}
+        >
           {words}
         </Text>
       )}
     </Touchable>
   );
 });
-
-// Initials are kept whole.
-const surnameOf = (name) => (name?.endsWith('.') ? name : name?.split(' ').at(-1));
 
 /**
  * A team's jerseys to tap, and a tile for any other number. `markOf(playerId)` is falsy, true, or a word in

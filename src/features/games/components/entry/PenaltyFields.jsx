@@ -29,11 +29,16 @@ export function PenaltyFields({ match: { summary }, bench, playerIds, draft, onC
   const chosen = PENALTY_TYPES.find(({ code }) => code === penaltyTypeCode);
   // A rare call stands alone, which brings its length into view on a small phone.
   const types = !chosen || COMMON_PENALTY_TYPES.includes(chosen) ? COMMON_PENALTY_TYPES : [chosen];
-  const pickType = (type) =>
+
+  function pickType(type) {
+    // Whoever serves a bench minor is not charged with it.
+    const offenderId = type.severity === 'benchMinor' ? null : playerId;
     onChange({
+      playerId: offenderId,
       penaltyTypeCode: type.code,
-      ...classFor(type.sendsOff ? 'majorAndGame' : type.severity, playerId),
+      ...classFor(type.sendsOff ? 'majorAndGame' : type.severity, offenderId),
     });
+  }
 
   return (
     <>

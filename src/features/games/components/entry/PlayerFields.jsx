@@ -1,5 +1,6 @@
+import { FIRST_FACE_OFF, gameTimeOf } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
-import { Segments } from '@shared/components';
+import { Notice, Segments } from '@shared/components';
 import { goalieIdsOf } from '../../utils/players.js';
 import { JerseyGrid } from './JerseyGrid.jsx';
 
@@ -33,15 +34,24 @@ export function AttemptFields(props) {
   );
 }
 
-export function GoalieFields({ match, bench, draft, onChange }) {
+export function GoalieFields({ match: { summary }, bench, draft, onChange }) {
   const { t } = useTranslation('games');
+  const isFirst = summary.inNet[bench.side] === undefined && draft.playerId !== null;
   return (
-    <JerseyGrid
-      bench={bench}
-      playerIds={[...goalieIdsOf(match.summary, bench), draft.playerId]}
-      markOf={(id) => id === draft.playerId}
-      nobody={{ label: t('goal.emptyNet'), icon: 'account-off-outline' }}
-      onPick={(playerId) => onChange({ playerId })}
-    />
+    <>
+      <JerseyGrid
+        bench={bench}
+        playerIds={[...goalieIdsOf(summary, bench), draft.playerId]}
+        markOf={(id) => id === draft.playerId}
+        nobody={{ label: t('goal.emptyNet'), icon: 'account-off-outline' }}
+        onPick={(playerId) => onChange({ playerId })}
+      />
+      {isFirst && gameTimeOf(summary.rules, draft) > 0 && (
+        <Notice
+          text={t('entry.noStarter')}
+          action={{ label: t('entry.fromStart'), onPress: () => onChange(FIRST_FACE_OFF) }}
+        />
+      )}
+    </>
   );
 }

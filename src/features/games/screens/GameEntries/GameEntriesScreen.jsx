@@ -1,59 +1,21 @@
-import { SIDES } from '@rinkday/domain';
 import { range } from 'es-toolkit/math';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  BlankSlate,
-  Button,
-  ButtonRow,
-  Crest,
-  ListRow,
-  ScreenFrame,
-  Section,
-  SectionedList,
-  Segments,
-  Sheet,
-  Text,
-} from '@shared/components';
+import { BlankSlate, Button, Notice, ScreenFrame, SectionedList, Segments } from '@shared/components';
 import { space } from '@shared/theme';
 import { ClockNote } from '../../components/ClockNote.jsx';
+import { EntryRow } from '../../components/entry/EntryRow.jsx';
 import { EntrySheet } from '../../components/entry/EntrySheet.jsx';
 import { glowOf } from '../../components/Scoreboard.jsx';
 import { ScorerGate } from '../../components/ScorerGate.jsx';
-import { useClockFace } from '../../hooks/useClockFace.js';
 import { momentNow } from '../../hooks/useGameClock.js';
-import { describeAssists, describeEntry, periodName } from '../../utils/wording.js';
-
-const ADDABLE_KINDS = ['goal', 'penalty', 'shot', 'goalieChange'];
-
-function KindSheet({ benches, onPick, onClose }) {
-  const { t } = useTranslation('games');
-  return (
-    <Sheet title={t('entries.add')} onClose={onClose}>
-      {SIDES.map((side) => (
-        <Section key={side} title={benches[side].team.name}>
-          <ButtonRow>
-            {ADDABLE_KINDS.map((kind) => (
-              <Button
-                key={kind}
-                kind="secondary"
-                label={t(`kind.${kind}`)}
-                aria-label={t('entry.line', { what: t(`kind.${kind}`), who: benches[side].team.name })}
-                onPress={() => onPick({ kind, side })}
-              />
-            ))}
-          </ButtonRow>
-        </Section>
-      ))}
-    </Sheet>
-  );
-}
+import { periodName } from '../../utils/wording.js';
+import { KindSheet } from './components/KindSheet.jsx';
 
 function Entries({ match }) {
   const { t } = useTranslation('games');
   const { summary, benches } = match;
-  const { face } = useClockFace(summary.rules);
   const [showsShots, setShowsShots] = useState(false);
   const [isAdding, setAdding] = useState(false);
   const [entry, setEntry] = useState(null);
@@ -90,6 +52,7 @@ function Entries({ match }) {
         sections={sections}
         header={
           <View style={styles.header}>
+            {summary.overruled && <Notice text={t('entries.overruled')} />}
             <Segments
               label={t('entries.show')}
               options={filters}
@@ -103,19 +66,7 @@ function Entries({ match }) {
           <BlankSlate icon="playlist-edit" title={t('entries.emptyTitle')} text={t('entries.emptyText')} />
         }
         renderRow={(play) => (
-          <ListRow
-            leading={<Crest team={benches[play.side].team} size={32} />}
-            title={describeEntry(play, match)}
-            subtitle={play.assistIds && describeAssists(play, benches[play.side])}
-            trailing={
-              play.clock ? (
-                <Text variant="number" tone="muted">
-                  {face(play)}
-                </Text>
-              ) : undefined
-            }
-            onPress={() => setEntry(play)}
-          />
+          <EntryRow match={match} play={play} showsPeriod={false} onPress={() => setEntry(play)} />
         )}
       />
       {isAdding && <KindSheet benches={benches} onPick={add} onClose={() => setAdding(false)} />}

@@ -1,4 +1,5 @@
 import { DECIDED_IN, gameResultSchema, Refusal, SIDES } from '@rinkday/domain';
+import { isEqual } from 'es-toolkit/predicate';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@shared/components';
 import { FieldPair, FormScreen, SegmentField, SwitchField, TextField, useSchemaForm } from '@shared/forms';
@@ -10,14 +11,17 @@ import { useRecorder } from '../../hooks/useRecorder.js';
 function ResultForm({ match: { game, summary, benches } }) {
   const { t } = useTranslation('games');
   const record = useRecorder(game.id);
+  const current = {
+    ...(summary.state === 'scheduled' ? { home: '', away: '' } : summary.score),
+    decidedIn: summary.decidedIn ?? 'regulation',
+    forfeit: summary.forfeit,
+  };
   const form = useSchemaForm({
     schema: gameResultSchema,
-    defaultValues: {
-      ...(summary.state === 'scheduled' ? { home: '', away: '' } : summary.score),
-      decidedIn: summary.decidedIn ?? 'regulation',
-      forfeit: summary.forfeit,
-    },
+    defaultValues: current,
     async onSubmit(result) {
+      // Overruling the plays with their own score would only take a shutout away.
+      if (summary.state === 'final' && isEqual(result, current)) return true;
       if (summary.needsWinner && result.home === result.away)
         throw new Refusal('games:problem.needsWinner', { field: 'away' });
       return Boolean(await record([{ kind: 'result', teamId: game.homeTeamId, ...result }]));

@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScorerGate } from '../../components/ScorerGate.jsx';
@@ -10,7 +9,6 @@ import { HandOver } from './components/HandOver.jsx';
 import { ScoringDesk } from './components/ScoringDesk.jsx';
 
 const Stage = memo(function Stage({ match }) {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const isMine = useScoringStore(({ games }) =>
     holdsSheet(
       match.log,

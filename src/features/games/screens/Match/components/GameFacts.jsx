@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { coachedTeamIds, setsGameRules } from '@rinkday/domain';
+import { coachedTeamIds, isMember, setsGameRules } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { describeRules } from '@features/games/components/rules/GameRulesField.jsx';
+import { useTeamEvent } from '@features/games/hooks/useTeamEvent.js';
 import { ListRow, RowGroup, Section } from '@shared/components';
 import { formatDate, formatTime } from '@shared/libs/formatTime.js';
 import { joinFacts } from '@shared/libs/joinFacts.js';
@@ -13,6 +14,10 @@ export function GameFacts({ match: { game, summary } }) {
   const navigation = useNavigation();
   const { start, timeZone } = game;
   const isAhead = game.state === 'scheduled' && summary.state === 'scheduled';
+  const event = useTeamEvent(
+    game.id,
+    game.teamIds.find((teamId) => isAhead && isMember(access, teamId)),
+  );
   const opens = (screen) => () => navigation.navigate(screen, { gameId: game.id });
 
   return (
@@ -23,6 +28,13 @@ export function GameFacts({ match: { game, summary } }) {
           title={joinFacts(formatDate(start, timeZone), !game.timeTbd && formatTime(start, timeZone))}
           subtitle={game.rink}
         />
+        {event && (
+          <ListRow
+            icon="account-group-outline"
+            title={t('match.event')}
+            onPress={() => navigation.navigate('Event', { eventId: event.id }, { pop: true })}
+          />
+        )}
         <ListRow
           icon="timer-outline"
           title={t('rules.title')}

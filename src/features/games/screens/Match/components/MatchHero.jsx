@@ -46,6 +46,11 @@ export function MatchHero({ match }) {
       {summary.periods.length > 0 && (
         <Card>
           <FigureTable label={t('match.byPeriod')} table={periodTable(match)} strongColumn={-1} />
+          {summary.overruled && (
+            <Text variant="small" tone="muted">
+              {t('match.overruled')}
+            </Text>
+          )}
         </Card>
       )}
     </View>

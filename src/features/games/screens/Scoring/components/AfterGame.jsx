@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { countedEvents, reopening } from '@rinkday/domain';
+import { countedEvents, reopening, SIDES } from '@rinkday/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FigureTable } from '@features/games/components/FigureTable.jsx';
 import { useRecorder } from '@features/games/hooks/useRecorder.js';
@@ -9,13 +10,15 @@ import { describeState } from '@features/games/utils/wording.js';
 import { Button, Card, ListRow, Notice, RowGroup, Text } from '@shared/components';
 import { askToConfirm } from '@shared/feedback';
 import { ScoringFrame } from './ScoringFrame.jsx';
+import { DressedSheet } from './SetUpSheets.jsx';
 
 export function AfterGame({ match }) {
   const { t } = useTranslation('games');
-  const { game, log, summary } = match;
+  const { game, log, summary, benches } = match;
   const navigation = useNavigation();
   const record = useRecorder(game.id);
   const unsent = useQueuedItems(game.id).filter(isUnsent).length;
+  const [dressing, setDressing] = useState(null);
   const params = { gameId: game.id };
 
   async function reopen() {
@@ -53,6 +56,15 @@ export function AfterGame({ match }) {
             onPress={() => navigation.navigate('GameEntries', params)}
           />
         )}
+        {!summary.scoreOnly &&
+          SIDES.map((side) => (
+            <ListRow
+              key={side}
+              icon="tshirt-crew-outline"
+              title={t('setUp.dressedFor', { team: benches[side].team.name })}
+              onPress={() => setDressing(side)}
+            />
+          ))}
         <ListRow
           icon="scoreboard-outline"
           title={t('result.change')}
@@ -60,6 +72,9 @@ export function AfterGame({ match }) {
         />
         <ListRow icon="restart" title={t('after.reopen')} trailing={null} onPress={reopen} />
       </RowGroup>
+      {dressing && (
+        <DressedSheet match={match} side={dressing} record={record} onClose={() => setDressing(null)} />
+      )}
     </ScoringFrame>
   );
 }

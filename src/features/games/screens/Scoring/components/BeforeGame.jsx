@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { DRESSED_LIMIT, forBothSides, SIDES } from '@rinkday/domain';
+import { dayOf, DRESSED_LIMIT, FIRST_FACE_OFF, forBothSides, SIDES } from '@rinkday/domain';
 import { compact, union } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { SyncNotices } from '@features/games/components/SyncNotices.jsx';
 import { useExpectedPlayers } from '@features/games/hooks/useExpectedPlayers.js';
 import { useRecorder } from '@features/games/hooks/useRecorder.js';
 import { playerLabel, playerOf } from '@features/games/utils/players.js';
+import { briefName } from '@features/games/utils/wording.js';
 import {
   Button,
   Crest,
@@ -23,13 +24,16 @@ import {
   Sheet,
   Text,
 } from '@shared/components';
+import { useNow } from '@shared/hooks';
+import { formatDay } from '@shared/libs/formatTime.js';
+import { joinFacts } from '@shared/libs/joinFacts.js';
 import { DressedGrid } from './DressedGrid.jsx';
 import { RulesSheet } from './SetUpSheets.jsx';
 
 const setUpEntries = ({ teamId }, { playerIds, goalieId }) =>
   compact([
     { kind: 'dressed', teamId, playerIds },
-    goalieId && { kind: 'goalieChange', teamId, playerId: goalieId, period: 1, clock: '00:00' },
+    goalieId && { kind: 'goalieChange', teamId, playerId: goalieId, ...FIRST_FACE_OFF },
   ]);
 
 export function BeforeGame({ match }) {
@@ -48,6 +52,7 @@ export function BeforeGame({ match }) {
   const teams = forBothSides((each) => ({ ...expected[each], ...chosen[each] }));
   const rules = agreedRules ?? game.rules;
   const overfull = SIDES.find((each) => teams[each].playerIds.length > DRESSED_LIMIT);
+  const isEarly = dayOf(useNow(), game.timeZone) < dayOf(game.start, game.timeZone);
   const close = () => setOpenSheet(null);
 
   function dress(playerIds) {
@@ -82,10 +87,16 @@ export function BeforeGame({ match }) {
     <ScreenFrame title={t('setUp.title')} glow={glowOf(benches)} footer={footer} syncsOffline>
       <ScrollBody>
         <SyncNotices match={match} />
+        {isEarly && (
+          <Notice tone="warning" text={t('setUp.early', { day: formatDay(game.start, game.timeZone) })} />
+        )}
         <Section title={t('setUp.dressed')}>
           <Segments
             label={t('setUp.team')}
-            options={SIDES.map((value) => ({ value, label: benches[value].team.name }))}
+            options={SIDES.map((value) => ({
+              value,
+              label: joinFacts(t(`side.${value}`), briefName(benches[value].team)),
+            }))}
             value={side}
             onChange={setSide}
           />

@@ -9,6 +9,35 @@ import { clockEntry, momentNow, useGameClock } from '@features/games/hooks/useGa
 import { periodName } from '@features/games/utils/wording.js';
 import { Card, Icon, Text, Touchable } from '@shared/components';
 import { radius, space } from '@shared/theme';
+import { withSteadyPress } from './withSteadyPress.jsx';
+
+const Face = withSteadyPress(function Face({ period, time, onPress }) {
+  const { t } = useTranslation('games');
+  return (
+    <Touchable aria-label={t('clock.setFrom', { time })} onPress={onPress} style={styles.time}>
+      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
+        {period}
+      </Text>
+      <Text variant="clock" role="timer" maxFontSizeMultiplier={1.1}>
+        {time}
+      </Text>
+    </Touchable>
+  );
+});
+
+const Toggle = withSteadyPress(function Toggle({ isRunning, ...props }) {
+  const { t } = useTranslation('games');
+  return (
+    <Touchable
+      aria-label={t(isRunning ? 'clock.stop' : 'clock.start')}
+      className="bg-selected"
+      style={styles.toggle}
+      {...props}
+    >
+      <Icon name={isRunning ? 'pause' : 'play'} size={34} tone="onSelected" />
+    </Touchable>
+  );
+});
 
 export function ClockCard({ match, record }) {
   const { t } = useTranslation('games');
@@ -22,28 +51,13 @@ export function ClockCard({ match, record }) {
 
   return (
     <Card flush style={styles.card}>
-      <Touchable
-        aria-label={t('clock.setFrom', { time })}
-        onPress={() => setSetting(true)}
-        style={styles.time}
-      >
-        <Text variant="caption" tone="muted">
-          {periodName(rules, period)}
-        </Text>
-        <Text variant="clock" role="timer">
-          {time}
-        </Text>
-      </Touchable>
+      <Face period={periodName(rules, period)} time={time} onPress={() => setSetting(true)} />
       <PenaltyClocks match={match} moment={moment} style={styles.penalties} />
-      <Touchable
-        aria-label={t(isRunning ? 'clock.stop' : 'clock.start')}
+      <Toggle
+        isRunning={isRunning}
         disabled={hasRunOut}
         onPress={() => record([clockEntry(momentNow(summary), !isRunning)])}
-        className="bg-selected"
-        style={styles.toggle}
-      >
-        <Icon name={isRunning ? 'pause' : 'play'} size={34} tone="onSelected" />
-      </Touchable>
+      />
       {isSetting && (
         <TimeDialog
           title={t('clock.setTitle')}

@@ -1,22 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { countedEvents, SIDES, standingEntries } from '@rinkday/domain';
 import { isEqual } from 'es-toolkit/predicate';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { momentNow, stoppingClock } from '@features/games/hooks/useGameClock.js';
 import { useClockDirection } from '@features/games/store/useClockDirection.js';
-import { idsOnTeam } from '@features/games/utils/players.js';
-import { OptionsMenu } from '@shared/components';
+import { OptionsSheet } from '@shared/components';
 import { askToConfirm, showToast } from '@shared/feedback';
 import { DressedSheet, RulesSheet } from './SetUpSheets.jsx';
 
-export function DeskMenu({ match: { game, log, summary, benches }, record }) {
+/** `sheet` is the one that is open: 'options', 'rules', or the side whose players are being dressed. */
+export function DeskMenu({ match, record, sheet, onSheet }) {
   const { t } = useTranslation('games');
+  const { game, log, summary, benches } = match;
   const navigation = useNavigation();
   const { countsDown } = useClockDirection();
-  const [openSheet, setOpenSheet] = useState(null);
-  const dressing = benches[openSheet];
-  const close = () => setOpenSheet(null);
+  const close = () => onSheet(null);
   const opens = (screen) => () => navigation.navigate(screen, { gameId: game.id });
 
   function changeRules(rules) {
@@ -42,46 +40,37 @@ export function DeskMenu({ match: { game, log, summary, benches }, record }) {
       record([...stoppingClock(summary), { kind: 'gameEnd', ...momentNow(summary) }]);
   }
 
+  if (sheet === 'rules')
+    return <RulesSheet rules={summary.rules} period={summary.period} onSave={changeRules} onClose={close} />;
+  if (sheet !== 'options') return <DressedSheet match={match} side={sheet} record={record} onClose={close} />;
   return (
-    <>
-      <OptionsMenu
-        title={t('scoring.title')}
-        options={[
-          { label: t('entries.open'), icon: 'playlist-edit', onPress: opens('GameEntries') },
-          ...SIDES.map((side) => ({
-            label: t('setUp.dressedFor', { team: benches[side].team.name }),
-            icon: 'tshirt-crew-outline',
-            onPress: () => setOpenSheet(side),
-          })),
-          {
-            label: t(countsDown ? 'clock.countUp' : 'clock.countDown'),
-            icon: 'swap-vertical',
-            onPress: () => useClockDirection.setState({ countsDown: !countsDown }),
-          },
-          !game.leagueId && {
-            label: t('rules.title'),
-            icon: 'timer-outline',
-            onPress: () => setOpenSheet('rules'),
-          },
-          { label: t('result.only'), icon: 'scoreboard-outline', onPress: opens('GameResult') },
-          !summary.shootout?.winner && {
-            label: t('step.finishNow'),
-            icon: 'flag-checkered',
-            onPress: finishNow,
-          },
-        ]}
-      />
-      {openSheet === 'rules' && (
-        <RulesSheet rules={summary.rules} period={summary.period} onSave={changeRules} onClose={close} />
-      )}
-      {dressing && (
-        <DressedSheet
-          bench={dressing}
-          playerIds={idsOnTeam(summary.players, dressing)}
-          onSave={(playerIds) => record([{ kind: 'dressed', teamId: dressing.teamId, playerIds }])}
-          onClose={close}
-        />
-      )}
-    </>
+    <OptionsSheet
+      title={t('scoring.title')}
+      onClose={close}
+      options={[
+        { label: t('entries.open'), icon: 'playlist-edit', onPress: opens('GameEntries') },
+        ...SIDES.map((side) => ({
+          label: t('setUp.dressedFor', { team: benches[side].team.name }),
+          icon: 'tshirt-crew-outline',
+          onPress: () => onSheet(side),
+        })),
+        {
+          label: t(countsDown ? 'clock.countUp' : 'clock.countDown'),
+          icon: 'swap-vertical',
+          onPress: () => useClockDirection.setState({ countsDown: !countsDown }),
+        },
+        !game.leagueId && {
+          label: t('rules.title'),
+          icon: 'timer-outline',
+          onPress: () => onSheet('rules'),
+        },
+        { label: t('result.only'), icon: 'scoreboard-outline', onPress: opens('GameResult') },
+        !summary.shootout?.winner && {
+          label: t('step.finishNow'),
+          icon: 'flag-checkered',
+          onPress: finishNow,
+        },
+      ]}
+    />
   );
 }

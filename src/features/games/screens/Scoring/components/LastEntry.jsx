@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useClockFace } from '@features/games/hooks/useClockFace.js';
 import { describeEntry } from '@features/games/utils/wording.js';
-import { Button, Text, Touchable } from '@shared/components';
+import { Text, Touchable } from '@shared/components';
 import { radius, size, space } from '@shared/theme';
+import { SteadyButton } from './withSteadyPress.jsx';
 
 /** The newest entry, to take back or to tap and complete, such as with a shot's shooter. */
 export const LastEntry = memo(function LastEntry({ match, record, onOpen }) {
@@ -22,17 +23,17 @@ export const LastEntry = memo(function LastEntry({ match, record, onOpen }) {
   return (
     <View className="border-line bg-card" style={styles.bar}>
       <Main style={styles.main} {...(play && { onPress: () => onOpen(play) })}>
-        <Text variant="caption" numberOfLines={lacksShooter ? 1 : 2}>
+        <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {play?.clock && <Text variant="caption" tone="muted">{`${face(play)} `}</Text>}
           {describeEntry(last, match)}
         </Text>
         {lacksShooter && (
-          <Text variant="small" tone="accent">
+          <Text variant="small" tone="accent" maxFontSizeMultiplier={1.3}>
             {t('scoring.nameShooter')}
           </Text>
         )}
       </Main>
-      <Button
+      <SteadyButton
         compact
         kind="quiet"
         icon="undo"

@@ -1,4 +1,5 @@
-import { createContext, memo, useContext } from 'react';
+import { useKeepAwake } from 'expo-keep-awake';
+import { createContext, memo, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,34 +8,48 @@ import { glowOf, Scoreboard } from '@features/games/components/Scoreboard.jsx';
 import { SyncNotices } from '@features/games/components/SyncNotices.jsx';
 import { useRecorder } from '@features/games/hooks/useRecorder.js';
 import { periodTable } from '@features/games/utils/tables.js';
-import { Notice, ScreenFrame, Text } from '@shared/components';
+import { briefName } from '@features/games/utils/wording.js';
+import { IconButton, Notice, ScreenFrame, Text } from '@shared/components';
 import { space } from '@shared/theme';
 import { ClockCard } from './ClockCard.jsx';
 import { Controls } from './Controls.jsx';
 import { DeskMenu } from './DeskMenu.jsx';
 import { NextStep } from './NextStep.jsx';
 
-// On a shorter screen first the team names give way, then the goals by period, so that no button needs a scroll.
+// On a shorter screen, or with large text, first the team names give way and then the goals by period,
+// so that no button needs a scroll.
 const HEIGHT_FOR_ALL = 760;
 const HEIGHT_FOR_PERIODS = 700;
 
 // The match goes past the frame, whose header and glow a tap then need not draw again.
 const DeskContext = createContext(null);
 
-const Menu = () => <DeskMenu {...useContext(DeskContext)} />;
+const OpenMenu = (props) => <DeskMenu {...useContext(DeskContext)} {...props} />;
+
+function Menu() {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState(null);
+  return (
+    <>
+      <IconButton icon="dots-horizontal" label={t('action.more')} onPress={() => setSheet('options')} />
+      {sheet && <OpenMenu sheet={sheet} onSheet={setSheet} />}
+    </>
+  );
+}
 
 function Desk() {
   const { t } = useTranslation('games');
   const { match, record } = useContext(DeskContext);
   const { summary, benches } = match;
   const { top, bottom } = useSafeAreaInsets();
-  const height = useWindowDimensions().height - top - bottom;
+  const screen = useWindowDimensions();
+  const height = (screen.height - top - bottom) / Math.max(screen.fontScale, 1);
   const compact = height < HEIGHT_FOR_ALL;
   const winner = benches[summary.shootout?.winner];
   return (
     <>
-      <SyncNotices match={match} />
-      <Scoreboard benches={benches} score={summary.score} nameLines={compact ? 0 : 1} />
+      <SyncNotices match={match} toldOnce />
+      <Scoreboard benches={benches} score={summary.score} nameOf={compact ? null : briefName} />
       {summary.shootout ? (
         <Text variant="heading" role="heading" centered>
           {t('period.shootout')}
@@ -64,6 +79,7 @@ const DeskFrame = memo(function DeskFrame({ benches }) {
 });
 
 export function ScoringDesk({ match }) {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const record = useRecorder(match.game.id);
   return (
     <DeskContext value={{ match, record }}>

@@ -2,6 +2,7 @@ import { DRESSED_LIMIT, hasCurrentPeriod } from '@rinkday/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RulesEditor } from '@features/games/components/rules/GameRulesField.jsx';
+import { idsOnTeam } from '@features/games/utils/players.js';
 import { Button, Notice, Sheet } from '@shared/components';
 import { DressedGrid } from './DressedGrid.jsx';
 
@@ -36,9 +37,10 @@ export function RulesSheet({ rules: current, period = 1, onSave, onClose }) {
   );
 }
 
-export function DressedSheet({ bench, playerIds: current, onSave, onClose }) {
+export function DressedSheet({ match: { summary, benches }, side, record, onClose }) {
   const { t } = useTranslation('games');
-  const [playerIds, setPlayerIds] = useState(current);
+  const bench = benches[side];
+  const [playerIds, setPlayerIds] = useState(() => idsOnTeam(summary.players, bench));
   const team = bench.team.name;
   return (
     <SavingSheet
@@ -46,7 +48,7 @@ export function DressedSheet({ bench, playerIds: current, onSave, onClose }) {
       problem={
         playerIds.length > DRESSED_LIMIT && t('problem.tooManyDressed', { team, limit: DRESSED_LIMIT })
       }
-      onSave={() => onSave(playerIds)}
+      onSave={() => record([{ kind: 'dressed', teamId: bench.teamId, playerIds }])}
       onClose={onClose}
     >
       <DressedGrid bench={bench} playerIds={playerIds} onChange={setPlayerIds} />

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { isOpenForScoring, isScorer } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
-import { BlankSlate, QueryScreen, ScreenFrame, ScrollBody } from '@shared/components';
+import { BlankSlate, ScreenFrame, ScrollBody } from '@shared/components';
 import { useSession } from '@shared/session';
-import { useMatch } from '../hooks/useMatch.js';
+import { MatchLoader } from './MatchLoader.jsx';
 import { reasonNotToScore, SyncNotices } from './SyncNotices.jsx';
 
 /** Draws the screen `children(match)` for those who may score the game now, and tells anyone else why not. */
@@ -13,7 +13,7 @@ export function ScorerGate({ gameId, title, children }) {
   const navigation = useNavigation();
   const action = { label: t('match.open'), onPress: () => navigation.popTo('Match', { gameId }) };
   return (
-    <QueryScreen title={title} query={useMatch(gameId)}>
+    <MatchLoader title={title} gameId={gameId}>
       {(match) =>
         isScorer(access, uid, match.game) && isOpenForScoring(match.game) ? (
           children(match)
@@ -31,6 +31,6 @@ export function ScorerGate({ gameId, title, children }) {
           </ScreenFrame>
         )
       }
-    </QueryScreen>
+    </MatchLoader>
   );
 }

@@ -37,17 +37,21 @@ function useBench(game, side) {
   return useMemo(() => ({ side, teamId, team, roster }), [side, teamId, team, roster]);
 }
 
-/** A query for `{ game, log, summary, benches }`. Each side's bench is `{ side, teamId, team, roster }`. */
-export function useMatch(gameId) {
+/** What the server has of a match. Each side's bench is `{ side, teamId, team, roster }`. */
+export function useStoredMatch(gameId) {
   const gameQuery = useGame(gameId);
   const storedQuery = useLiveQuery(logQuery(gameId));
   const { error, refetch } = combineQueries([gameQuery, storedQuery]);
   const [game, stored] = [gameQuery.data, storedQuery.data];
-  const queued = useQueuedItems(gameId);
-  const isQueueOpen = useScoringStore(({ queue }) => queue !== null);
   const [home, away] = [useBench(game, 'home'), useBench(game, 'away')];
   const benches = useMemo(() => ({ home, away }), [home, away]);
+  return { game, stored, benches, error, refetch };
+}
 
+/** A query for `{ game, log, summary, benches }`: a stored match with this phone's own entries. */
+export function useMatch({ game, stored, benches, error, refetch }) {
+  const queued = useQueuedItems(game?.id);
+  const isQueueOpen = useScoringStore(({ queue }) => queue !== null);
   const replay = game && isQueueOpen && replayOf(game, stored, queued);
   const match = useMemo(() => (replay ? { ...replay, benches } : undefined), [replay, benches]);
   return { data: game && match, error, refetch };

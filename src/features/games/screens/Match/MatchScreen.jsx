@@ -3,12 +3,12 @@ import { isOpenForScoring, isScorer } from '@rinkday/domain';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GameClips } from '@features/clips';
-import { Button, QueryScreen, ScreenFrame, ScrollBody, Segments } from '@shared/components';
+import { Button, ScreenFrame, ScrollBody, Segments } from '@shared/components';
 import { useNow } from '@shared/hooks';
 import { useSession } from '@shared/session';
+import { MatchLoader } from '../../components/MatchLoader.jsx';
 import { glowOf } from '../../components/Scoreboard.jsx';
 import { SyncNotices } from '../../components/SyncNotices.jsx';
-import { useMatch } from '../../hooks/useMatch.js';
 import { BoxScore } from './components/BoxScore.jsx';
 import { GameFacts } from './components/GameFacts.jsx';
 import { MatchHero } from './components/MatchHero.jsx';
@@ -70,8 +70,8 @@ export function MatchScreen({ route, navigation }) {
   const { t } = useTranslation('games');
   const isFocused = useIsFocused();
   return (
-    <QueryScreen title={t('match.title')} query={useMatch(route.params.gameId)}>
+    <MatchLoader title={t('match.title')} gameId={route.params.gameId}>
       {(match) => <ShownMatchPage match={match} navigation={navigation} isFocused={isFocused} />}
-    </QueryScreen>
+    </MatchLoader>
   );
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { jest } from '@jest/globals';
-import { GAME_PRESETS } from '@rinkday/domain';
+import { GAME_PRESETS, shiftInstant } from '@rinkday/domain';
 import {
   addGame,
   play,
@@ -11,6 +11,7 @@ import {
 } from '../../dev/builders/games.js';
 import { features } from '../../functions/src/features.js';
 import { readSummary } from '../../functions/src/games/index.js';
+import { remindToFinish } from '../../functions/src/games/remindToFinish.js';
 import { changePeople } from '../../functions/src/people/index.js';
 import { castTeam, whoSucceeds } from '../support/cast.js';
 import { outcomeOf, startTestServer } from './support/testServer.js';
@@ -254,4 +255,18 @@ describe('a coach or admin', () => {
     await treasurer.call('accounts.deleteAccount');
     expect(await stored(game)).toMatchObject({ scorekeeperIds: [], state: 'live' });
   });
+});
+
+test('the scorer and the organizer hear once of a game that is still live after four hours', async () => {
+  async function begunHoursAgo(hours) {
+    const game = await newGame({ leagueId, start: shiftInstant(server.clock.now(), { hours: -hours }) });
+    await sendSheet(game, cast.coach, [START]);
+    return game;
+  }
+  const [forgotten, playing] = await Promise.all([4, 3].map(begunHoursAgo));
+  await remindToFinish(server.contextFor());
+  await remindToFinish(server.contextFor());
+  for (const person of [cast.coach, cast.stranger])
+    expect(await toldOf(forgotten, person)).toEqual(['gameUnfinished']);
+  expect(await toldOf(playing, cast.coach)).toEqual([]);
 });

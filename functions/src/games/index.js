@@ -3,6 +3,7 @@ import { readQuery, writeAll } from '../core/index.js';
 import { gameActions } from './gameActions.js';
 import { announceOverdue } from './gameLog.js';
 import { receiveEvent } from './receiveEvent.js';
+import { remindToFinish } from './remindToFinish.js';
 
 export { announceResult, readSummary, voidGame } from './gameLog.js';
 
@@ -15,7 +16,7 @@ export const games = {
     receiveGameEvent: { onCreated: 'games/{gameId}/events/{clientId}', run: receiveEvent },
   },
   on: {
-    upkeep: announceOverdue,
+    upkeep: (context) => announceOverdue(context).finally(() => remindToFinish(context)),
 
     // What they recorded is the teams' record and stays, under an id that no longer leads to anyone.
     async personDeleted({ db }, { user }) {

@@ -2,10 +2,9 @@ import { extendLog, lastOnSheet, readGameEvent, setAsideSheets } from '@rinkday/
 import { compact } from 'es-toolkit';
 import { warn } from 'firebase-functions/logger';
 import { readDoc, readQuery } from '../core/index.js';
-import { readGrantedIds } from '../people/index.js';
 import { checkPlayers } from './checkPlayers.js';
 import { announceResult, changeLog, readLog } from './gameLog.js';
-import { notifyOfGame } from './notifyOfGame.js';
+import { findChoosers, notifyOfGame } from './notifyOfGame.js';
 
 const LOG_BYTES_LIMIT = 950_000;
 
@@ -36,11 +35,6 @@ const copyIntoLog = (context, change, arrivals) =>
     warn('A game log is full', change);
     return null;
   });
-
-async function findChoosers(context, game) {
-  if (game.leagueId) return (await readDoc(context.db.doc(`leagues/${game.leagueId}`))).organizerIds;
-  return readGrantedIds(context, game.teamIds[0], 'scoreGames');
-}
 
 async function tellOfSetAside(context, gameId, log, sheets) {
   if (sheets.length === 0) return;

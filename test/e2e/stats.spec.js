@@ -38,6 +38,7 @@ test('Acceptance 10, goalie stats: 3 goals on 30 shots show as .900', async ({ s
   await expect(phone.button(/Pat Doyle/).getByText('.900', { exact: true })).toBeVisible();
   await phone.tap('More stats');
   await phone.tap('Rank 1, Pat Doyle, Games played 1, Minutes played 59, Shots against 30, Saves 27');
+  await expect(phone.role('img', /: Saves 27, Goals against 3$/)).toBeVisible();
   await expect(
     phone.role(
       'group',

@@ -5,15 +5,13 @@ import { Card, Section } from '@shared/components';
 import { mainColumns, useColumnPage } from '../hooks/useColumnPage.js';
 import { LiveNotice } from './BoardHeader.jsx';
 import { FigureLine } from './FigureLine.jsx';
-import { StatHeadings, StatRow, StatSubject } from './StatTable.jsx';
+import { StatHeadings, StatRow } from './StatTable.jsx';
 
 function YearRow({ year, showsTeam, ...props }) {
   const team = useTeam(showsTeam ? year.teamId : null).data;
   const name = hockeyYearName(year.key);
   return (
-    <StatRow label={team ? `${name}, ${team.name}` : name} {...props}>
-      <StatSubject title={name} detail={team?.name} />
-    </StatRow>
+    <StatRow label={team ? `${name}, ${team.name}` : name} title={name} detail={team?.name} {...props} />
   );
 }
 
@@ -36,9 +34,13 @@ function CareerTable({ board, years, total, showsTeams }) {
               {...shared}
             />
           ))}
-        <StatRow label={t('season.career')} line={total} className="bg-wash" {...shared}>
-          <StatSubject title={t('season.career')} />
-        </StatRow>
+        <StatRow
+          label={t('season.career')}
+          line={total}
+          className="bg-wash"
+          title={t('season.career')}
+          {...shared}
+        />
       </Card>
     </Section>
   );

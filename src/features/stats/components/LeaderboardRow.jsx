@@ -2,12 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { isGoalie } from '@rinkday/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useRoster, useTeam } from '@features/teams';
-import { Text } from '@shared/components';
 import { joinFacts } from '@shared/libs/joinFacts.js';
 import { useSession } from '@shared/session';
-import { StatRow, StatSubject } from './StatTable.jsx';
+import { StatRow } from './StatTable.jsx';
 
 export const positionOf = (spot) => (isGoalie(spot) ? 'G' : spot.position);
 
@@ -33,16 +31,10 @@ export const LeaderboardRow = memo(function LeaderboardRow({ row, showsTeam, ...
       line={line}
       className={isOurs ? 'bg-accentWash' : undefined}
       onPress={() => navigation.navigate('Player', { teamId, spotId })}
+      rank={rank ?? '–'}
+      title={name}
+      detail={detail}
       {...props}
-    >
-      <Text variant="small" tone="muted" maxFontSizeMultiplier={1.2} style={styles.rank}>
-        {rank ?? '–'}
-      </Text>
-      <StatSubject title={name} detail={detail} />
-    </StatRow>
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  rank: { minWidth: 18 },
 });

@@ -5,7 +5,7 @@ import { isDenied } from '@shared/libs/errors.js';
 import { useTeamLiveLines } from '../hooks/useLiveLines.js';
 import { useCareer } from '../services/statQueries.js';
 import { CareerSections } from './CareerSections.jsx';
-import { PointsChart } from './PointsChart.jsx';
+import { GameChart } from './GameChart.jsx';
 
 function NoCareer({ text }) {
   const { t } = useTranslation('stats');
@@ -29,10 +29,10 @@ export function PlayerStats({ team, spot }) {
     const years = careerYears([career], liveLines);
     if (years.length === 0) return spot.plays && <NoCareer text={t('empty.profileText')} />;
     const [latest] = years;
-    const skates = boardsOfCareer(latest)[0] === 'players';
+    const [board] = boardsOfCareer(latest);
     return (
       <CareerSections years={years} liveLines={liveLines}>
-        {skates && <PointsChart team={team} spot={spot} seasonKey={latest.key} liveLines={liveLines} />}
+        <GameChart board={board} team={team} spot={spot} seasonKey={latest.key} liveLines={liveLines} />
       </CareerSections>
     );
   }

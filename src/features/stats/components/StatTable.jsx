@@ -1,6 +1,6 @@
 import { formatStat } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text, Touchable } from '@shared/components';
 import { size, space } from '@shared/theme';
 import { useSpokenFigures } from '../hooks/useSpokenFigures.js';
@@ -8,6 +8,10 @@ import { useSpokenFigures } from '../hooks/useSpokenFigures.js';
 // The columns keep their width, so their text can grow only this far.
 const TEXT_GROWTH = 1.15;
 const ROOMY_LENGTH = '.900'.length;
+const NAME_GROWTH = 1.4;
+// What the gutters, the rank and four columns take of a screen, and about what one letter of a name does.
+const WIDTH_BESIDE_NAME = 256;
+const LETTER_WIDTH = 8;
 
 function ColumnHeading({ column, sort, onSort }) {
   const { t } = useTranslation('stats');
@@ -73,10 +77,35 @@ const Figure = ({ text, isStressed }) => (
   </Text>
 );
 
-/** `children` say whose `line` it is, as `label` does to a screen reader. The `stressed` column stands out. */
-export function StatRow({ label, columns, line, stressed, className = 'bg-clear', onPress, children }) {
+function useFitsBesideFigures(name) {
+  const { width, fontScale } = useWindowDimensions();
+  const letters = Math.max(...name.split(/[ -]/).map((word) => word.length));
+  return letters * LETTER_WIDTH * Math.min(fontScale, NAME_GROWTH) <= width - WIDTH_BESIDE_NAME;
+}
+
+/**
+ * `title` and `detail` say whose `line` it is, as `label` does to a screen reader. A title with a word that
+ * would break gets a line of its own. The `stressed` column stands out.
+ */
+export function StatRow({
+  label,
+  rank,
+  title,
+  detail,
+  columns,
+  line,
+  stressed,
+  className = 'bg-clear',
+  onPress,
+}) {
   const spoken = useSpokenFigures();
+  const fits = useFitsBesideFigures(title);
   const Row = onPress ? Touchable : View;
+  const name = (
+    <Text variant="label" maxFontSizeMultiplier={NAME_GROWTH}>
+      {title}
+    </Text>
+  );
   return (
     <Row
       accessible
@@ -84,29 +113,32 @@ export function StatRow({ label, columns, line, stressed, className = 'bg-clear'
       aria-label={`${label}, ${spoken(columns, line)}`}
       onPress={onPress}
       className={className}
-      style={styles.row}
+      style={[styles.row, styles.line]}
     >
-      <View style={styles.subject}>{children}</View>
-      {columns.map((column, place) => (
-        <Figure key={place} text={formatStat(column, line)} isStressed={column === stressed} />
-      ))}
+      {rank && (
+        <Text variant="small" tone="muted" maxFontSizeMultiplier={TEXT_GROWTH} style={styles.rank}>
+          {rank}
+        </Text>
+      )}
+      <View style={styles.fill}>
+        {!fits && name}
+        <View style={styles.figures}>
+          <View style={styles.fill}>
+            {fits && name}
+            {Boolean(detail) && (
+              <Text variant="small" tone="muted" maxFontSizeMultiplier={TEXT_GROWTH}>
+                {detail}
+              </Text>
+            )}
+          </View>
+          {columns.map((column, place) => (
+            <Figure key={place} text={formatStat(column, line)} isStressed={column === stressed} />
+          ))}
+        </View>
+      </View>
     </Row>
   );
 }
-
-/** A name above a detail, for the left of a StatRow. */
-export const StatSubject = ({ title, detail }) => (
-  <View style={styles.words}>
-    <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-      {title}
-    </Text>
-    {Boolean(detail) && (
-      <Text variant="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-        {detail}
-      </Text>
-    )}
-  </View>
-);
 
 /** Spells out the headings in view. */
 export function StatLegend({ columns, note }) {
@@ -131,15 +163,10 @@ const styles = StyleSheet.create({
   turn: { flex: 1, minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   heading: { width: size.target, minHeight: size.target, alignItems: 'center', justifyContent: 'center' },
   arrow: { position: 'absolute', bottom: 0 },
-  subject: {
-    flex: 1,
-    minHeight: size.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingVertical: space.xs,
-  },
-  words: { flex: 1 },
+  line: { minHeight: size.button, gap: space.xs, paddingVertical: space.xs },
+  rank: { minWidth: 18 },
+  fill: { flex: 1 },
+  figures: { flexDirection: 'row', alignItems: 'center' },
   figure: { width: size.target },
   longFigure: { fontSize: 17 },
   legend: { gap: space.xs, paddingHorizontal: space.md, paddingTop: space.md },

@@ -71,7 +71,6 @@ export function TeamBoards({ team, roster, allTime, liveLines }) {
   return (
     <Leaderboard
       board={view}
-
       rows={hasFilter && position !== 'all' ? everyone.filter(plays) : everyone}
       header={header}
       empty={

@@ -4,29 +4,45 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Section, Text } from '@shared/components';
 import { formatAs, formatDate } from '@shared/libs/formatTime.js';
 import { radius, space } from '@shared/theme';
+import { useSpokenFigures } from '../hooks/useSpokenFigures.js';
 import { useRecentLines } from '../services/statQueries.js';
 
 const GAMES = 10;
 const TALLEST_BAR = 72;
-// So that a single point is not drawn as a career night.
-const LEAST_SCALE = 3;
-const PARTS = [
-  ['assists', 'bg-outline'],
-  ['goals', 'bg-accent'],
-];
 
-function Bar({ game, line, pointHeight }) {
+// A bar is the `whole`, made of `parts` from the top down. `leastScale` keeps a quiet night from filling the chart.
+const CHARTS = {
+  players: {
+    whole: 'points',
+    parts: { assists: 'bg-outline', goals: 'bg-accent' },
+    rate: 'pointsPerGame',
+    leastScale: 3,
+  },
+  goalies: {
+    whole: 'shotsAgainst',
+    parts: { goalsAgainst: 'bg-outline', saves: 'bg-accent' },
+    rate: 'savePercentage',
+    leastScale: 20,
+  },
+};
+
+function Bar({ board, game, line, unitHeight }) {
   const { t } = useTranslation('stats');
-  const { goals, assists } = line;
-  const label = t('chart.bar', { day: formatDate(game.start, game.timeZone), goals, assists });
+  const { whole, parts } = CHARTS[board];
+  const figures = useSpokenFigures()(Object.keys(parts).reverse(), line);
+  const label = t('chart.bar', { day: formatDate(game.start, game.timeZone), figures });
   return (
     <View accessible role="img" aria-label={label} style={styles.game}>
-      <Text variant="overline" tone={goals + assists > 0 ? 'ink' : 'muted'} maxFontSizeMultiplier={1.3}>
-        {formatStat('points', line)}
+      <Text
+        variant="overline"
+        tone={statValue(whole, line) > 0 ? 'ink' : 'muted'}
+        maxFontSizeMultiplier={1.3}
+      >
+        {formatStat(whole, line)}
       </Text>
       <View className="bg-line" style={styles.bar}>
-        {PARTS.map(([part, paint]) => (
-          <View key={part} className={paint} style={{ height: line[part] * pointHeight }} />
+        {Object.entries(parts).map(([part, paint]) => (
+          <View key={part} className={paint} style={{ height: line[part] * unitHeight }} />
         ))}
       </View>
       <Text variant="small" tone={game.record ? 'muted' : 'good'} centered allowFontScaling={false}>
@@ -36,31 +52,33 @@ function Bar({ game, line, pointHeight }) {
   );
 }
 
-/** A skater's goals and assists in each of their latest games of one season. */
-export function PointsChart({ team, spot, seasonKey, liveLines }) {
+/** A skater's points or a goalie's saves, as `board` says, in each of their latest games of one season. */
+export function GameChart({ board, team, spot, seasonKey, liveLines }) {
   const { t } = useTranslation('stats');
+  const { whole, parts, rate, leastScale } = CHARTS[board];
   const { data: stored } = useRecentLines(team, spot, GAMES);
-  const games = stored ? latestLines(linesInSeason([...stored, ...liveLines], seasonKey), GAMES) : [];
+  const dressedFor = stored ? latestLines(linesInSeason([...stored, ...liveLines], seasonKey), GAMES) : [];
+  const games = dressedFor.filter((game) => game[board][spot.id]);
   if (games.length === 0) return null;
 
-  const lines = games.map(({ players }) => players[spot.id]);
-  const pointHeight = TALLEST_BAR / Math.max(LEAST_SCALE, ...lines.map((line) => statValue('points', line)));
+  const lines = games.map((game) => game[board][spot.id]);
+  const unitHeight = TALLEST_BAR / Math.max(leastScale, ...lines.map((line) => statValue(whole, line)));
   return (
-    <Section title={t('chart.title')}>
+    <Section title={t(`chart.${board}.title`)}>
       <Card>
         <View style={styles.line}>
-          <Text variant="figure">{formatStat('pointsPerGame', sumLines(lines))}</Text>
+          <Text variant="figure">{formatStat(rate, sumLines(lines))}</Text>
           <Text variant="caption" tone="muted">
-            {t('chart.average', { count: games.length })}
+            {t(`chart.${board}.rate`, { count: games.length })}
           </Text>
         </View>
         <View style={styles.bars}>
           {games.map((game, index) => (
-            <Bar key={game.gameId} game={game} line={lines[index]} pointHeight={pointHeight} />
+            <Bar key={game.gameId} game={game} line={lines[index]} board={board} unitHeight={unitHeight} />
           ))}
         </View>
         <View aria-hidden style={styles.legend}>
-          {PARTS.map(([part, paint]) => (
+          {Object.entries(parts).map(([part, paint]) => (
             <View key={part} style={styles.line}>
               <View className={paint} style={styles.swatch} />
               <Text variant="small" tone="muted">

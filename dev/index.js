@@ -35,7 +35,11 @@ const services = {
   ...device,
   ...createFirebaseServices(firebase),
   push: silentPush,
-  media: createLocalMediaStore({ ...device, shelf: inBrowser ? browserShelf : phoneShelf }),
+  media: createLocalMediaStore({
+    ...device,
+    shelf: inBrowser ? browserShelf : phoneShelf,
+    origin: `http://${host}:${appPort}`,
+  }),
   crashReporter: { report() {} },
   functionsUrl: `http://${host}:${ports.functions}/${PROJECT_ID}/us-central1`,
   serverSendsSms: true,

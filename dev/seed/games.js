@@ -1,6 +1,7 @@
 import { isExternal, numberedPlayerId, secondsToClock, shiftInstant, dayOf, timeOf } from '@rinkday/domain';
 import { range } from 'es-toolkit';
 import { readRoster } from '../../functions/src/people/index.js';
+import { addClip } from '../builders/chat.js';
 import { daysFromToday, scheduleEvent, scheduleFriendly } from '../builders/events.js';
 import { play, playGame } from '../builders/games.js';
 
@@ -50,7 +51,22 @@ async function seedLastWeek(server, { people, teams: { owls, blades } }) {
       play.goal('home', '3 19:21', owl[11], owl[71]),
     ],
   });
-  return { id: gameId };
+  const clip = {
+    game: { id: gameId, teamIds: [owls.id, blades.id] },
+    team: owls,
+    uploader: people.coach,
+    durationSec: 4,
+  };
+  const clipIds = await Promise.all([
+    addClip(server, {
+      ...clip,
+      storageKey: 'clips/goal.mp4',
+      minute: '4:12',
+      playerIds: [owl[11], owl[17], owl[4]],
+    }),
+    addClip(server, { ...clip, storageKey: 'clips/save.mp4', minute: '53', playerIds: [owl[31]] }),
+  ]);
+  return { id: gameId, clipIds };
 }
 
 async function seedLive(server, { people, teams: { owlets } }) {

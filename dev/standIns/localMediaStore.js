@@ -6,10 +6,13 @@ import { controls } from './controls.js';
 const accepts = { kinds: ['image', 'video', 'document'], maxBytes: 200 * 1024 * 1024 };
 const PROGRESS_STEPS = 10;
 
+// The demo club's clips are in dev/public, which the dev server at `origin` serves to every device.
+const isDemoClip = (key) => /^clips\/\w+\.mp4$/.test(key);
+
 /** A MediaStore that keeps files on this device alone. `standIns.uploadFails` and `uploadMs` make it misbehave. */
-export const createLocalMediaStore = ({ shelf, files, newId }) => ({
+export const createLocalMediaStore = ({ shelf, files, newId, origin }) => ({
   accepts,
-  urlFor: shelf.urlFor,
+  urlFor: async (key) => (isDemoClip(key) ? `${origin}/${key}` : shelf.urlFor(key)),
   remove: shelf.remove,
 
   async upload({ uri, mimeType }, onProgress, signal) {

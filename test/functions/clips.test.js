@@ -88,6 +88,14 @@ describe('moderation', () => {
     expect(await reportsOf(clipId)).toEqual([]);
   });
 
+  test("a clip's minute and tags are changed by its uploader or their team's admin", async () => {
+    const clipId = await upload();
+    const playerIds = [cast.coach.spotId, 'on-neither-team'];
+    const edit = (person) => person.call('clips.edit', { clipId, minute: '7.12', playerIds });
+    expect(await whoSucceeds(cast, edit)).toEqual(['player', 'admin']);
+    expect(await readClip(clipId)).toMatchObject({ minute: '7:12', playerIds: [cast.coach.spotId] });
+  });
+
   test("a clip is removed by its uploader or their team's admin", async () => {
     async function remove(person) {
       const clipId = await upload();

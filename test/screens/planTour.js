@@ -97,6 +97,7 @@ const tour = {
     people.coach,
     ...['/', `/new-event?teamId=${teams.owls.id}`, ...under(tonight, '', '/edit', '/lineup')],
     ...under(`/games/${games.live.id}`, '', '/scoring', '/entries', '/new-clip'),
+    `/clips/${games.lastWeek.clipIds[0]}/edit`,
     ...under(`/games/${events.tonight.gameId}`, '', '/scoring', '/result', '/settings', '/scorekeepers'),
   ],
   admin: [

@@ -24,12 +24,21 @@ const gameMinuteField = z
     return seconds ? `${Number(minutes)}:${seconds}` : String(Number(minutes));
   });
 
-export const clipSchema = z.object({
-  video: z.object({ uri: z.string(), mimeType: z.string(), durationSec: z.int() }),
-  teamId: idField,
+const captionFields = {
   minute: gameMinuteField,
-  playerIds: z.array(idField).max(CLIP_LIMITS.players),
+  playerIds: z.array(idField).max(CLIP_LIMITS.players, problem('clips:problem.players', CLIP_LIMITS)),
+};
+
+export const clipSchema = z.object({
+  video: z.object(
+    { uri: z.string(), mimeType: z.string(), durationSec: z.int() },
+    problem('clips:problem.video'),
+  ),
+  teamId: idField,
+  ...captionFields,
 });
+
+export const clipCaptionSchema = z.object({ clipId: idField, ...captionFields });
 
 function secondsInto({ minute }) {
   const [minutes, seconds = 0] = minute.split(':').map(Number);
@@ -51,5 +60,5 @@ export const audiencesOf = (access) => [
 export const clipTeamIds = (access, game) =>
   game.teamIds.filter((teamId) => isMember(access, teamId) && !access.teams[teamId].archived);
 
-export const mayRemoveClip = (uid, access, clip) =>
+export const mayChangeClip = (uid, access, clip) =>
   clip.uploaderId === uid || isGranted(access, clip.teamId, 'manageTeam');

@@ -1,7 +1,13 @@
 import { isActive, isMinor, leagueAudience, teamAudience } from '@rinkday/domain';
-import { compact, intersection, uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import { readByIds, readDoc, readQuery, writeAll } from '../core/index.js';
 import { readRoster } from '../people/index.js';
+
+export const readBothRosters = async (context, { teamIds }) =>
+  (await Promise.all(teamIds.map((teamId) => readRoster(context, teamId)))).flat();
+
+export const tagsAmong = (spots, playerIds) =>
+  uniq(playerIds).filter((playerId) => spots.some(({ id }) => id === playerId));
 
 async function hasMinor({ db, now }, spots) {
   const userIds = compact(spots.filter(isActive).map((spot) => spot.userId));
@@ -20,11 +26,10 @@ export function publishClip(context, clipId) {
     if (!clip) return;
     const game = await readDoc(db.doc(`games/${clip.gameId}`));
     const teams = await readByIds(db.collection('teams'), clip.teamIds, transaction);
-    const spots = (await Promise.all(teams.map(({ id }) => readRoster(context, id)))).flat();
+    const spots = await readBothRosters(context, clip);
     const isShared = game?.leagueId && teams.every((team) => team.adult) && !(await hasMinor(context, spots));
-    const spotIds = spots.map(({ id }) => id);
     transaction.update(ref, {
-      playerIds: intersection(uniq(clip.playerIds), spotIds),
+      playerIds: tagsAmong(spots, clip.playerIds),
       audience: isShared ? leagueAudience(game.leagueId) : teamAudience(clip.teamId),
     });
   });

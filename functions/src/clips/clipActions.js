@@ -1,8 +1,9 @@
-import { audiencesOf, idField, mayRemoveClip } from '@rinkday/domain';
+import { audiencesOf, clipCaptionSchema, idField, mayChangeClip } from '@rinkday/domain';
 import { z } from 'zod';
 import { fileReport, moderates, reportReasonField, reportRef } from '../chat/index.js';
 import { readDoc, requireDoc, requireThat } from '../core/index.js';
 import { eraseUpload } from '../media/index.js';
+import { readBothRosters, tagsAmong } from './audience.js';
 
 const placeSchema = z.object({ clipId: idField });
 
@@ -17,13 +18,23 @@ const asMessage = ({ uploaderId, storageKey, durationSec, createdAt }) => ({
 });
 
 export const clipActions = {
+  edit: {
+    schema: clipCaptionSchema,
+    async run(context, { minute, playerIds, ...place }) {
+      const ref = clipRef(context.db, place);
+      const clip = await requireDoc(ref);
+      requireThat(mayChangeClip(context.uid, context.access, clip));
+      await ref.update({ minute, playerIds: tagsAmong(await readBothRosters(context, clip), playerIds) });
+    },
+  },
+
   remove: {
     schema: placeSchema,
     async run(context, place) {
       const { db, uid, access } = context;
       const clip = await readDoc(clipRef(db, place));
       if (!clip) return;
-      requireThat(mayRemoveClip(uid, access, clip));
+      requireThat(mayChangeClip(uid, access, clip));
       await eraseUpload(context, clip.storageKey, clip.uploaderId);
       await db.batch().delete(clipRef(db, place)).delete(reportRef(db, place)).commit();
     },

@@ -1,5 +1,6 @@
 import strings from './locales/en.json';
 import { ClipFormScreen } from './screens/ClipForm/ClipFormScreen.jsx';
+import { EditClipScreen } from './screens/EditClip/EditClipScreen.jsx';
 import { GameReelScreen, PlayerReelScreen } from './screens/Reel/ReelScreen.jsx';
 
 export { ClipsButton } from './components/ClipsButton.jsx';
@@ -12,6 +13,7 @@ export const clipsFeature = {
   strings,
   routes: [
     { name: 'NewClip', path: 'games/:gameId/new-clip', component: ClipFormScreen },
+    { name: 'EditClip', path: 'clips/:clipId/edit', component: EditClipScreen },
     { name: 'GameReel', path: 'games/:gameId/clips', component: GameReelScreen },
     { name: 'PlayerReel', path: 'players/:spotId/clips', component: PlayerReelScreen },
   ],

@@ -22,7 +22,7 @@ function ClipCard({ clip, onPlay }) {
         durationSec={clip.durationSec}
         style={styles.poster}
       />
-      <Text variant="caption" numberOfLines={1}>
+      <Text variant="caption" numberOfLines={2}>
         {names}
       </Text>
     </Touchable>

@@ -12,10 +12,12 @@ export const clipsOfGame = (db, gameId, audiences) => clipsFor(db, audiences, wh
 export const clipsOfPlayer = (db, spotId, audiences) =>
   clipsFor(db, audiences, where('playerIds', 'array-contains', spotId), orderBy('createdAt', 'desc'));
 
+export const clipDoc = (db, clipId) => doc(db, 'clips', clipId);
+
 export const gameDoc = (db, gameId) => doc(db, 'games', gameId);
 
 export const createClip = (db, clipId, clip) =>
-  createOnce(doc(db, 'clips', clipId), {
+  createOnce(clipDoc(db, clipId), {
     ...clip,
     audience: teamAudience(clip.teamId),
     createdAt: serverTimestamp(),

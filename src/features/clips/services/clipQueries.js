@@ -1,7 +1,7 @@
 import { audiencesOf, byGameMinute } from '@rinkday/domain';
 import { useLivePages, useLiveQuery } from '@shared/data';
 import { useSession } from '@shared/session';
-import { clipsOfGame, clipsOfPlayer, gameDoc } from './clipApi.js';
+import { clipDoc, clipsOfGame, clipsOfPlayer, gameDoc } from './clipApi.js';
 import { clipKeys } from './clipKeys.js';
 
 export const useAudiences = () => audiencesOf(useSession().access);
@@ -32,6 +32,9 @@ export function usePlayerClips(spotId) {
     enabled: audiences.length > 0,
   });
 }
+
+export const useClip = (clipId) =>
+  useLiveQuery({ queryKey: clipKeys.clip(clipId), source: (db) => clipDoc(db, clipId) });
 
 export const useClipGame = (gameId) =>
   useLiveQuery({ queryKey: clipKeys.game(gameId), source: (db) => gameDoc(db, gameId) });

@@ -1,11 +1,11 @@
 import { clipSchema, clipTeamIds } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
-import { useClipUpload } from '@features/clips/services/clipMutations.js';
+import { CaptionFields } from '@features/clips/components/CaptionFields.jsx';
+import { useClipUpload } from '@features/clips/hooks/useClipUpload.js';
 import { Text, UploadProgress } from '@shared/components';
 import { showToast } from '@shared/feedback';
-import { ChoiceField, FormScreen, TextField, useSchemaForm } from '@shared/forms';
+import { ChoiceField, FormScreen, useSchemaForm } from '@shared/forms';
 import { useGoBack } from '@shared/hooks';
-import { joinFacts } from '@shared/libs/joinFacts.js';
 import { useSession } from '@shared/session';
 import { VideoField } from './VideoField.jsx';
 
@@ -16,14 +16,7 @@ export function ClipForm({ game, teams, rosters, minute = '', playerIds = [] }) 
   const ownTeamIds = clipTeamIds(useSession().access, game);
   const form = useSchemaForm({
     schema: clipSchema,
-    defaultValues: {
-      video: null,
-      teamId: ownTeamIds[0],
-      minute,
-      playerIds: playerIds.filter((id) =>
-        rosters.some(({ active }) => active.some((spot) => spot.id === id)),
-      ),
-    },
+    defaultValues: { video: null, teamId: ownTeamIds[0], minute, playerIds },
     onSubmit: upload.save,
     onDone() {
       showToast(t('form.added'));
@@ -42,13 +35,6 @@ export function ClipForm({ game, teams, rosters, minute = '', playerIds = [] }) 
       }
     >
       <VideoField form={form} name="video" />
-      <TextField
-        form={form}
-        name="minute"
-        label={t('form.minute')}
-        hint={t('form.minuteHint')}
-        keyboardType="numbers-and-punctuation"
-      />
       {ownTeamIds.length > 1 && (
         <ChoiceField
           form={form}
@@ -57,21 +43,9 @@ export function ClipForm({ game, teams, rosters, minute = '', playerIds = [] }) 
           options={teams.map((team) => ({ value: team.id, label: team.name }))}
         />
       )}
-      {teams.map((team, side) => (
-        <ChoiceField
-          key={team.id}
-          form={form}
-          name="playerIds"
-          multiple
-          optional
-          label={t('form.players', { team: team.name })}
-          options={rosters[side].active
-            .filter((spot) => spot.plays)
-            .map((spot) => ({ value: spot.id, label: joinFacts(spot.jersey?.toString(), spot.name) }))}
-        />
-      ))}
+      <CaptionFields form={form} teams={teams} rosters={rosters} taggedIds={playerIds} />
       <Text variant="caption" tone="muted">
-        {t('form.audience')}
+        {t(game.leagueId ? 'form.leagueAudience' : 'form.audience')}
       </Text>
     </FormScreen>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { mayRemoveClip } from '@rinkday/domain';
+import { mayChangeClip } from '@rinkday/domain';
 import { noop } from 'es-toolkit/function';
 import { useTranslation } from 'react-i18next';
 import { useReportOption } from '@features/chat';
@@ -28,14 +28,20 @@ export function ClipMenu({ clip }) {
     if (isSure) removal.attempt({ clipId: clip.id }, removeOwnFile);
   }
 
+  const mayChange = mayChangeClip(uid, access, clip);
   const options = [
     {
       label: t('reel.openGame'),
       icon: 'scoreboard-outline',
       onPress: () => navigation.navigate('Match', { gameId: clip.gameId }, { pop: true }),
     },
+    mayChange && {
+      label: t('edit'),
+      icon: 'pencil-outline',
+      onPress: () => navigation.navigate('EditClip', { clipId: clip.id }),
+    },
     clip.uploaderId !== uid && reportOption,
-    mayRemoveClip(uid, access, clip) && {
+    mayChange && {
       label: t('reel.delete'),
       icon: 'trash-can-outline',
       destructive: true,

@@ -4,7 +4,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useClipCaption } from '@features/clips/hooks/useClipCaption.js';
-import { IconButton, ListRow, LongList, StoredVideo, Tag, Text } from '@shared/components';
+import { IconButton, ListRow, LongList, StoredVideo, Text } from '@shared/components';
+import { joinFacts } from '@shared/libs/joinFacts.js';
 import { ColorScope, colors, space } from '@shared/theme';
 
 function ClipRow({ clip, isPlaying, onPress }) {
@@ -18,8 +19,9 @@ function ClipRow({ clip, isPlaying, onPress }) {
         </Text>
       }
       title={names}
-      subtitle={formatSeconds(clip.durationSec)}
-      trailing={isPlaying ? <Tag tone="accent" label={t('reel.playing')} /> : null}
+      subtitle={joinFacts(formatSeconds(clip.durationSec), isPlaying && t('reel.playing'))}
+      tone={isPlaying ? 'accent' : 'ink'}
+      trailing={null}
       onPress={onPress}
     />
   );

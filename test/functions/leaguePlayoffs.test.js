@@ -136,7 +136,14 @@ test('a result corrected after the draw asks the organizer, who keeps the draw a
   expect(await Promise.all(drawn.map(statesOf))).toEqual([OFF, OFF, OFF]);
   expect(await Promise.all((await seriesFixtures(season, '1-0')).map(statesOf))).toEqual([ON, ON, ON]);
   expect(await server.readAll('statLines', 'gameId', drawn[0].gameId)).toEqual([]);
-  expect(await kindsTold(owls.admin)).toMatchObject({ stageOver: 1, seedsOutdated: 1, playoffsReseeded: 1 });
+
+  await season.act('postponeGame', { fixtureId: drawn[0].id });
+  expect(await kindsTold(owls.admin)).toMatchObject({
+    timeNeeded: 1,
+    stageOver: 1,
+    seedsOutdated: 1,
+    playoffsReseeded: 1,
+  });
 });
 
 test('leaving after a season was ended hands nobody its title', async () => {

@@ -133,6 +133,12 @@ describe('two seasons of a league at once', () => {
 
     await west.act('unpublish', { stageIndex: 0 });
     expect(await opened()).toEqual([east.id, east.id, east.id]);
+
+    // A team that sits the next year out is not left on its old season.
+    await east.act('endSeason', { ended: true });
+    const next = await planAnother(season, teamIds.slice(2), { firstDay: '2028-10-05' });
+    await publishStage(next);
+    expect(await opened()).toEqual([next.id, next.id, next.id]);
   });
 
   test('a game that comes back needs a new time when the other has taken its ice', async () => {

@@ -1,22 +1,9 @@
 import { readQuery } from '../core/index.js';
 
-const RECENT_SEASONS = 10;
+const MOST_DIVISIONS = 16;
 
-/** What `currentSeasonOf` reads. Of two seasons with the same team, the later in the list counts. */
-const pointersTo = (seasons) => ({
-  currentSeasonId: seasons.at(-1)?.id ?? null,
-  seasonIdByTeam: Object.fromEntries(
-    seasons.flatMap(({ id, teamIds }) => teamIds.map((teamId) => [teamId, id])),
-  ),
-});
-
-/** Adds to `batch` that the league opens on this season. */
-export function makeCurrent({ db }, batch, season) {
-  batch.set(db.doc(`leagues/${season.leagueId}`), pointersTo([season]), { merge: true });
-}
-
-/** Adds to `batch` that the league opens on its other seasons, since this one is a draft again. */
-export async function dropFromCurrent({ db }, batch, season) {
+/** The league's latest published seasons but this one, oldest first. */
+async function readOtherSeasons(db, season) {
   const recent = await readQuery(
     db
       .collection('seasons')
@@ -24,8 +11,22 @@ export async function dropFromCurrent({ db }, batch, season) {
       .where('state', 'in', ['active', 'finished'])
       .orderBy('firstDay', 'desc')
       .orderBy('createdAt', 'desc')
-      .limit(RECENT_SEASONS),
+      .limit(MOST_DIVISIONS),
   );
-  const others = recent.filter(({ id }) => id !== season.id).reverse();
-  batch.update(db.doc(`leagues/${season.leagueId}`), pointersTo(others));
+  return recent.filter(({ id }) => id !== season.id).reverse();
+}
+
+/** What `currentSeasonOf` reads. The last of `seasons` is current, and those that run beside it keep their teams. */
+function pointersTo(seasons) {
+  const current = seasons.at(-1);
+  const entries = seasons
+    .filter(({ state, lastDay }) => state === 'active' || lastDay >= current.firstDay)
+    .flatMap(({ id, teamIds }) => teamIds.map((teamId) => [teamId, id]));
+  return { currentSeasonId: current?.id ?? null, seasonIdByTeam: Object.fromEntries(entries) };
+}
+
+/** Adds to `batch` which seasons the league opens on, now that this one is published, or a draft again. */
+export async function updateCurrentSeason({ db }, batch, season, { isPublished }) {
+  const others = await readOtherSeasons(db, season);
+  batch.update(db.doc(`leagues/${season.leagueId}`), pointersTo(isPublished ? [...others, season] : others));
 }

@@ -3,9 +3,9 @@ import { articleActions } from './articleActions.js';
 import { fixtureActions } from './fixtureActions.js';
 import { dropOldInvites, inviteActions } from './inviteActions.js';
 import { leagueActions } from './leagueActions.js';
-import { catchUpSeasons, recordResult } from './reviseSeason.js';
 import { rulingActions } from './rulingActions.js';
 import { seasonActions } from './seasonActions.js';
+import { catchUpSeasons, recordResult } from './seasonListeners.js';
 import { stageActions } from './stageActions.js';
 import { refreshTeamCards, teamActions } from './teamActions.js';
 

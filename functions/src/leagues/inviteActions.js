@@ -24,7 +24,7 @@ import {
 import { changePeople } from '../people/index.js';
 import { requireOrganizer } from './guards.js';
 import { notifyOfLeague } from './notifyOfLeague.js';
-import { reviseSeasonsOf } from './reviseSeason.js';
+import { reviseSeasonsOf } from './seasonListeners.js';
 import { admitTeam } from './teamActions.js';
 
 const CODE_TRIES = { limit: 30, minutes: 10 };

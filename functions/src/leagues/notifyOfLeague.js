@@ -1,4 +1,4 @@
-import { isActive, isExternal, playsInLeague, stageToPlan } from '@rinkday/domain';
+import { isActive, isExternal, playsInLeague } from '@rinkday/domain';
 import { notify } from '../notifications/index.js';
 import { readRoster } from '../people/index.js';
 import { t } from './texts.js';
@@ -36,32 +36,3 @@ export const notifyOfSeason = (
     link: `/leagues/${league.id}?seasonId=${season.id}&tab=${tab}`,
     ...news,
   });
-
-const bracketOf = (schedule) => schedule.stages.at(-1)?.bracket ?? [];
-
-/** Tells of the series and the title that a change to the season decided, and of what it leaves to organizers. */
-export async function notifyOfOutcomes(context, before, after) {
-  const { league, season, schedule } = after;
-  const nameOf = (teamId) => league.teams[teamId].name;
-  const tell = (news) => notifyOfSeason(context, after, news);
-  const askOrganizers = (kind, ...key) => tell({ kind, key, renew: true, userIds: league.organizerIds });
-
-  const stageIndex = schedule.stages.length - 1;
-  const [was, is] = [before, after].map((revision) => revision.schedule.stages[stageIndex]);
-  if (was && !was.isComplete && stageToPlan(season, schedule)) await askOrganizers('stageOver', stageIndex);
-  if (is?.seeding === 'pending' && was?.seeding !== 'pending')
-    await askOrganizers('seedsOutdated', stageIndex);
-
-  // The final is told as the title, below.
-  for (const { id, teamAId, teamBId, winnerId, isBye, ruling } of bracketOf(schedule).slice(0, -1)) {
-    const earlier = bracketOf(before.schedule).find((series) => series.id === id);
-    if (ruling === 'pending' && earlier.ruling !== 'pending') await askOrganizers('rulingNeeded', id);
-    if (!winnerId || isBye || winnerId === earlier?.winnerId) continue;
-    const words = { team: nameOf(winnerId), opponent: nameOf(winnerId === teamAId ? teamBId : teamAId) };
-    await tell({ kind: 'seriesWon', key: [id, winnerId], words, teamIds: [teamAId, teamBId] });
-  }
-
-  const { championId, teamIds } = season;
-  if (championId && championId !== before.season.championId)
-    await tell({ kind: 'championNamed', key: [championId], words: { team: nameOf(championId) }, teamIds });
-}

@@ -5,7 +5,7 @@ import { settleEvents } from '../events/index.js';
 import { announceResult } from '../games/index.js';
 import { bookGames, gameIdIn } from './bookGames.js';
 import { requireOrganizer } from './guards.js';
-import { notifyOfOutcomes } from './notifyOfLeague.js';
+import { notifyOfOutcomes } from './notifyOfOutcomes.js';
 import { readOtherIce } from './otherIce.js';
 
 async function readAround({ db }, schedule) {
@@ -61,7 +61,7 @@ async function commitRevision(context, seasonId, change) {
  * again in the same commit, so two results that arrive together both count. More games than one commit holds
  * follow in further ones. With `quietly`, the teams are not told of each new game.
  */
-async function reviseSeason(context, seasonId, change, { quietly = false } = {}) {
+export async function reviseSeason(context, seasonId, change, { quietly = false } = {}) {
   const { before, after, eventChanges } = await commitRevision(context, seasonId, change);
   await settleEvents(context, eventChanges, { quietly });
   await notifyOfOutcomes(context, before, after);
@@ -95,32 +95,3 @@ export const scheduleAction = (schema, change) => ({
 /** The tables that seed a stage. The first has none. */
 export const readTablesBefore = async ({ db }, season, stageIndex) =>
   (await readDoc(db.doc(`standings/${season.id}`))).stages[stageIndex - 1]?.tables;
-
-/** Reads the game afresh, so that announcements that overtake each other leave its latest result. */
-export async function recordResult(context, { game: { id, seasonId } }) {
-  if (!seasonId) return;
-  await reviseSeason(context, seasonId, async ({ schedule }) => {
-    const { state, score, decidedIn, powerPlays } = await readDoc(context.db.doc(`games/${id}`));
-    const results = omit(schedule.results, [id]);
-    if (state === 'final')
-      results[id] = { homeGoals: score.home, awayGoals: score.away, decidedIn, powerPlays };
-    return { schedule: { results } };
-  });
-}
-
-/** Cancels or restores the games of a team that has left the league or come back. */
-export async function reviseSeasonsOf(context, { leagueId, teamId }) {
-  const unfinished = await readQuery(
-    context.db
-      .collection('seasons')
-      .where('leagueId', '==', leagueId)
-      .where('state', 'in', ['draft', 'active']),
-  );
-  for (const { id, teamIds } of unfinished) if (teamIds.includes(teamId)) await reviseSeason(context, id);
-}
-
-/** Finishes any publishing that was cut short. */
-export async function catchUpSeasons(context) {
-  const behind = await readQuery(context.db.collection('schedules').where('isBehind', '==', true).select());
-  for (const { id } of behind) await reviseSeason(context, id);
-}

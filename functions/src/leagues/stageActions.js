@@ -8,7 +8,7 @@ import {
   stageRefSchema,
 } from '@rinkday/domain';
 import { isEqual, omit, partition } from 'es-toolkit';
-import { dropFromCurrent, makeCurrent } from './currentSeason.js';
+import { updateCurrentSeason } from './currentSeason.js';
 import { hasBegun } from './guards.js';
 import { notifyOfSeason } from './notifyOfLeague.js';
 import { readOtherIce } from './otherIce.js';
@@ -35,7 +35,7 @@ async function publishDraft(context, stageIndex, { season, schedule }, batch) {
   )
     throw new Refusal('leagues:refusal.draftStale');
 
-  makeCurrent(context, batch, season);
+  await updateCurrentSeason(context, batch, season, { isPublished: true });
   const stage = { seeds, order: draft.order, publishedAt: context.now };
   return {
     schedule: { draft: null, stages: [...stages, stage], fixtures: [...fixtures, ...draft.fixtures] },
@@ -48,7 +48,7 @@ async function returnToDraft(context, stageIndex, current, batch) {
   if (ended || stageIndex < stages.length - 1 || own.some((fixture) => hasBegun(current, fixture)))
     throw new Refusal('leagues:refusal.stageBegun');
 
-  if (stageIndex === 0) await dropFromCurrent(context, batch, current.season);
+  if (stageIndex === 0) await updateCurrentSeason(context, batch, current.season, { isPublished: false });
   const { seeds, order = seeds } = stages[stageIndex];
   const draft = { stageIndex, seeds, order, fixtures: own.map((fixture) => omit(fixture, ['gameId'])) };
   return { schedule: { draft, stages: stages.slice(0, -1), fixtures: earlier } };

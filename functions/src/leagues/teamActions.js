@@ -19,7 +19,7 @@ import { readDoc, requirePermission, requireThat, reviseDoc } from '../core/inde
 import { changePeople } from '../people/index.js';
 import { requireOrganizer } from './guards.js';
 import { notifyOfLeague } from './notifyOfLeague.js';
-import { reviseSeasonsOf } from './reviseSeason.js';
+import { reviseSeasonsOf } from './seasonListeners.js';
 
 const COLORS_BY_CONTRAST = [
   'green',

@@ -11,6 +11,7 @@ export const t = createTexts({
   stageOver: 'A stage of {{season}} in {{league}} has all its results. Plan the next one.',
   seedsOutdated:
     'The standings of {{season}} in {{league}} changed after the draw. Reseed, or keep the draw.',
+  timeNeeded: 'A game of {{season}} in {{league}} needs a new time',
   playoffsReseeded: '{{league}} reseeded the playoffs of {{season}} to match the standings',
   stageReseeded: '{{league}} changed who plays whom in {{season}} to match the standings',
   seriesWon: '{{team}} won the series against {{opponent}}',

@@ -4,12 +4,18 @@ import { useMediaUrl } from '../hooks/index.js';
 import { Icon } from './Icon.jsx';
 
 /** A picture from the MediaStore, or a placeholder of the same size when the store cannot serve it. */
-export function StoredImage({ storageKey, label, contentFit = 'cover', style }) {
+export function StoredImage({ storageKey, label, contentFit = 'cover', onLoad, style }) {
   const { data: url, isPending } = useMediaUrl(storageKey);
   return (
     <View accessible role="img" aria-label={label} className="bg-wash" style={[styles.frame, style]}>
       {url ? (
-        <Image source={url} accessibilityLabel="" contentFit={contentFit} style={StyleSheet.absoluteFill} />
+        <Image
+          source={url}
+          accessibilityLabel=""
+          contentFit={contentFit}
+          onLoad={onLoad}
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <Icon name={isPending ? 'image-outline' : 'image-off-outline'} size={28} tone="muted" />
       )}

@@ -1,4 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
+import { noop } from 'es-toolkit/function';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, StoredImage } from '../components/index.js';
@@ -15,10 +17,23 @@ export function ImageField({ form, name, longEdge, format, ...shell }) {
   const { media } = useServices();
   const { uid } = useSession();
   const { value, onChange, error } = useField(form, name);
+  const { getFieldState, getValues } = form;
+
+  // An upload is its uploader's to remove until the form is saved, when the server passes it to the group.
+  const removeUnsaved = useCallback(() => {
+    if (getValues(name) && getFieldState(name).isDirty) media.remove(getValues(name)).catch(noop);
+  }, [getFieldState, getValues, media, name]);
+  useEffect(() => removeUnsaved, [removeUnsaved]);
+
+  function change(storageKey) {
+    removeUnsaved();
+    onChange(storageKey);
+  }
+
   const upload = useMutation({
     async mutationFn() {
       const image = await pickImage({ longEdge, format });
-      if (image) await form.waitFor(media.upload({ ...image, ownerId: uid, personal: false }).then(onChange));
+      if (image) await form.waitFor(media.upload({ ...image, ownerId: uid }).then(change));
     },
   });
 
@@ -34,7 +49,7 @@ export function ImageField({ form, name, longEdge, format, ...shell }) {
           busy={upload.isPending}
           onPress={upload.mutate}
         />
-        {value && <Button compact kind="quiet" label={t('action.remove')} onPress={() => onChange(null)} />}
+        {value && <Button compact kind="quiet" label={t('action.remove')} onPress={() => change(null)} />}
       </View>
     </FieldShell>
   );

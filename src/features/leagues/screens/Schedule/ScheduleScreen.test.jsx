@@ -16,6 +16,7 @@ const DOCUMENTS = {
     leagueId: 'night',
     name: 'Winter',
     state: 'active',
+    teamIds,
     withdrawnIds: [],
     firstDay: '2027-10-01',
     lastDay: '2028-04-01',

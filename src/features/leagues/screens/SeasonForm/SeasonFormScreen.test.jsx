@@ -61,3 +61,16 @@ test('the dialog closes after each ice time that is added', async () => {
     expect(screen.getByText(rink)).toBeOnTheScreen();
   }
 });
+
+test('points for a tie come with the choice to let games end in one', async () => {
+  const { callServer } = await open();
+  const tiesSwitch = () => screen.queryByRole('switch', { name: /^Games can end in a tie/ });
+  expect(tiesSwitch()).toBeNull();
+  await userEvent.press(screen.getByRole('radio', { name: '2-1-0' }));
+  await userEvent.press(tiesSwitch());
+  await submit();
+  expect(callServer.mock.calls[0][1]).toMatchObject({
+    pointSystem: '2-1-0',
+    rules: { tiesAllowed: true, shootoutRounds: 0 },
+  });
+});

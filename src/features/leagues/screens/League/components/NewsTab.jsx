@@ -21,16 +21,12 @@ import { space } from '@shared/theme';
 const EXCERPT_LENGTH = 300;
 
 function ArticleCard({ article, now }) {
+  const { t } = useTranslation('leagues');
   const navigation = useNavigation();
   return (
-    <Card
-      flush
-      aria-label={article.title}
-      onPress={() => navigation.navigate('Article', { articleId: article.id })}
-      style={styles.card}
-    >
+    <Card flush onPress={() => navigation.navigate('Article', { articleId: article.id })} style={styles.card}>
       {article.imageKey && (
-        <StoredImage storageKey={article.imageKey} label={article.title} style={styles.image} />
+        <StoredImage storageKey={article.imageKey} label={t('news.image')} style={styles.image} />
       )}
       <View style={styles.words}>
         <Text variant="small" tone="muted">

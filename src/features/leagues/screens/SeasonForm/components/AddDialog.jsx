@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, Dialog } from '@shared/components';
 import { SubmitButton, useSchemaForm } from '@shared/forms';
 
-/** A small form, with the fields `children(form)`, that adds to a list in the season's form. */
-export function AddDialog({ title, schema, defaultValues, onAdd, onClose, children }) {
+/** A small form that adds to a list in the season's form. */
+export function AddDialog({ title, schema, defaultValues, Fields, onAdd, onClose }) {
   const { t } = useTranslation('leagues');
   // A field's `onChange` can resolve to false, which the form would take for "not saved".
   const form = useSchemaForm({
@@ -14,7 +14,7 @@ export function AddDialog({ title, schema, defaultValues, onAdd, onClose, childr
   });
   return (
     <Dialog title={title} hasCancel onDismiss={onClose}>
-      {children(form)}
+      <Fields form={form} />
       <SubmitButton form={form} label={t('ice.submit')} />
       <Button kind="quiet" label={t('action.cancel')} onPress={onClose} />
     </Dialog>

@@ -1,6 +1,7 @@
 import { blackoutSchema, blackoutsOf, daysOfBlackout } from '@rinkday/domain';
 import { difference, union } from 'es-toolkit/array';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { spanOfDays } from '@features/leagues/utils/leagueLabels.js';
 import { IconButton, ListRow, RowGroup } from '@shared/components';
@@ -8,33 +9,14 @@ import { DateField, FieldShell, useField } from '@shared/forms';
 import { formatDay } from '@shared/libs/formatTime.js';
 import { AddDialog } from './AddDialog.jsx';
 
-/** So that the second calendar opens on the month of the first. */
-function keepEndAfter(form, from) {
-  if ((form.getValues('until') ?? '') < from) form.setValue('until', from);
-}
-
-function AddBlackoutDialog({ onAdd, onClose }) {
+function BlackoutDays({ form }) {
   const { t } = useTranslation('leagues');
+  const from = useWatch({ control: form.control, name: 'from' });
   return (
-    <AddDialog
-      title={t('blackout.add')}
-      schema={blackoutSchema}
-      defaultValues={{ from: null, until: null }}
-      onAdd={(blackout) => onAdd(daysOfBlackout(blackout))}
-      onClose={onClose}
-    >
-      {(form) => (
-        <>
-          <DateField
-            form={form}
-            name="from"
-            label={t('blackout.from')}
-            onPicked={(from) => keepEndAfter(form, from)}
-          />
-          <DateField form={form} name="until" label={t('blackout.until')} />
-        </>
-      )}
-    </AddDialog>
+    <>
+      <DateField form={form} name="from" label={t('blackout.from')} />
+      <DateField form={form} name="until" label={t('blackout.until')} fallback={from} />
+    </>
   );
 }
 
@@ -63,8 +45,12 @@ export function BlackoutField({ form }) {
         <ListRow icon="plus" title={t('blackout.add')} trailing={null} onPress={() => setAdding(true)} />
       </RowGroup>
       {isAdding && (
-        <AddBlackoutDialog
-          onAdd={(added) => onChange(union(days, added).sort())}
+        <AddDialog
+          title={t('blackout.add')}
+          schema={blackoutSchema}
+          defaultValues={{ from: null, until: null }}
+          Fields={BlackoutDays}
+          onAdd={(blackout) => onChange(union(days, daysOfBlackout(blackout)).sort())}
           onClose={() => setAdding(false)}
         />
       )}

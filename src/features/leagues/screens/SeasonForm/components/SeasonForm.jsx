@@ -1,11 +1,18 @@
-import { POINT_SYSTEMS, seasonSchema, systemHasTies, teamsOfLeague, TIE_BREAKS } from '@rinkday/domain';
+import {
+  POINT_SYSTEMS,
+  seasonSchema,
+  systemHasTies,
+  teamsOfLeague,
+  TIE_BREAKS,
+  withoutTies,
+} from '@rinkday/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { GameRulesField } from '@features/games';
 import { LEAGUE_GLOW } from '@features/leagues/constants/leagueGlow.js';
 import { useSaveSeason } from '@features/leagues/services/leagueMutations.js';
-import { Button, Notice } from '@shared/components';
+import { Button, Notice, RowGroup, SwitchRow } from '@shared/components';
 import {
   ChoiceField,
   DateField,
@@ -32,6 +39,28 @@ function ExplainedSegments({ form, name, values, labelOf }) {
       hint={t(`${name}Hint.${chosen}`)}
       options={values.map((value) => ({ value, label: labelOf(value) }))}
     />
+  );
+}
+
+/** A point for a tie means nothing while the game settings call for a winner. */
+function TiesSwitch({ form }) {
+  const { t } = useTranslation('leagues');
+  const [pointSystem, rules] = useWatch({ control: form.control, name: ['pointSystem', 'rules'] });
+  if (!systemHasTies(pointSystem)) return null;
+
+  function allow(tiesAllowed) {
+    const changed = tiesAllowed ? { ...rules, tiesAllowed, shootoutRounds: 0 } : withoutTies(rules);
+    form.setValue('rules', changed, { shouldDirty: true });
+  }
+  return (
+    <RowGroup>
+      <SwitchRow
+        title={t('season.ties')}
+        subtitle={t('season.tiesHint')}
+        value={rules.tiesAllowed}
+        onChange={allow}
+      />
+    </RowGroup>
   );
 }
 
@@ -104,6 +133,7 @@ export function SeasonForm({ league, season, onDone, ...screen }) {
           labelOf={String}
         />
       )}
+      {isDraft && <TiesSwitch form={form} />}
       <MoreSettings form={form} isDraft={isDraft} />
     </FormScreen>
   );

@@ -15,24 +15,14 @@ const WEEKDAYS = range(1, 8).map((value) => ({ value, label: weekdayName('ccc', 
 
 const keyOf = ({ weekday, time, rink }) => `${weekday} ${time} ${foldText(rink)}`;
 
-function AddIceDialog({ latest, onAdd, onClose }) {
+function IceTime({ form }) {
   const { t } = useTranslation('leagues');
   return (
-    <AddDialog
-      title={t('ice.add')}
-      schema={weeklyIceSchema}
-      defaultValues={latest ? { ...latest, weekdays: [latest.weekday] } : FIRST_SLOT}
-      onAdd={({ weekdays, time, rink }) => onAdd(weekdays.map((weekday) => ({ weekday, time, rink })))}
-      onClose={onClose}
-    >
-      {(form) => (
-        <>
-          <ChoiceField form={form} name="weekdays" label={t('ice.weekdays')} options={WEEKDAYS} multiple />
-          <TimeField form={form} name="time" label={t('ice.time')} />
-          <TextField form={form} name="rink" label={t('ice.rink')} autoCapitalize="words" />
-        </>
-      )}
-    </AddDialog>
+    <>
+      <ChoiceField form={form} name="weekdays" label={t('ice.weekdays')} options={WEEKDAYS} multiple />
+      <TimeField form={form} name="time" label={t('ice.time')} />
+      <TextField form={form} name="rink" label={t('ice.rink')} autoCapitalize="words" />
+    </>
   );
 }
 
@@ -40,6 +30,9 @@ export function WeeklyIceField({ form }) {
   const { t } = useTranslation('leagues');
   const { value: slots, onChange, error } = useField(form, 'slots');
   const [isAdding, setAdding] = useState(false);
+  const latest = slots.at(-1);
+  const add = ({ weekdays, time, rink }) =>
+    onChange(uniqBy([...slots, ...weekdays.map((weekday) => ({ weekday, time, rink }))], keyOf));
 
   function renderSlot(slot) {
     const when = `${weekdayName('cccc', slot.weekday)} ${formatTime(slot.time, 'utc')}`;
@@ -61,9 +54,12 @@ export function WeeklyIceField({ form }) {
         <ListRow icon="plus" title={t('ice.add')} trailing={null} onPress={() => setAdding(true)} />
       </RowGroup>
       {isAdding && (
-        <AddIceDialog
-          latest={slots.at(-1)}
-          onAdd={(added) => onChange(uniqBy([...slots, ...added], keyOf))}
+        <AddDialog
+          title={t('ice.add')}
+          schema={weeklyIceSchema}
+          defaultValues={latest ? { ...latest, weekdays: [latest.weekday] } : FIRST_SLOT}
+          Fields={IceTime}
+          onAdd={add}
           onClose={() => setAdding(false)}
         />
       )}

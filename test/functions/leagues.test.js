@@ -132,6 +132,10 @@ test('a team added by name is claimed once, by the manager who was invited', asy
 
   expect(await manager.call('leagues.previewInvite', first)).toMatchObject({ team: { abbr: 'YET' } });
   await manager.call('leagues.acceptInvite', first);
+  expect(await manager.call('leagues.previewInvite', first)).toMatchObject({ isAccepted: true });
+  expect(await outcomeOf(league.organizer.call('leagues.previewInvite', first))).toBe(
+    'leagues:refusal.invite.used',
+  );
   expect(await accessOf(manager)).toMatchObject({
     teams: { [yetis.id]: { roles: ['admin'] } },
     leagueIds: [league.id],

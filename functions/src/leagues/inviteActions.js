@@ -112,9 +112,10 @@ export const inviteActions = {
     async run(context, { code }) {
       const invite = await findInvite(context, code);
       const league = await readDoc(context.db.doc(`leagues/${invite.leagueId}`));
-      requireUsable(context, invite, league);
+      const isAccepted = invite.usedBy === context.uid && context.access.leagueIds.includes(league.id);
+      if (!isAccepted) requireUsable(context, invite, league);
       const team = invite.purpose === 'claim' ? league.teams[invite.teamId] : null;
-      return { league: pick(league, ['id', 'name']), purpose: invite.purpose, team };
+      return { league: pick(league, ['id', 'name']), purpose: invite.purpose, team, isAccepted };
     },
   },
 

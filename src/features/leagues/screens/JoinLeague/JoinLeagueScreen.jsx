@@ -42,7 +42,7 @@ function AcceptForm({ code, invite: { league, purpose, team }, ownTeams }) {
 export function JoinLeagueScreen({ route: { params }, navigation }) {
   const { t } = useTranslation('leagues');
   const query = combineQueries([useLeagueInvite(params.code), useManagedTeams()]);
-  const deadEnd = (name, text, onPress) => (
+  const signpost = (name, text, onPress) => (
     <ScreenFrame title={t('join.title')} glow={LEAGUE_GLOW}>
       <BlankSlate
         icon="ticket-outline"
@@ -53,19 +53,20 @@ export function JoinLeagueScreen({ route: { params }, navigation }) {
     </ScreenFrame>
   );
 
+  function renderInvite([invite, ownTeams]) {
+    const { id: leagueId, name } = invite.league;
+    if (invite.isAccepted)
+      return signpost('accepted', name, () => navigation.replace('League', { leagueId }));
+    if (invite.purpose === 'team' && ownTeams.length === 0)
+      return signpost('noTeam', t('join.noTeamText', { league: name }), () => navigation.navigate('NewTeam'));
+    return <AcceptForm code={params.code} invite={invite} ownTeams={ownTeams} />;
+  }
+
   if (query.error?.field === 'code')
-    return deadEnd('badCode', describeError(query.error), () => navigation.replace('LeagueCode'));
+    return signpost('badCode', describeError(query.error), () => navigation.replace('LeagueCode'));
   return (
     <QueryScreen title={t('join.title')} query={query}>
-      {([invite, ownTeams]) =>
-        invite.purpose === 'team' && ownTeams.length === 0 ? (
-          deadEnd('noTeam', t('join.noTeamText', { league: invite.league.name }), () =>
-            navigation.navigate('NewTeam'),
-          )
-        ) : (
-          <AcceptForm code={params.code} invite={invite} ownTeams={ownTeams} />
-        )
-      }
+      {renderInvite}
     </QueryScreen>
   );
 }

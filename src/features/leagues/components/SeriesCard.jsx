@@ -42,17 +42,9 @@ export function SeriesCard({ league, season, series, onPress }) {
       wins: teamBId ? wins : '',
       tone: !teamId || (winnerId && winnerId !== teamId) ? 'muted' : 'ink',
     }));
-  const label = [...sides.map(({ name, wins }) => `${name} ${wins}`.trim()), status].join(', ');
 
   return (
-    <Card
-      flush
-      accessible
-      role={onPress ? 'button' : 'group'}
-      aria-label={label}
-      onPress={onPress}
-      style={styles.card}
-    >
+    <Card flush accessible role={onPress ? 'button' : 'group'} onPress={onPress} style={styles.card}>
       <Text variant="small" tone={series.ruling === 'pending' ? 'warning' : 'muted'}>
         {status}
       </Text>

@@ -10,7 +10,9 @@ import { goalDifferenceOf, streakOf } from '../utils/leagueLabels.js';
 import { TeamBreakdown } from './TeamBreakdown.jsx';
 import { TeamTable } from './TeamTable.jsx';
 
-const ROWS_AT_FIRST = 12;
+const ROWS_AT_FIRST = 16;
+// Early in a season, nearly all teams are level with another.
+const MOST_NOTES_AT_FIRST = 3;
 const WIDTHS = {
   results: { gp: 24, w: 24, otw: 33, otl: 29, t: 22, l: 24, points: 30 },
   goals: { gf: 30, ga: 30, difference: 36, streak: 38, points: 30 },
@@ -38,10 +40,13 @@ export function StandingsCard({ league, season, title, rows, qualifying }) {
   const { memberTeamIds } = useSession().access;
   const [view, setView] = useState('results');
   const [shownCount, setShownCount] = useState(ROWS_AT_FIRST);
+  const [wantsNotes, setWantsNotes] = useState(false);
   const [openTeamId, setOpenTeamId] = useState(null);
 
   const otherView = view === 'results' ? 'goals' : 'results';
   const shownRows = rows.filter(({ teamId }, index) => index < shownCount || memberTeamIds.includes(teamId));
+  const notedRows = rows.slice(0, shownCount);
+  const showsNotes = wantsNotes || notedRows.filter(({ splitBy }) => splitBy).length <= MOST_NOTES_AT_FIRST;
   const openRow = rows.find(({ teamId }) => teamId === openTeamId);
   const columns = Object.entries(WIDTHS[view])
     .filter(([name]) => name !== 't' || systemHasTies(season.pointSystem))
@@ -72,8 +77,16 @@ export function StandingsCard({ league, season, title, rows, qualifying }) {
             ownTeamIds={memberTeamIds}
             onOpen={setOpenTeamId}
           />
-          <TieBreakNotes league={league} season={season} rows={rows.slice(0, shownCount)} />
+          {showsNotes && <TieBreakNotes league={league} season={season} rows={notedRows} />}
           <View style={styles.buttons}>
+            {!showsNotes && (
+              <Button
+                compact
+                kind="quiet"
+                label={t('standings.tieBreaks')}
+                onPress={() => setWantsNotes(true)}
+              />
+            )}
             {rows.length > shownCount && (
               <Button
                 compact

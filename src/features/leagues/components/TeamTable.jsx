@@ -12,12 +12,10 @@ const TableText = (props) => <Text maxFontSizeMultiplier={LARGEST_TEXT} {...prop
 
 function TableRow({ columns, row, team, isOwn, isStacked, onPress }) {
   const Surface = onPress ? Touchable : View;
-  const figures = columns.map(({ long, valueOf }) => `${long} ${valueOf(row)}`);
   return (
     <Surface
       accessible
       role={onPress ? 'button' : 'group'}
-      aria-label={[row.rank, team.name, ...figures].filter(Boolean).join(', ')}
       onPress={onPress}
       className={isOwn ? 'border-line bg-accentWash' : 'border-line bg-clear'}
       style={[styles.row, isStacked && styles.ruled]}
@@ -33,8 +31,13 @@ function TableRow({ columns, row, team, isOwn, isStacked, onPress }) {
           {team.name}
         </TableText>
         <View style={styles.figures}>
-          {columns.map(({ short, isMain, width, valueOf }) => (
-            <TableText key={short} variant={isMain ? 'label' : 'caption'} style={[styles.cell, { width }]}>
+          {columns.map(({ short, long, isMain, width, valueOf }) => (
+            <TableText
+              key={short}
+              aria-label={`${long} ${valueOf(row)}`}
+              variant={isMain ? 'label' : 'caption'}
+              style={[styles.cell, { width }]}
+            >
               {valueOf(row)}
             </TableText>
           ))}
@@ -56,7 +59,7 @@ export function TeamTable({ league, columns, rows, ownTeamIds = [], onOpen }) {
   const scaled = columns.map((column) => ({ ...column, width: column.width * scale }));
   return (
     <>
-      {/* Each row reads out its own headings. */}
+      {/* Each figure reads out its own heading. */}
       <View aria-hidden style={styles.heading}>
         {scaled.map(({ short, width }) => (
           <TableText key={short} variant="small" tone="muted" style={[styles.cell, { width }]}>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { dayOf, teamsOfFixture } from '@rinkday/domain';
-import { groupBy, orderBy } from 'es-toolkit/array';
+import { groupBy, orderBy, sortBy } from 'es-toolkit/array';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCallOffGame, usePostponeGame } from '@features/leagues/services/leagueMutations.js';
@@ -49,12 +49,13 @@ function Score({ result: { homeGoals, awayGoals, decidedIn } }) {
 function Progress({ league, season, schedule: { fixtures, results, ended }, teamId, onChoose }) {
   const { t } = useTranslation('leagues');
   const games = fixtures.filter(({ cancelled }) => !cancelled);
+  const teamIds = sortBy(season.teamIds, [(id) => league.teams[id].name]);
   const played = games.filter(({ gameId }) => results[gameId]).length;
   return (
     <Section title={t('schedule.progress', { played, count: games.length })}>
       <Text tone="muted">{t(ended ? 'schedule.endedHint' : 'schedule.hint')}</Text>
       <ChipRow scrolls role="radiogroup" aria-label={t('season.teams')}>
-        {[null, ...season.teamIds].map((id) => (
+        {[null, ...teamIds].map((id) => (
           <Chip
             key={id}
             label={id ? league.teams[id].name : t('schedule.allTeams')}

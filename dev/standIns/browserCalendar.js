@@ -4,9 +4,11 @@ const STORAGE_KEY = 'standIns/calendarEntries';
 
 controls.calendarEntries = JSON.parse(globalThis.localStorage?.getItem(STORAGE_KEY) ?? '{}');
 
+const save = () => localStorage.setItem(STORAGE_KEY, JSON.stringify(controls.calendarEntries));
+
 function keep(entryId, entry) {
   controls.calendarEntries[entryId] = entry;
-  localStorage.setItem(STORAGE_KEY, JSON.stringify(controls.calendarEntries));
+  save();
   return entryId;
 }
 
@@ -18,4 +20,8 @@ export const browserCalendar = {
   hasAccess,
   add: async (entry) => keep(crypto.randomUUID(), entry),
   update: async (entryId, entry) => entryId in controls.calendarEntries && Boolean(keep(entryId, entry)),
+  async remove(entryId) {
+    delete controls.calendarEntries[entryId];
+    save();
+  },
 };

@@ -206,6 +206,12 @@ test('a coach calls a spare goalie, publishes the lineup, and sees them drop out
   await expect(coach.role('checkbox', 'Starting goalie: Robin Frost · Dropped out')).toBeVisible();
   await coach.tap('Back');
   await expect(coach.text('Goalie · Spare · “Flat tyre”')).toBeVisible();
+
+  await spare.tap('Add to phone calendar');
+  await expect.poll(() => calendarOf(spare)).toHaveLength(1);
+  await team.admin.call('events.assignSpares', { eventId: game.id, spotIds: [] });
+  await spare.open('/');
+  await expect.poll(() => calendarOf(spare)).toEqual([]);
 });
 
 test("a parent sees the family's clashes, also with no signal, where an answer is taken back", async ({

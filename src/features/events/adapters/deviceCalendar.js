@@ -33,4 +33,8 @@ export const deviceCalendar = {
     if (stored) await Calendar.updateEventAsync(entryId, { ...entry, alarms: stored.alarms ?? [] });
     return Boolean(stored);
   },
+
+  async remove(entryId) {
+    if (await findEntry(entryId)) await Calendar.deleteEventAsync(entryId);
+  },
 };

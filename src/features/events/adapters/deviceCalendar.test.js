@@ -9,6 +9,7 @@ jest.mock('expo-calendar/legacy', () => {
     getDefaultCalendarAsync: jest.fn(),
     getCalendarsAsync: jest.fn(),
     getEventByIdAsync: jest.fn(),
+    deleteEventAsync: jest.fn(),
     saveEventAsync: jest.fn(async () => 'entry'),
   };
   return jest.requireActual('expo-calendar/legacy');
@@ -77,6 +78,16 @@ test.each([
   onPhone(system, { getEventByIdAsync: () => Promise.reject({ code }) });
   expect(await deviceCalendar.update('entry', ENTRY)).toBe(false);
   expect(saved()).toEqual([]);
+});
+
+test('an entry is removed, unless it is gone already', async () => {
+  onPhone('android', {
+    getEventByIdAsync: async (id) =>
+      id === 'entry' ? { id } : Promise.reject({ code: 'E_EVENT_NOT_FOUND' }),
+  });
+  await deviceCalendar.remove('gone');
+  await deviceCalendar.remove('entry');
+  expect(native.deleteEventAsync.mock.calls.map(([{ id }]) => id)).toEqual(['entry']);
 });
 
 test('any other failure is not taken for a deleted entry', async () => {

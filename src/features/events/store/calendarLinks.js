@@ -12,8 +12,11 @@ export const useCalendarLinks = create(
   }),
 );
 
-export const linkToEntry = ({ id, revision, end }, entryId) =>
-  useCalendarLinks.setState(({ links }) => ({ links: { ...links, [id]: { entryId, revision, end } } }));
+/** `uid` is the account that sees the event. */
+export const linkToEntry = ({ id, teamId, revision, end }, entryId, uid) =>
+  useCalendarLinks.setState(({ links }) => ({
+    links: { ...links, [id]: { entryId, revision, end, teamId, uid } },
+  }));
 
 export const unlinkEvent = (eventId) =>
   useCalendarLinks.setState(({ links }) => ({ links: omit(links, [eventId]) }));

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { attendeeIds, formOfEvent, NAMED_OPPONENT_ID } from '@rinkday/domain';
+import { attendeeIds, formOfEvent, NAMED_OPPONENT_ID, originIdOf } from '@rinkday/domain';
 import { range, sortBy } from 'es-toolkit';
 import { answerEvent, eventForm, scheduleFriendly, scheduleWeekly } from '../../dev/builders/events.js';
 import { play, playGame } from '../../dev/builders/games.js';
@@ -112,6 +112,7 @@ describe('a series', () => {
 
     const after = await rereadAll(series);
     expect(after[0]).toEqual(series[0]);
+    expect(after.map(originIdOf)).toEqual(Array(3).fill(series[0].recurrenceId));
     expect(await daysOfSeries(series[1])).toEqual(['10-14', '10-21', '10-28', '11-04', '11-11']);
     expect(await server.readAll('events', 'recurrenceId', after[1].recurrenceId)).toContainEqual(
       expect.objectContaining({ start: '2027-11-12T02:00:00.000Z', rink: 'Larch Arena', capacity: 12 }),

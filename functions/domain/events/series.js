@@ -9,6 +9,9 @@ import { weekdayOf, weeklyDays } from './recurrence.js';
 /** "Following" goes by place in the series, so an event that was moved on its own still belongs. */
 export const isSameOrLater = (other, event) => other.id === event.id || other.occurrence > event.occurrence;
 
+/** What all the parts of a series have in common, however often it was split. */
+export const originIdOf = (event) => event.originId ?? event.recurrenceId ?? event.id;
+
 const isOn = ({ event, change }) => change === 'added' || (change !== 'dropped' && !isCancelled(event));
 
 /** A weekday with under half as many events as the commonest has only those that were moved on their own. */

@@ -5,6 +5,7 @@ import {
   formOfEvent,
   hasGame,
   movedToDay,
+  originIdOf,
   plannedDays,
   planSeries,
   Refusal,
@@ -42,9 +43,10 @@ export function planSeriesEdit({ event, form, invitation }, series, now) {
   if (steps.length > 1 && invitation.invitedTeamId) throw new Refusal('events:problem.repeatedRequest');
 
   const forms = { before: formOfEvent(event), after: form };
+  const split = { recurrenceId: hashedId('from', event.id), originId: originIdOf(event) };
   const plan = { create: [], edit: [] };
   steps.forEach(({ event: stored, day, change }, index) => {
-    const place = { recurrenceId: hashedId('from', event.id), occurrence: (event.occurrence ?? 0) + index };
+    const place = { ...split, occurrence: (event.occurrence ?? 0) + index };
     if (!stored) {
       const id = hashedId(event.id, form.editId, day);
       plan.create.push({ ...fieldsOfForm(movedToDay(form, day), timeZone), ...place, id, teamId, timeZone });

@@ -41,6 +41,17 @@ export const eventsOfGame = (db, teamId, gameId) =>
 export const eventsOfSeries = (db, teamId, recurrenceId) =>
   query(events(db), where('teamId', '==', teamId), where('recurrenceId', '==', recurrenceId));
 
+export const firstSplitOffAfter = (db, teamId, originId, instant) =>
+  query(
+    events(db),
+    where('teamId', '==', teamId),
+    where('originId', '==', originId),
+    where('status', '==', 'scheduled'),
+    where('start', '>', instant),
+    orderBy('start'),
+    limit(1),
+  );
+
 /** Two, since the latest may be the event whose lineup is being edited. */
 export const lastLineups = (db, teamId) =>
   query(events(db), where('teamId', '==', teamId), orderBy('lineupPublishedAt', 'desc'), limit(2));

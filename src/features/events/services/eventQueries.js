@@ -1,4 +1,4 @@
-import { can, isMember, shiftInstant } from '@rinkday/domain';
+import { can, isMember, originIdOf, shiftInstant } from '@rinkday/domain';
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { sortBy, uniq, uniqBy } from 'es-toolkit/array';
 import { useEffect } from 'react';
@@ -64,7 +64,10 @@ export function useEvent(eventId) {
   return { data: listed || data, error, refetch };
 }
 
-/** The events of the event's series, or itself alone. Undefined until they are known. */
+/**
+ * `{ series, sequel }` once they are known: the events of the event's series, or itself alone, and the
+ * first event of a later part that was split off, if there is one.
+ */
 export function useSeries(event) {
   const { teamId, recurrenceId } = event;
   const { data: series } = useLiveQuery({
@@ -72,7 +75,16 @@ export function useSeries(event) {
     source: (db) => api.eventsOfSeries(db, teamId, recurrenceId),
     enabled: Boolean(recurrenceId),
   });
-  return recurrenceId ? series : [event];
+  const lastStart = series
+    ?.map(({ start }) => start)
+    .sort()
+    .at(-1);
+  const { data: later } = useLiveQuery({
+    queryKey: eventKeys.list('sequel', recurrenceId, lastStart),
+    source: (db) => api.firstSplitOffAfter(db, teamId, originIdOf(event), lastStart),
+    enabled: Boolean(lastStart),
+  });
+  return recurrenceId ? later && { series, sequel: later[0] } : { series: [event] };
 }
 
 /** The team's rinks, most used first. They come from the lists already loaded, so they cost no reads. */

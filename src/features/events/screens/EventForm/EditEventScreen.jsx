@@ -17,7 +17,7 @@ function EditEventForm({ event, team }) {
   const { t } = useTranslation('events');
   const now = useNow();
   const { run } = useUpdateEvent();
-  const series = useSeries(event);
+  const { series, sequel } = useSeries(event) ?? {};
 
   async function chooseScope(values) {
     if (changesSeries(values)) {
@@ -48,7 +48,7 @@ function EditEventForm({ event, team }) {
       ) : (
         <ScheduleFields form={form} event={event} />
       )}
-      {mayRepeat && series && <SeriesFields form={form} event={event} series={series} />}
+      {mayRepeat && series && <SeriesFields {...{ form, event, series, sequel }} />}
       <SignUpFields form={form} />
     </FormScreen>
   );

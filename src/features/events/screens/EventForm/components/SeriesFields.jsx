@@ -1,11 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { plannedDays, planSeries } from '@rinkday/domain';
 import { xor } from 'es-toolkit/array';
 import { attempt } from 'es-toolkit/util';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, RowGroup, SwitchRow } from '@shared/components';
+import { Chip, ChipRow, Notice, RowGroup, SwitchRow } from '@shared/components';
 import { DateField, FieldShell, useField } from '@shared/forms';
 import { useNow } from '@shared/hooks';
+import { formatDay } from '@shared/libs/formatTime.js';
 import { describeSeriesChanges } from '@features/events/utils/describeSeriesChanges.js';
 import { spellDay } from '@features/events/utils/eventTime.js';
 import { WEEK } from '@shared/libs/weeks.js';
@@ -42,8 +44,19 @@ function WeekdaysField({ form, usual }) {
   );
 }
 
+/** Stands for the end of a series that was split, since a later end would double the part that follows. */
+function SequelNotice({ sequel }) {
+  const { t } = useTranslation('events');
+  const navigation = useNavigation();
+  const day = formatDay(sequel.start, sequel.timeZone);
+  const onPress = () => navigation.navigate('EditEvent', { eventId: sequel.id });
+  return (
+    <Notice text={t('series.sequel', { day })} action={{ label: t('series.openSequel', { day }), onPress }} />
+  );
+}
+
 /** The weekdays and the end of a series from `event` on. Each stays null in the form until it is changed. */
-export function SeriesFields({ form, event, series }) {
+export function SeriesFields({ form, event, series, sequel }) {
   const { t } = useTranslation('events');
   const now = useNow();
   const [day, startTime, weekdays, until] = useWatch({
@@ -67,13 +80,17 @@ export function SeriesFields({ form, event, series }) {
       {repeats && (
         <>
           <WeekdaysField form={form} usual={asItIs.weekdays} />
-          <DateField
-            form={form}
-            name="until"
-            label={t('form.until')}
-            describe={spellDay}
-            fallback={(plan ?? asItIs).until}
-          />
+          {sequel ? (
+            <SequelNotice sequel={sequel} />
+          ) : (
+            <DateField
+              form={form}
+              name="until"
+              label={t('form.until')}
+              describe={spellDay}
+              fallback={(plan ?? asItIs).until}
+            />
+          )}
           <SeriesPreview
             refusal={refusal}
             days={plan && plannedDays(plan.steps)}

@@ -112,16 +112,16 @@ test('a photo, a video and a document are sent, and open after a restart', async
   ]);
 
   await phone.open(path);
-  expect(await download(phone, 'Open Ice times.txt')).toEqual({
+  expect(await download(phone, /^Open Ice times.txt/)).toEqual({
     name: 'Ice times.txt',
     content: 'Tuesdays 21:00',
   });
-  await phone.tap('Open photo');
+  await phone.tap(/^Open photo/);
   const { content } = await download(phone, 'Share');
   expect(content).toContain('JFIF');
   expect(content).not.toContain('43.6435 N');
   await phone.tap('Back');
-  await phone.tap('Play video');
+  await phone.tap(/^Play video/);
   await expect(phone.page.locator('video')).toHaveJSProperty('ended', true);
 });
 
@@ -146,7 +146,7 @@ test('an upload can be cancelled, a failed one retried, and a lost file says so'
     .poll(() => storedIn(server, threadId))
     .toMatchObject([{ authorId: jules.id }, { authorId: dana.id }]);
 
-  await phone.tap('Play video');
+  await phone.tap(/^Play video/);
   await expect(phone.text("This video can't be played")).toBeVisible();
 });
 

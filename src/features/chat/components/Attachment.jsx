@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatSeconds } from '@rinkday/domain';
 import { clamp } from 'es-toolkit/math';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,7 @@ function Photo({ attachment: { storageKey, width, height }, localUri }) {
   return <StoredImage storageKey={storageKey} label={t('kind.image')} style={frame} />;
 }
 
-function Document({ attachment: { name, size }, stamp }) {
+function Document({ name, facts }) {
   return (
     <View style={styles.document}>
       <View className="bg-wash" style={styles.sheet}>
@@ -29,7 +30,7 @@ function Document({ attachment: { name, size }, stamp }) {
         <Text variant="label" numberOfLines={4}>
           {name}
         </Text>
-        <Text variant="small">{joinFacts(formatBytes(size), stamp)}</Text>
+        <Text variant="small">{facts}</Text>
       </View>
     </View>
   );
@@ -40,8 +41,12 @@ export function Attachment({ attachment, localUri, stamp, ...props }) {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
   const share = useShareAttachment();
-  const { storageKey, name, mimeType, durationSec } = attachment;
+  const { storageKey, name, mimeType, size, durationSec } = attachment;
   const kind = mediaKindOf(mimeType);
+  const facts = joinFacts(
+    kind === 'document' ? formatBytes(size) : durationSec > 0 && formatSeconds(durationSec),
+    share.isPending ? t('state.loading') : stamp,
+  );
 
   function open() {
     if (!storageKey || share.isPending) return;
@@ -50,11 +55,16 @@ export function Attachment({ attachment, localUri, stamp, ...props }) {
   }
 
   return (
-    <Touchable aria-label={t(`open.${kind}`, { name })} onPress={open} style={styles.attachment} {...props}>
+    <Touchable
+      aria-label={joinFacts(t(`open.${kind}`, { name }), facts)}
+      onPress={open}
+      style={styles.attachment}
+      {...props}
+    >
       {kind === 'image' && <Photo attachment={attachment} localUri={localUri} />}
       {kind === 'video' && <VideoPoster durationSec={durationSec} />}
       {kind === 'document' ? (
-        <Document attachment={attachment} stamp={share.isPending ? t('state.loading') : stamp} />
+        <Document name={name} facts={facts} />
       ) : (
         <ColorScope scheme="dark" style={styles.corner}>
           <View className="bg-scrim" style={styles.stamp}>

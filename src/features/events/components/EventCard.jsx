@@ -89,7 +89,7 @@ export function EventCard({ event, team, players, onPress }) {
           </View>
         </View>
         <View style={styles.spread}>
-          <Headcount event={event} />
+          <Headcount event={event} now={now} />
           <Text variant="caption" style={styles.shrink}>
             {team.name}
           </Text>

@@ -6,10 +6,12 @@ import { radius, space } from '@shared/theme';
 import { useWithSentAnswers } from '../store/sentAnswers.js';
 
 /** "9 F · 4 D · no goalie". The warning has a ground of its own, so it is readable on any team's colour. */
-export function Headcount({ event }) {
+export function Headcount({ event, now }) {
   const { t } = useTranslation('events');
   const { F, D, G } = headcountOf(useWithSentAnswers(event));
-  if (F + D + G === 0) return <Text variant="caption">{t('headcount.nobody')}</Text>;
+  if (F + D + G === 0) {
+    return <Text variant="caption">{t(now < event.end ? 'headcount.nobody' : 'headcount.nobodyCame')}</Text>;
+  }
   return (
     <View style={styles.line}>
       <Text variant="caption">{t('headcount.players', { F, D, count: G })}</Text>

@@ -4,7 +4,7 @@ import { size, space } from '@shared/theme';
 
 export function ThreadTitle({ picture, title, subtitle, onPress }) {
   return (
-    <Touchable aria-label={title} onPress={onPress} style={styles.title}>
+    <Touchable onPress={onPress} style={styles.title}>
       {picture}
       <View style={styles.words}>
         <Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={1.3}>

@@ -24,6 +24,10 @@ jest.mock('expo-video', () => ({
 
 i18n.on('missingKey', (_languages, namespace, key) => console.error(`No text for ${namespace}:${key}`));
 
+// The test renderer has no native views, which every bottom sheet warns of.
+const { warn } = console;
+console.warn = (text, ...parts) => !/scrollable node handle/.test(text) && warn(text, ...parts);
+
 let logged;
 beforeEach(() => {
   logged = [];

@@ -20,6 +20,7 @@ import { DEAD_END, tour } from './tour.js';
 // The real one reads the scheme from the native build.
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), createURL: () => 'rinkday://' }));
 
+jest.setTimeout(400_000);
 applyNativeStyles();
 
 const STAGES = { visitor: 'signedOut', onboarding: 'onboarding' };

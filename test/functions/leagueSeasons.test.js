@@ -152,13 +152,22 @@ describe('two seasons of a league at once', () => {
   });
 });
 
-test('a team that leaves and is let in again has its games back at once', async () => {
+test('a team that leaves and is let in again has its games back at once, unless the season is over', async () => {
   const { season, owls } = await newSeason(3);
-  const fixture = (await publishStage(season)).find((one) => teamsOfFixture(one).includes(owls.id));
-  await owls.admin.call('leagues.removeTeam', { leagueId: season.league.id, teamId: owls.id });
+  const [[fixture], [last]] = partition(await publishStage(season), (one) =>
+    teamsOfFixture(one).includes(owls.id),
+  );
+  const leave = () => owls.admin.call('leagues.removeTeam', { leagueId: season.league.id, teamId: owls.id });
+  await leave();
   expect(await statesOf(fixture)).toEqual(OFF);
   await enterLeague(season.league, owls);
   expect(await statesOf(fixture)).toEqual(ON);
+
+  await leave();
+  await enterScore(season, last, 2, 1);
+  await enterLeague(season.league, owls);
+  await season.act('saveSeason', { ...season.settings, name: 'Last winter' });
+  expect([(await season.read('seasons')).state, await statesOf(fixture)]).toEqual(['finished', OFF]);
 });
 
 test('a published game is postponed, called off, given new ice and forfeited, for both teams', async () => {

@@ -18,9 +18,14 @@ async function readAround({ db }, schedule) {
   return { league, season: requireFound(season), schedule, liveGameIds: liveGames.map(({ id }) => id) };
 }
 
-/** A team that leaves after the season was ended has not withdrawn from it. */
-const withWithdrawals = (season, league, { ended }) =>
-  ended ? season : { ...season, withdrawnIds: season.teamIds.filter((id) => !playsInLeague(league, id)) };
+/** Leaving after a season was ended is no withdrawal from it, and returning after it was played out undoes none. */
+function withWithdrawals(season, before, { ended }) {
+  if (ended) return season;
+  const isPlayedOut = season.state === 'finished' && !before.schedule.ended;
+  const isOut = (id) =>
+    !playsInLeague(before.league, id) || (isPlayedOut && season.withdrawnIds.includes(id));
+  return { ...season, withdrawnIds: season.teamIds.filter(isOut) };
+}
 
 async function commitRevision(context, seasonId, change) {
   const { db, now } = context;
@@ -29,7 +34,7 @@ async function commitRevision(context, seasonId, change) {
     const before = await readAround(context, requireFound(stored));
     const changes = await change?.(before, batch);
     const schedule = { ...stored, ...changes?.schedule };
-    const season = withWithdrawals({ ...before.season, ...changes?.season }, before.league, schedule);
+    const season = withWithdrawals({ ...before.season, ...changes?.season }, before, schedule);
     // Only a cancelled game can come back, and only a later stage can get other teams.
     const mayNeedIce = stored.stages.length > 1 || stored.fixtures.some(({ cancelled }) => cancelled);
     const { fixtures, stages, state, championId } = settleSeason({

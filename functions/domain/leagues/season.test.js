@@ -3,6 +3,7 @@ import { parseOrRefuse } from '../common/index.js';
 import { GAME_PRESETS } from '../games/index.js';
 import { blackoutSchema, blackoutsOf, daysOfBlackout } from './scheduleInput.js';
 import { rulesOfStage, seasonSchema } from './season.js';
+import { seedStage } from './seeding.js';
 import { suggestNextSeason, suggestSeason } from './suggestSeason.js';
 
 const teams = (count) => range(count).map((index) => `t${index}`);
@@ -81,4 +82,10 @@ test('days off that follow one another are one run', () => {
     { from: '2027-11-11', until: '2027-11-11' },
     { from: '2027-12-30', until: '2028-01-01' },
   ]);
+});
+
+test("the organizer's order decides the groups of a first stage", () => {
+  const season = { ...SEASON, withdrawnIds: [], stages: [{ type: 'groups', groupCount: 2 }] };
+  const order = teams(6).reverse();
+  expect([seedStage(season, 0), seedStage(season, 0, undefined, order)]).toEqual([teams(6), order]);
 });

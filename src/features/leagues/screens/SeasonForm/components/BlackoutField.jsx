@@ -48,7 +48,7 @@ export function BlackoutField({ form }) {
         <AddDialog
           title={t('blackout.add')}
           schema={blackoutSchema}
-          defaultValues={{ from: null, until: null }}
+          defaultValues={{ from: form.getValues('firstDay'), until: null }}
           Fields={BlackoutDays}
           onAdd={(blackout) => onChange(union(days, daysOfBlackout(blackout)).sort())}
           onClose={() => setAdding(false)}

@@ -1,8 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, size, space } from '../theme/index.js';
 import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
+
+// With larger text than this, buttons beside the words would leave them too little room.
+const STACKS_ABOVE_FONT_SCALE = 1.3;
 
 /**
  * `trailing` is part of the row's own tap. `actions` are buttons beside it, with taps of their own.
@@ -21,9 +24,10 @@ export function ListRow({
 }) {
   const Main = props.onPress ? Touchable : View;
   const leadsOn = props.onPress && trailing === undefined && !actions;
+  const stacks = useWindowDimensions().fontScale > STACKS_ABOVE_FONT_SCALE && actions;
   return (
-    <View style={styles.row}>
-      <Main style={styles.main} {...props}>
+    <View style={[styles.row, stacks && styles.stacked]}>
+      <Main style={[styles.main, stacks && styles.wholeLine]} {...props}>
         {icon ? <Icon name={icon} tone={tone} /> : leading}
         <View style={styles.words}>
           <Text variant={isSentence ? 'body' : 'strong'} tone={tone}>
@@ -64,6 +68,8 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: 10,
   },
+  stacked: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0, paddingBottom: space.sm },
+  wholeLine: { minWidth: '100%' },
   words: { flex: 1, gap: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   track: { width: 48, padding: 3, borderRadius: radius.pill },

@@ -73,7 +73,7 @@ test('Acceptance 6, offline scoring: three shots show the banner and reach the s
   const phone = await openPhone(owls.admin, `${game.path}/scoring`);
   await phone.tap('Start game');
   await phone.setOffline(true);
-  for (const count of [0, 1, 2]) await phone.tap(`Shot, Ice Owls, ${count} so far`);
+  for (const count of [0, 1, 2]) await phone.tap(`Shot, Ice Owls, who have shot ${count} so far`);
   await expect(phone.text(BANNER)).toBeVisible();
   expect((await game.read()).shotsHome).toBe(0);
 
@@ -101,15 +101,15 @@ test('a whole game is scored from a cold start on Wi-Fi that leads nowhere, with
   await expect(phone.text(/2 dressed, from the sign-ups/)).toBeVisible();
   await phone.tap('Start game');
   await phone.tap('Start the clock');
-  for (const count of [0, 1, 2]) await phone.tap(`Shot, Rusty Blades, ${count} so far`);
-  await expect(phone.button('Shot, Rusty Blades, 3 so far')).toBeVisible();
+  for (const count of [0, 1, 2]) await phone.tap(`Shot, Rusty Blades, who have shot ${count} so far`);
+  await expect(phone.button('Shot, Rusty Blades, who have shot 3 so far')).toBeVisible();
 
   await phone.page.clock.fastForward('05:00');
   await phone.page.goto('/');
   await phone.tap(/^Go to live scoring/);
   await expect(phone.text(BANNER)).toBeVisible();
-  await expect(phone.button('Shot, Rusty Blades, 3 so far')).toBeVisible();
-  await expect(phone.button(/^Set the clock, now 14:/)).toBeVisible();
+  await expect(phone.button('Shot, Rusty Blades, who have shot 3 so far')).toBeVisible();
+  await expect(phone.button(/^Set the clock, now 1st period 14:/)).toBeVisible();
   await phone.tap('Goal, Rusty Blades');
   await phone.tap('#10 Fay Chen', 'checkbox');
   await phone.tap('Save goal');
@@ -150,11 +150,12 @@ test('an organizer on neither team starts a game with no signal, and a small pho
   await phone.page.reload();
   await expect(phone.button('Score this game')).toHaveCount(2);
   await phone.tap(/Rusty Blades/);
-  for (const name of ['Score this game', 'Start game', 'Shot, Rusty Blades, 0 so far']) await phone.tap(name);
+  for (const name of ['Score this game', 'Start game', 'Shot, Rusty Blades, who have shot 0 so far'])
+    await phone.tap(name);
   for (const part of [
     phone.text(BANNER),
     phone.text('0 – 0'),
-    phone.button('Shot, Rusty Blades, 1 so far'),
+    phone.button('Shot, Rusty Blades, who have shot 1 so far'),
     phone.button('End period'),
   ])
     await expect(part).toBeInViewport({ ratio: 1 });

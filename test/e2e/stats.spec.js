@@ -37,7 +37,7 @@ test('Acceptance 10, goalie stats: 3 goals on 30 shots show as .900', async ({ s
   await phone.tap('Goalies', 'radio');
   await expect(phone.button(/Pat Doyle/).getByText('.900', { exact: true })).toBeVisible();
   await phone.tap('More stats');
-  await phone.tap('Rank 1, Pat Doyle, Games played 1, Minutes played 59, Shots against 30, Saves 27');
+  await phone.tap('Rank 1, Pat Doyle #1 · Goalie Games played 1 Minutes played 59 Shots against 30 Saves 27');
   await expect(phone.role('img', /: Saves 27, Goals against 3$/)).toBeVisible();
   await expect(
     phone.role(
@@ -55,7 +55,7 @@ test('a live goal shows at once, and never changes as the game becomes final', a
   const game = await addGame(server, { home: team });
   const opening = await playGame(server, game, team.admin, { dressed: { home: [team.ivo] }, finish: false });
   const phone = await openStats(openPhone, team);
-  await expect(phone.button(/Ivo Petrak, Games played 1, Goals 0/)).toBeVisible();
+  await expect(phone.button(/Ivo Petrak.*Games played 1 Goals 0/)).toBeVisible();
 
   const [goal] = await writeEvents(
     server,
@@ -64,21 +64,22 @@ test('a live goal shows at once, and never changes as the game becomes final', a
     [play.goal('home', '1 05:00', team.ivo)],
     opening.at(-1),
   );
-  const scored = 'Rank 1, Ivo Petrak, Games played 1, Goals 1, Assists 0, Points 1';
+  const scored = 'Rank 1, Ivo Petrak #2 · Defence Games played 1 Goals 1 Assists 0 Points 1';
   await expect(phone.button(scored)).toBeVisible();
   await expect(phone.text('Includes a game in progress')).toBeVisible();
 
+  const shown = await phone.button(scored).textContent();
   const seen = await phone.page.evaluateHandle(() => {
-    const labels = new Set();
-    const note = () =>
-      labels.add(document.querySelector('[aria-label*="Ivo Petrak"]')?.ariaLabel ?? 'missing');
+    const texts = new Set();
+    const rows = () => [...document.querySelectorAll('button')].map(({ textContent }) => textContent);
+    const note = () => texts.add(rows().find((text) => text.includes('Ivo Petrak')) ?? 'missing');
     new MutationObserver(note).observe(document.body, { subtree: true, childList: true, attributes: true });
-    return labels;
+    return texts;
   });
   await writeEvents(server, game, team.admin, [play.gameEnd('3 20:00')], goal);
   await expect(phone.role('group', 'Wins 1, Losses 0')).toBeVisible();
   await expect(phone.text('Includes a game in progress')).toBeHidden();
-  expect(await seen.evaluate((labels) => [...labels])).toEqual([scored]);
+  expect(await seen.evaluate((texts) => [...texts])).toEqual([shown]);
 });
 
 test('a member sorts the board, looks back a season, filters careers and opens a profile', async ({
@@ -155,6 +156,6 @@ test('a league’s boards keep the playoffs apart, and show youth players by the
   await expect(phone.button(/^Rank/)).toHaveText([/I\. P\./]);
   await phone.tap('Playoffs', 'radio');
   await expect(phone.text('Includes a game in progress')).toBeVisible();
-  await phone.tap('Rank 1, Dana Voss, Ice Owls, Games played 1, Goals 1, Assists 0, Points 1');
+  await phone.tap('Rank 1, Dana Voss OWL Games played 1 Goals 1 Assists 0 Points 1');
   await expect(phone.role('img', /Goals 1, Assists 0$/)).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { formatSeconds } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useTeam } from '@features/teams';
@@ -12,7 +13,7 @@ function ClipCard({ clip, onPlay }) {
   const { minute, names } = useClipCaption(clip);
   return (
     <Touchable
-      aria-label={joinFacts(t('playOne', { minute }), names)}
+      aria-label={joinFacts(t('playOne', { minute }), formatSeconds(clip.durationSec), names)}
       onPress={() => onPlay(clip.id)}
       style={styles.card}
     >

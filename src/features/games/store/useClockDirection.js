@@ -10,3 +10,5 @@ export const useClockDirection = create(
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );
+
+export const flipClock = () => useClockDirection.setState(({ countsDown }) => ({ countsDown: !countsDown }));

@@ -9,10 +9,7 @@ import { StatHeadings, StatRow } from './StatTable.jsx';
 
 function YearRow({ year, showsTeam, ...props }) {
   const team = useTeam(showsTeam ? year.teamId : null).data;
-  const name = hockeyYearName(year.key);
-  return (
-    <StatRow label={team ? `${name}, ${team.name}` : name} title={name} detail={team?.name} {...props} />
-  );
+  return <StatRow title={hockeyYearName(year.key)} detail={team?.name} {...props} />;
 }
 
 function CareerTable({ board, years, total, showsTeams }) {
@@ -34,13 +31,7 @@ function CareerTable({ board, years, total, showsTeams }) {
               {...shared}
             />
           ))}
-        <StatRow
-          label={t('season.career')}
-          line={total}
-          className="bg-wash"
-          title={t('season.career')}
-          {...shared}
-        />
+        <StatRow line={total} className="bg-wash" title={t('season.career')} {...shared} />
       </Card>
     </Section>
   );

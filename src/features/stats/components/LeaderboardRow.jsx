@@ -27,11 +27,10 @@ export const LeaderboardRow = memo(function LeaderboardRow({ row, showsTeam, ...
 
   return (
     <StatRow
-      label={[rank && t('table.rank', { rank }), name, team?.name].filter(Boolean).join(', ')}
       line={line}
       className={isOurs ? 'bg-accentWash' : undefined}
       onPress={() => navigation.navigate('Player', { teamId, spotId })}
-      rank={rank ?? '–'}
+      rank={rank}
       title={name}
       detail={detail}
       {...props}

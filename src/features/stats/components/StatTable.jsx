@@ -1,4 +1,5 @@
 import { formatStat } from '@rinkday/domain';
+import { compact } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text, Touchable } from '@shared/components';
@@ -28,10 +29,12 @@ function ColumnHeading({ column, sort, onSort }) {
       </View>
     );
   }
+  const names = { long: t(`column.${column}.long`), short: t(`column.${column}.short`) };
+  const name = names.short.length > 1 ? t('table.abbreviated', names) : names.long;
   const order = sort.reversed ? 'reversedBy' : 'sortedBy';
   return (
     <Touchable
-      aria-label={t(`table.${isSorted ? order : 'sortBy'}`, { column: t(`column.${column}.long`) })}
+      aria-label={t(`table.${isSorted ? order : 'sortBy'}`, { column: name })}
       onPress={() => onSort({ column, reversed: isSorted && !sort.reversed })}
       style={styles.heading}
     >
@@ -63,8 +66,9 @@ export function StatHeadings({ page, sort, onSort }) {
   );
 }
 
-const Figure = ({ text, isStressed }) => (
+const Figure = ({ text, label, isStressed }) => (
   <Text
+    aria-label={label}
     variant="number"
     tone={isStressed ? 'ink' : 'muted'}
     centered
@@ -84,20 +88,11 @@ function useFitsBesideFigures(name) {
 }
 
 /**
- * `title` and `detail` say whose `line` it is, as `label` does to a screen reader. A title with a word that
- * would break gets a line of its own. The `stressed` column stands out.
+ * `title` and `detail` say whose `line` it is. A title with a word that would break gets a line of its own.
+ * The `stressed` column stands out. A row that is a button is named by what it shows, for voice control.
  */
-export function StatRow({
-  label,
-  rank,
-  title,
-  detail,
-  columns,
-  line,
-  stressed,
-  className = 'bg-clear',
-  onPress,
-}) {
+export function StatRow({ rank, title, detail, columns, line, stressed, className = 'bg-clear', onPress }) {
+  const { t } = useTranslation('stats');
   const spoken = useSpokenFigures();
   const fits = useFitsBesideFigures(title);
   const Row = onPress ? Touchable : View;
@@ -110,14 +105,20 @@ export function StatRow({
     <Row
       accessible
       role={onPress ? 'button' : 'group'}
-      aria-label={`${label}, ${spoken(columns, line)}`}
+      aria-label={onPress ? undefined : compact([title, detail, spoken(columns, line)]).join(', ')}
       onPress={onPress}
       className={className}
       style={[styles.row, styles.line]}
     >
-      {rank && (
-        <Text variant="small" tone="muted" maxFontSizeMultiplier={TEXT_GROWTH} style={styles.rank}>
-          {rank}
+      {rank !== undefined && (
+        <Text
+          variant="small"
+          tone="muted"
+          maxFontSizeMultiplier={TEXT_GROWTH}
+          aria-label={rank ? t('table.rank', { rank }) : t('table.noRank')}
+          style={styles.rank}
+        >
+          {rank ?? '–'}
         </Text>
       )}
       <View style={styles.fill}>
@@ -132,7 +133,12 @@ export function StatRow({
             )}
           </View>
           {columns.map((column, place) => (
-            <Figure key={place} text={formatStat(column, line)} isStressed={column === stressed} />
+            <Figure
+              key={place}
+              text={formatStat(column, line)}
+              label={onPress && spoken([column], line)}
+              isStressed={column === stressed}
+            />
           ))}
         </View>
       </View>

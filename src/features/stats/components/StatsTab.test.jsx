@@ -1,5 +1,5 @@
 import { hockeyYear, NO_TEAM_TOTALS } from '@rinkday/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { teamKeys } from '@features/teams/services/teamKeys.js';
 import { renderScreen } from '../../../../test/app/renderScreen.jsx';
 import { statKeys } from '../services/statKeys.js';
@@ -38,9 +38,9 @@ test.each([
 
 test('a deleted person stays on the board as a former player', async () => {
   await renderTab(TOTALS);
-  expect(
-    screen.getByLabelText('Rank 1, Former player, Games played 3, Goals 2, Assists 1, Points 3'),
-  ).toBeOnTheScreen();
+  const row = within(screen.getByRole('button', { name: /Former player/ }));
+  for (const label of ['Rank 1,', 'Games played 3', 'Goals 2', 'Assists 1', 'Points 3'])
+    expect(row.getByLabelText(label)).toBeOnTheScreen();
 });
 
 test('an empty board says why', async () => {

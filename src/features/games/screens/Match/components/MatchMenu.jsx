@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { coachedTeamIds, organizesGame } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { useSetLocked } from '@features/games/services/gameMutations.js';
+import { flipClock, useClockDirection } from '@features/games/store/useClockDirection.js';
 import { scoresheetOf } from '@features/games/utils/scoresheet.js';
 import { OptionsMenu } from '@shared/components';
 import { showError, showToast } from '@shared/feedback';
@@ -14,6 +15,7 @@ export function MatchMenu({ match, mayScore }) {
   const { sharing } = useServices();
   const navigation = useNavigation();
   const setLocked = useSetLocked();
+  const { countsDown } = useClockDirection();
   const { game, summary } = match;
   const { id: gameId, locked } = game;
   const isFinal = summary.state === 'final';
@@ -29,6 +31,11 @@ export function MatchMenu({ match, mayScore }) {
             icon: 'file-pdf-box',
             onPress: () => sharing.sharePdf(scoresheetOf(match)).catch(showError),
           },
+        summary.periods.length > 0 && {
+          label: t(countsDown ? 'clock.showPlayed' : 'clock.showLeft'),
+          icon: 'swap-vertical',
+          onPress: flipClock,
+        },
         mayScore &&
           isFinal && { label: t('scoring.open.final'), icon: 'playlist-edit', onPress: opens('Scoring') },
         mayScore &&

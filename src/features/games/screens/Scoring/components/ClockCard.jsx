@@ -14,7 +14,7 @@ import { withSteadyPress } from './withSteadyPress.jsx';
 const Face = withSteadyPress(function Face({ period, time, onPress }) {
   const { t } = useTranslation('games');
   return (
-    <Touchable aria-label={t('clock.setFrom', { time })} onPress={onPress} style={styles.time}>
+    <Touchable aria-label={t('clock.setFrom', { period, time })} onPress={onPress} style={styles.time}>
       <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
         {period}
       </Text>

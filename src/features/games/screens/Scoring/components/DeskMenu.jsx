@@ -3,7 +3,7 @@ import { countedEvents, SIDES, standingEntries } from '@rinkday/domain';
 import { isEqual } from 'es-toolkit/predicate';
 import { useTranslation } from 'react-i18next';
 import { momentNow, stoppingClock } from '@features/games/hooks/useGameClock.js';
-import { useClockDirection } from '@features/games/store/useClockDirection.js';
+import { flipClock, useClockDirection } from '@features/games/store/useClockDirection.js';
 import { OptionsSheet } from '@shared/components';
 import { askToConfirm, showToast } from '@shared/feedback';
 import { DressedSheet, RulesSheet } from './SetUpSheets.jsx';
@@ -57,7 +57,7 @@ export function DeskMenu({ match, record, sheet, onSheet }) {
         {
           label: t(countsDown ? 'clock.countUp' : 'clock.countDown'),
           icon: 'swap-vertical',
-          onPress: () => useClockDirection.setState({ countsDown: !countsDown }),
+          onPress: flipClock,
         },
         !game.leagueId && {
           label: t('rules.title'),

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { isGoalie } from '@rinkday/domain';
+import { playingPosition } from '@rinkday/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRoster, useTeam } from '@features/teams';
 import { joinFacts } from '@shared/libs/joinFacts.js';
 import { useSession } from '@shared/session';
 import { StatRow } from './StatTable.jsx';
-
-export const positionOf = (spot) => (isGoalie(spot) ? 'G' : spot.position);
 
 /** It looks up its own name, so that a league's board reads the rosters of the rows in view and no others. */
 export const LeaderboardRow = memo(function LeaderboardRow({ row, showsTeam, ...props }) {
@@ -22,7 +20,7 @@ export const LeaderboardRow = memo(function LeaderboardRow({ row, showsTeam, ...
     spot &&
     joinFacts(
       spot.jersey !== null && t('table.jersey', { jersey: spot.jersey }),
-      showsTeam ? team?.abbr : t(`position.${positionOf(spot)}`),
+      showsTeam ? team?.abbr : t(`position.${playingPosition(spot)}`),
     );
 
   return (

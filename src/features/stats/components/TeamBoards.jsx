@@ -1,4 +1,11 @@
-import { addStatLines, leaderboardRows, linesInSeason, POSITIONS, seasonsOf } from '@rinkday/domain';
+import {
+  addStatLines,
+  leaderboardRows,
+  linesInSeason,
+  playingPosition,
+  POSITIONS,
+  seasonsOf,
+} from '@rinkday/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '@shared/components';
@@ -6,7 +13,6 @@ import { useSeasonTotals } from '../services/statQueries.js';
 import { BoardHeader } from './BoardHeader.jsx';
 import { ChipChoice } from './ChipChoice.jsx';
 import { Leaderboard, NoLeaders } from './Leaderboard.jsx';
-import { positionOf } from './LeaderboardRow.jsx';
 import { RecordCard } from './RecordCard.jsx';
 import { ResultList, SeasonList } from './ResultLists.jsx';
 import { SeasonPicker } from './SeasonPicker.jsx';
@@ -67,7 +73,7 @@ export function TeamBoards({ team, roster, allTime, liveLines }) {
   if (view === 'results') return <ResultList header={header} query={query} />;
 
   const everyone = totals ? leaderboardRows([{ ...totals, teamId: team.id }], view) : [];
-  const plays = ({ id }) => id in roster.byId && positionOf(roster.byId[id]) === position;
+  const plays = ({ id }) => id in roster.byId && playingPosition(roster.byId[id]) === position;
   return (
     <Leaderboard
       board={view}

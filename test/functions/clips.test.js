@@ -37,10 +37,13 @@ test.each([
   expect((await readClip(await upload())).audience).toBe(teamAudience(home.id));
 });
 
-test('a clip stays with the team when a minor plays among the adults', async () => {
+test('a clip stays with the team when a minor plays among the adults, or has left and is tagged', async () => {
   const { home, away, upload } = await arrange();
-  await joinTeam(away, await server.signUp({ birthDate: '2010-06-01' }));
+  const { spotId } = await joinTeam(away, await server.signUp({ birthDate: '2010-06-01' }));
   expect((await readClip(await upload())).audience).toBe(teamAudience(home.id));
+
+  await away.admin.call('teams.removeSpot', { teamId: away.id, spotId });
+  expect((await readClip(await upload({ playerIds: [spotId] }))).audience).toBe(teamAudience(home.id));
 });
 
 test('only players of the two teams stay tagged', async () => {

@@ -9,8 +9,10 @@ export const readBothRosters = async (context, { teamIds }) =>
 export const tagsAmong = (spots, playerIds) =>
   uniq(playerIds).filter((playerId) => spots.some(({ id }) => id === playerId));
 
-async function hasMinor({ db, now }, spots) {
-  const userIds = compact(spots.filter(isActive).map((spot) => spot.userId));
+/** A tagged player is in the clip even if they have left the team since. */
+async function showsMinor({ db, now }, clip, spots) {
+  const shown = spots.filter((spot) => isActive(spot) || clip.playerIds.includes(spot.id));
+  const userIds = compact(shown.map((spot) => spot.userId));
   return (await readByIds(db.collection('users'), userIds)).some((person) => isMinor(person, now));
 }
 
@@ -27,7 +29,8 @@ export function publishClip(context, clipId) {
     const game = await readDoc(db.doc(`games/${clip.gameId}`));
     const teams = await readByIds(db.collection('teams'), clip.teamIds, transaction);
     const spots = await readBothRosters(context, clip);
-    const isShared = game?.leagueId && teams.every((team) => team.adult) && !(await hasMinor(context, spots));
+    const isShared =
+      game?.leagueId && teams.every((team) => team.adult) && !(await showsMinor(context, clip, spots));
     transaction.update(ref, {
       playerIds: tagsAmong(spots, clip.playerIds),
       audience: isShared ? leagueAudience(game.leagueId) : teamAudience(clip.teamId),

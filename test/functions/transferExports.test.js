@@ -134,6 +134,9 @@ describe('importing an export changes nothing', () => {
     const { id } = await scheduleEvent(server, team, { day: '2027-11-16' });
     await cast.coach.call('events.cancel', { eventId: id });
     await scheduleEvent(server, team, { day: '2027-11-16' });
+    const takenOff = await scheduleEvent(server, team, { day: '2027-11-17' });
+    for (const action of ['cancel', 'hide'])
+      await cast.coach.call(`events.${action}`, { eventId: takenOff.id });
     await scheduleFriendly(server, cast.otherTeam, team, { day: '2027-11-18' });
     await importFile(team, 'schedule', 'Date,Time,Opponent\n2027-11-27,TBD,@ Foxes\n2027-11-28,19:00,TBD');
   });

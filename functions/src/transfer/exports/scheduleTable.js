@@ -26,9 +26,10 @@ function scoreCells(game, team) {
     : { goalsFor: away, goalsConceded: home };
 }
 
-/** Every event of the team, on its own wall clock. */
+/** Every event on the team's calendar, on its own wall clock. */
 export async function scheduleTable({ db }, team) {
-  const events = await readQuery(db.collection('events').where('teamId', '==', team.id));
+  const stored = await readQuery(db.collection('events').where('teamId', '==', team.id));
+  const events = stored.filter(({ hidden }) => !hidden);
   const games = keyBy(
     await readByIds(db.collection('games'), compact(events.map(({ gameId }) => gameId))),
     ({ id }) => id,

@@ -7,6 +7,7 @@ import { remark, rowProblem, tryReading } from '../preview/index.js';
 const NUMBER_BEFORE = /^#?\s?(\d\d?)(?: ?[-–:])? (?=\p{L})/u;
 const NUMBER_AFTER = / (?:#\s?(\d\d?)|\(#?(\d\d?)\))$/;
 const CAPTAIN_OR_FOOTNOTE = / \(([CA]|captain)\)$| ?\*+$/i;
+const EMPHASIS = /(\*+|_+)([^*_]+)\1$/;
 const LIST_MARK = /^(\d+[.)]|[-•*]) /;
 const SURNAME_FIRST = /^([^,]+), ?(?!\s|(?:jr|sr|ii|iii|iv)\.?$)([^,]+)(, (?:jr|sr|ii|iii|iv)\.?)?$/i;
 const SUBHEADING =
@@ -35,7 +36,7 @@ function joinName({ name, firstName, lastName }) {
 function readNameAndNumber(values) {
   // A row of our own export holds the name and nothing else.
   if (values.id && values.name) return { name: readName(values.name) };
-  const typed = joinName(values).replace(CAPTAIN_OR_FOOTNOTE, '');
+  const typed = joinName(values).replace(EMPHASIS, '$2').replace(CAPTAIN_OR_FOOTNOTE, '');
   const number = compact((NUMBER_BEFORE.exec(typed) ?? NUMBER_AFTER.exec(typed) ?? []).slice(1))[0];
   const name = typed.replace(NUMBER_BEFORE, '').replace(NUMBER_AFTER, '');
   if (/^(tb[da]|n\/a|[-–—?]*)$/i.test(name)) throw rowProblem('noName');

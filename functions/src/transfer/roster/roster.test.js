@@ -27,6 +27,7 @@ describe('reading', () => {
     ['Name;Pos', 'Sam;LW', { position: 'F' }],
     ['Name;Pos', 'Sam;Left D', { position: 'D' }],
     ['Name;Pos', 'Sam;Tendy', { position: 'G' }],
+    ['Name', '9 *Sam Berg*', { name: 'Sam Berg', jersey: 9 }],
     ['Name;Pos', 'Sam;D/F', { position: 'D' }],
     ['Name;Pos', 'Sam;Goalie coach', { plays: false }],
     ['Name;E-mail', 'Sam;Sam <SAM@Example.test>, b@example.test', { email: 'sam@example.test' }],

@@ -58,7 +58,7 @@ function findMatches(entries, stored, now) {
     (event) => `${event.day} ${whoKey(event)}`,
     (event) => canMove(event) && `${event.sourceId} ${whoKey(event)}`,
     (event) => `${event.start} ${kindOf(event)}`,
-  ];
+  ].map((keyOf) => (event) => !event.hidden && keyOf(event));
   const [calledOff, goingAhead] = partition(entries, isCancelled);
   const [cancelled, scheduled] = partition(stored, isCancelled);
   const pairs = pairUp(goingAhead, [...scheduled, ...cancelled], [...sureKeys, ...looseKeys]);

@@ -80,6 +80,7 @@ function planRow(entry, event, team) {
     };
   }
   const changes = changesOf(entry, event, team);
+  if (event.hidden && !changes.status) return skippedRow(entry, remark('row.takenOff'));
   const changed = Object.keys(changes);
   const why = changed.length > 0 && whyFixed(entry, event);
   if (why) return skippedRow(entry, remark(`row.${why}`));

@@ -44,6 +44,12 @@ test.each([
   expect(await against([stored], line)).toMatchObject({ questions: [], rows: [{ id: 'stored', changed }] });
 });
 
+test('an event taken off the calendar stays off, and does not swallow another that day', async () => {
+  const stored = [game({ status: 'cancelled', hidden: true })];
+  expect(reasonsOf((await against(stored, '2027-11-20,21:00,Night Foxes')).rows[0])).toEqual(['takenOff']);
+  expect((await against(stored, '2027-11-20,21:00,Yetis')).rows).toMatchObject([{ action: 'create' }]);
+});
+
 test('a moved game keeps its length', async () => {
   const { rows } = await against([game()], '2027-11-20,19:00,Night Foxes');
   expect(rows[0].end).toBe(instantAt('2027-11-20', '20:30', timeZone));

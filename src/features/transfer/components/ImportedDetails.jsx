@@ -64,7 +64,9 @@ export function ImportedDetails({ spot: { id: spotId, teamId, userId } }) {
         {address && can(access, teamId, 'manageTeam') && (
           <ListRow
             icon="send-outline"
-            title={t('details.invite', { address })}
+            title={t(details.invitedAddress === address ? 'details.inviteAgain' : 'details.invite', {
+              address,
+            })}
             onPress={() => navigation.navigate('InviteImported', { teamId, spotId })}
           />
         )}

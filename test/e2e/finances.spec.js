@@ -81,10 +81,10 @@ test('a parent on a German phone pays each team in its own currency and its own 
 
   await phone.tap('Pay 1.250,00 €');
   expect(await codeOn(phone)).toContain(`\nEisbären\n${GERMAN_IBAN}\nEUR1250.00\n`);
-  await phone.tap(/^Copy IBAN/);
+  await phone.tap(/^Copy .*, IBAN$/);
   await expect(phone.text('Copied')).toBeVisible();
   expect(await phone.page.evaluate(() => navigator.clipboard.readText())).toBe(GERMAN_IBAN);
-  await expect(phone.button('Copy Amount: 1250,00')).toBeVisible();
+  await expect(phone.button('Copy 1250,00, Amount')).toBeVisible();
   await phone.tap('Back');
 
   await phone.tap(/^Pay 480,50/);
@@ -135,14 +135,14 @@ test('the ice bill is split among those who came, and mistakes are voided and re
   await phone.tap('Charge');
   await expect(phone.text('Members still owe £100.00')).toBeVisible();
 
-  await phone.tap('Ken Ito £33.33');
+  await phone.tap('Ken Ito No account £33.33');
   await phone.tap(/^Practice/);
   await phone.tap('Void charge');
   await phone.role('dialog', 'Void this charge?').getByRole('button', { name: 'Void charge' }).click();
   await expect(phone.text('Void')).toBeVisible();
   await phone.tap('Back');
   await phone.tap('Back');
-  await phone.tap('Ana Lind £33.34');
+  await phone.tap('Ana Lind No account £33.34');
   await phone.tap('Record payment of £33.34');
   await phone.tap('Another amount or day…');
   await phone.type('Amount', '20');

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isActive } from '@rinkday/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SpotRow } from '@features/teams';
@@ -37,6 +38,7 @@ export function Debtors({ team, roster, owed }) {
           <SpotRow
             key={spot.id}
             spot={spot}
+            subtitle={isActive(spot) ? !spot.userId && t('teams:roster.noAccount') : t('teams:spot.left')}
             trailing={<Amount amountMinor={owed[spot.id]} currency={team.currency} />}
             onPress={() => navigation.navigate('TeamCharges', { teamId, spotId: spot.id })}
           />

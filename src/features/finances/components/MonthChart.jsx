@@ -14,8 +14,6 @@ const BAR_HEIGHT = 96;
 const BAR_COLORS = { income: 'bg-good', expense: 'bg-outline' };
 const SERIES = Object.keys(BAR_COLORS);
 
-const monthName = ({ month }) => formatAs('LLLL yyyy', month);
-
 function MonthBars({ totals, highest, currency, selected, onPress }) {
   const { t } = useTranslation('finances');
   const [income, expense] = SERIES.map((type) => showAmount(totals[type], currency));
@@ -23,7 +21,7 @@ function MonthBars({ totals, highest, currency, selected, onPress }) {
     <Touchable
       role="radio"
       aria-checked={selected}
-      aria-label={t('chart.month', { month: monthName(totals), income, expense })}
+      aria-label={t('chart.month', { month: formatAs('LLL yyyy', totals.month), income, expense })}
       className={selected ? 'bg-wash' : 'bg-clear'}
       style={styles.month}
       onPress={onPress}
@@ -67,7 +65,7 @@ export function MonthChart({ team: { currency, timeZone }, kitty }) {
             onPress={() => setMonthsBack(monthsBack + 1)}
           />
           <Text variant="strong" centered style={styles.grow}>
-            {monthName(months[selected])}
+            {formatAs('LLLL yyyy', months[selected].month)}
           </Text>
           <IconButton
             icon="chevron-right"

@@ -15,7 +15,7 @@ import { PayerActions } from './components/PayerActions.jsx';
 import { Payments } from './components/Payments.jsx';
 import { TreasurerActions } from './components/TreasurerActions.jsx';
 
-function ChargeFacts({ charge, spot }) {
+function ChargeFacts({ charge, spot, onOpenSpot }) {
   const { t } = useTranslation('finances');
   const now = useNow();
   const rest = unpaidOn(charge);
@@ -32,7 +32,7 @@ function ChargeFacts({ charge, spot }) {
   ].filter(([, value]) => value);
   return (
     <RowGroup>
-      {spot && <SpotRow spot={spot} onPress={null} />}
+      {spot && <SpotRow spot={spot} onPress={onOpenSpot} />}
       <ListRow title={t('charges.status')} trailing={<ChargeTag charge={charge} now={now} />} />
       {facts.map(([title, value]) => (
         <ListRow key={title} title={title} trailing={<Text tone="muted">{value}</Text>} />
@@ -41,7 +41,7 @@ function ChargeFacts({ charge, spot }) {
   );
 }
 
-export function ChargeScreen({ route: { params } }) {
+export function ChargeScreen({ route: { params }, navigation }) {
   const { t } = useTranslation('finances');
   const { access } = useSession();
   const chargeQuery = useCharge(params.chargeId);
@@ -62,7 +62,13 @@ export function ChargeScreen({ route: { params } }) {
               caption={charge.title}
             />
             {isOwnCharge(access, charge) && !team.archived && <PayerActions charge={charge} />}
-            <ChargeFacts charge={charge} spot={roster.byId[charge.spotId]} />
+            <ChargeFacts
+              charge={charge}
+              spot={roster.byId[charge.spotId]}
+              onOpenSpot={
+                canChange ? () => navigation.push('TeamCharges', { teamId, spotId: charge.spotId }) : null
+              }
+            />
             {canChange && isOpenCharge(charge) && <TreasurerActions charge={charge} />}
             <Payments charge={charge} canChange={canChange} />
           </ScrollBody>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RecordPaymentButton } from '@features/finances/components/RecordPaymentButton.jsx';
 import { useVoidCharge } from '@features/finances/services/financeMutations.js';
 import { Button } from '@shared/components';
-import { askToChoose, showToast } from '@shared/feedback';
+import { askToChoose, askToConfirm, showToast } from '@shared/feedback';
 import { space } from '@shared/theme';
 
 /** For an open charge. */
@@ -23,6 +23,8 @@ export function TreasurerActions({ charge }) {
     const scope = await askToChoose({ title: words('title'), text: words('text'), choices });
     if (!scope) return;
     const wholeBill = scope === 'bill';
+    const question = { title: t('void.billTitle', { count }), text: t('void.billText'), destructive: true };
+    if (wholeBill && !(await askToConfirm({ ...question, confirmLabel: t('void.billAction') }))) return;
     attempt({ teamId: charge.teamId, chargeId: charge.id, wholeBill }, ({ kept }) => {
       if (wholeBill) showToast(t('void.billDone', { count: kept }));
     });

@@ -1,7 +1,8 @@
 import { attendeeIds, isCancelled } from '@rinkday/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { eventQueries, useEventName } from '@features/events';
-import { Button, ListRow, QueryView, RowGroup, Sheet, Text } from '@shared/components';
+import { Button, ListRow, QueryView, RowGroup, Segments, Sheet, Text } from '@shared/components';
 import { useLivePages } from '@shared/data';
 import { formatDay } from '@shared/libs/formatTime.js';
 import { joinFacts } from '@shared/libs/joinFacts.js';
@@ -10,11 +11,12 @@ const EVENTS_SHOWN = 8;
 // Leaves room for the day in a charge's title.
 const NAME_LENGTH = 48;
 
-/** The team's latest events. `onPick(spotIds, title)` gets those who were in, and a title for their charge. */
+/** The team's latest or next events. `onPick(spotIds, title)` gets those who were in, and a title for their charge. */
 export function AttendeesSheet({ team, onPick, onClose }) {
   const { t } = useTranslation('finances');
   const nameOf = useEventName();
-  const pages = useLivePages({ ...eventQueries.past([team.id]), pageSize: EVENTS_SHOWN });
+  const [list, setList] = useState('past');
+  const pages = useLivePages({ ...eventQueries[list]([team.id]), pageSize: EVENTS_SHOWN });
   const attended = pages.data?.filter((event) => !isCancelled(event) && attendeeIds(event).length > 0);
 
   function renderRow(event) {
@@ -24,7 +26,7 @@ export function AttendeesSheet({ team, onPick, onClose }) {
       <ListRow
         key={event.id}
         title={nameOf(event)}
-        subtitle={joinFacts(day, t('bill.attended', { count: spotIds.length }))}
+        subtitle={joinFacts(day, t(`bill.attended.${list}`, { count: spotIds.length }))}
         onPress={() =>
           onPick(spotIds, t('bill.eventTitle', { event: nameOf(event).slice(0, NAME_LENGTH).trim(), day }))
         }
@@ -34,6 +36,12 @@ export function AttendeesSheet({ team, onPick, onClose }) {
 
   return (
     <Sheet title={t('bill.whichEvent')} onClose={onClose}>
+      <Segments
+        label={t('events:view.label')}
+        options={['past', 'upcoming'].map((value) => ({ value, label: t(`events:view.${value}`) }))}
+        value={list}
+        onChange={setList}
+      />
       <QueryView query={{ ...pages, data: attended }} empty={<Text tone="muted">{t('bill.noEvents')}</Text>}>
         {(events) => <RowGroup>{events.map(renderRow)}</RowGroup>}
       </QueryView>

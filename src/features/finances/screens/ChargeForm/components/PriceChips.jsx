@@ -23,7 +23,7 @@ export function PriceChips({ form, team }) {
 
   return (
     <FieldShell label={t('bill.fromList')}>
-      <ChipRow scrolls role="radiogroup" aria-label={t('bill.fromList')} keyboardShouldPersistTaps="handled">
+      <ChipRow scrolls role="radiogroup" aria-label={t('bill.fromList')}>
         {items.map((item) => (
           <Chip
             key={item.id}

@@ -17,6 +17,7 @@ export function CopyRows({ request, fields }) {
     ...request,
     amount: withLocalDecimals(plainAmount(request.amountMinor, request.currency)),
   };
+  const shown = (field) => (field === 'iban' ? inFours(values.iban) : values[field]);
   return (
     <RowGroup>
       {fields
@@ -24,8 +25,8 @@ export function CopyRows({ request, fields }) {
         .map((field) => (
           <ListRow
             key={field}
-            aria-label={t('pay.copy', { label: t(`field.${field}`), value: values[field] })}
-            title={field === 'iban' ? inFours(values.iban) : values[field]}
+            aria-label={t('pay.copy', { label: t(`field.${field}`), value: shown(field) })}
+            title={shown(field)}
             subtitle={t(`field.${field}`)}
             trailing={<Icon name="content-copy" size={20} tone="muted" />}
             onPress={() => copyText(values[field])}

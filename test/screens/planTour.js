@@ -121,6 +121,7 @@ const tour = {
       team,
       '?tab=finances',
       '/charges',
+      `/players/${charge.spotId}/charges`,
       '/new-charge',
       `/record-payment?chargeIds=${charge.id}`,
       '/ledger',

@@ -22,6 +22,7 @@ export const financesFeature = {
     { name: 'Charge', path: 'charges/:chargeId', component: ChargeScreen },
     { name: 'Pay', path: 'teams/:teamId/pay', component: PayScreen },
     { name: 'TeamCharges', path: 'teams/:teamId/charges', component: TeamChargesScreen },
+    { name: 'MemberCharges', path: 'teams/:teamId/players/:spotId/charges', component: TeamChargesScreen },
     { name: 'NewCharge', path: 'teams/:teamId/new-charge', component: ChargeFormScreen },
     { name: 'RecordPayment', path: 'teams/:teamId/record-payment', component: PaymentFormScreen },
     { name: 'Ledger', path: 'teams/:teamId/ledger', component: LedgerScreen },

@@ -40,7 +40,7 @@ export function Debtors({ team, roster, owed }) {
             spot={spot}
             subtitle={isActive(spot) ? !spot.userId && t('teams:roster.noAccount') : t('teams:spot.left')}
             trailing={<Amount amountMinor={owed[spot.id]} currency={team.currency} />}
-            onPress={() => navigation.navigate('TeamCharges', { teamId, spotId: spot.id })}
+            onPress={() => navigation.navigate('MemberCharges', { teamId, spotId: spot.id })}
           />
         ))}
       </RowGroup>

@@ -31,7 +31,7 @@ function ReportRow({ charges, name }) {
       title={name}
       subtitle={`${t('charges.some', { title, count: charges.length })}\n${joinFacts(t(`method.${method}`), numbers)}`}
       trailing={<Text variant="number">{amount}</Text>}
-      onPress={() => navigation.navigate('TeamCharges', { teamId, spotId })}
+      onPress={() => navigation.navigate('MemberCharges', { teamId, spotId })}
       accept={{
         label: t('report.confirm'),
         'aria-label': t('report.confirmFrom', { name, amount }),

@@ -49,6 +49,8 @@ export function ChargeScreen({ route: { params }, navigation }) {
   const teamQuery = useTeam(teamId);
   const query = combineQueries([chargeQuery, teamQuery, useRoster(teamId)]);
   const canChange = useCanKeepKitty(teamId);
+  const openMember = () =>
+    navigation.navigate('MemberCharges', { teamId, spotId: chargeQuery.data.spotId }, { pop: true });
 
   return (
     <ScreenFrame title={t('charge.title')} glow={[teamQuery.data?.colorPrimary]}>
@@ -65,9 +67,7 @@ export function ChargeScreen({ route: { params }, navigation }) {
             <ChargeFacts
               charge={charge}
               spot={roster.byId[charge.spotId]}
-              onOpenSpot={
-                canChange ? () => navigation.push('TeamCharges', { teamId, spotId: charge.spotId }) : null
-              }
+              onOpenSpot={canChange ? openMember : null}
             />
             {canChange && isOpenCharge(charge) && <TreasurerActions charge={charge} />}
             <Payments charge={charge} canChange={canChange} />

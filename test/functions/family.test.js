@@ -58,6 +58,13 @@ describe('adding a child', () => {
     expect((await server.read(`profiles/${id}`)).name).toBe('Z. T.');
   });
 
+  test('keeps the children eldest first, whichever was changed last', async () => {
+    const parent = await server.signUp();
+    const younger = await addChild(parent, { birthDate: '2019-02-03' });
+    const elder = await addChild(parent, { birthDate: '2016-05-09' });
+    expect((await accessOf(parent)).dependentIds).toEqual([elder.id, younger.id]);
+  });
+
   test('is refused for a grown child, and by a minor', async () => {
     expect(await outcomeOf(addChild(cast.player, { birthDate: '2009-10-01' }))).toBe(
       'family:refusal.notAChild',

@@ -9,7 +9,7 @@ import {
   isActive,
   profileOf,
 } from '@rinkday/domain';
-import { compact, groupBy, isEqual, keyBy, pick, uniq, uniqBy } from 'es-toolkit';
+import { compact, groupBy, isEqual, keyBy, pick, sortBy, uniq, uniqBy } from 'es-toolkit';
 import { createDraft } from './draft.js';
 
 const TEAM_FIELDS_THAT_REACH_SPOTS = ['adult', 'archived', 'leagueIds'];
@@ -97,7 +97,8 @@ async function projectPerson({ now }, draft, id) {
     draft.set('access', { id, ...ACCESS_TOMBSTONE });
     return;
   }
-  const dependentIds = idsOf(await draft.find('users', 'guardianIds', 'array-contains', id));
+  const dependents = await draft.find('users', 'guardianIds', 'array-contains', id);
+  const dependentIds = idsOf(sortBy(dependents, ['birthDate', 'id']));
   const spots = await forAll([id, ...dependentIds], (userId) => spotsOf(draft, userId));
   // A child's teams count as the parent's, so that the coach can reach them.
   const teamIds = uniq(spots.filter(isActive).map((spot) => spot.teamId));

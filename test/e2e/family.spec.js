@@ -17,6 +17,9 @@ test('a parent adds a second child from an invite, and answers for each in turn'
   await scheduleEvent(server, team);
 
   const phone = await openPhone(guardian, `/invite/${(await inviteTo(team)).code}`);
+  await expect(phone.role('radio', 'Zoé Tran Already on this team')).toBeDisabled();
+  await phone.tap('Join team');
+  await expect(phone.text('Choose who is joining.')).toBeVisible();
   await phone.tap('Add a child');
   await phone.type('Full name', 'Léo Tran');
   await phone.type('Birth date', bornYearsAgo(8));

@@ -29,6 +29,7 @@ export function PersonFields({ form, isSelf = false, isNew = false }) {
         form={form}
         name="position"
         label={t('about.position')}
+        hint={isNew ? null : t('about.positionHint')}
         options={POSITIONS.map((value) => ({ value, label: t(`position.${value}`) }))}
       />
       <SegmentField

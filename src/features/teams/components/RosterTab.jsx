@@ -1,4 +1,4 @@
-import { can, isExternal, isGoalie } from '@rinkday/domain';
+import { can, isExternal, playingPosition } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { BlankSlate, QueryView, SectionedList } from '@shared/components';
 import { joinFacts } from '@shared/libs/joinFacts.js';
@@ -11,8 +11,7 @@ const GROUPS = ['G', 'D', 'F', 'staff', 'external'];
 
 function groupOf(spot) {
   if (isExternal(spot)) return 'external';
-  if (!spot.plays) return 'staff';
-  return isGoalie(spot) ? 'G' : spot.position;
+  return spot.plays ? playingPosition(spot) : 'staff';
 }
 
 /** `SpotAction` is drawn beside each player, with their `userId` and `name`. */
@@ -23,7 +22,9 @@ export function RosterTab({ team, SpotAction }) {
   const roster = useRoster(teamId);
   const factsOf = (spot) =>
     joinFacts(
-      ...spot.roles.map((role) => t(`role.${role}`)),
+      ...(isExternal(spot)
+        ? [t(`position.${playingPosition(spot)}`), t('role.external')]
+        : spot.roles.map((role) => t(`role.${role}`))),
       isAdmin && !spot.userId && t('roster.noAccount'),
     );
 

@@ -73,7 +73,7 @@ test('signing out with unsynced scoring warns first', async ({ server, openPhone
   const home = await foundTeam(await server.signUp());
   const game = await addGame(server, { home });
   const phone = await openPhone(home.admin, `/games/${game.id}/scoring`);
-  await expect(phone.role('radio', 'Ice Owls')).toBeVisible();
+  await expect(phone.role('radio', 'Home · Ice Owls')).toBeVisible();
   await phone.setOffline(true);
   await phone.tap('Start game');
   await phone.tap(/^Shot, Ice Owls/);

@@ -12,15 +12,18 @@ const t = i18n.getFixedT(null, 'games');
 
 const LARGEST_TYPE_PT = 9;
 const LINES_AT_LARGEST_TYPE = 44;
-const LINES_AROUND_THE_TABLES = 14;
+const LINES_AROUND_THE_TABLES = 16;
 
-const typeSizeFor = (rowCount) =>
-  LARGEST_TYPE_PT * Math.min(1, LINES_AT_LARGEST_TYPE / (rowCount + LINES_AROUND_THE_TABLES));
+// A row is a line, and a long name wraps onto one more.
+const linesIn = (html) => html.match(/<tr>|<td>[^<]{28}/g).length;
 
-const styleFor = (rowCount) => `
+const typeSizeFor = (lineCount) =>
+  LARGEST_TYPE_PT * Math.min(1, LINES_AT_LARGEST_TYPE / (lineCount + LINES_AROUND_THE_TABLES));
+
+const styleFor = (lineCount) => `
   @page { margin: 12mm; }
   html { background: ${colors.light.card}; color: ${colors.light.ink}; }
-  body { font: ${typeSizeFor(rowCount).toFixed(1)}pt/1.25 sans-serif; margin: 0; }
+  body { font: ${typeSizeFor(lineCount).toFixed(1)}pt/1.25 sans-serif; margin: 0; }
   h1 { font-size: 1.9em; margin: 0; }
   h2 { font-size: 1.15em; margin: 1em 0 0.2em; }
   p { margin: 0.3em 0 0.8em; color: ${colors.light.muted}; }
@@ -29,7 +32,7 @@ const styleFor = (rowCount) => `
   table { width: 100%; border-collapse: collapse; margin-bottom: 0.5em; }
   th, td { padding: 0.15em 0.35em; text-align: left; border-bottom: 0.5pt solid ${colors.light.line}; }
   th { border-color: ${colors.light.ink}; }
-  .figures tr > * + * { width: 3em; text-align: right; }
+  .figures tr > * + * { width: 1.8em; text-align: right; }
   footer { margin-top: 3.5em; padding-top: 0.3em; border-top: 0.5pt solid; }`;
 
 // Every piece of text passes through here, so a name can never become markup.
@@ -99,7 +102,7 @@ export function scoresheetOf(match) {
   const { start, timeZone } = game;
   const names = { home: benches.home.team.name, away: benches.away.team.name };
   const halves = SIDES.map((side) => teamHalf(summary, benches[side]));
-  const rowCount = Math.max(...halves.map((half) => half.split('<tr>').length));
+  const lineCount = Math.max(...halves.map(linesIn));
   const body = [
     element('h1', `${names.home} ${summary.score.home} – ${summary.score.away} ${names.away}`),
     element(
@@ -117,6 +120,6 @@ export function scoresheetOf(match) {
   ];
   return {
     name: `${t('scoresheet.name', { ...names, date: formatDate(start, timeZone) })}.pdf`,
-    html: `<!DOCTYPE html><html><head><meta charset="utf-8"><style>${styleFor(rowCount)}</style></head><body>${body.join('')}</body></html>`,
+    html: `<!DOCTYPE html><html><head><meta charset="utf-8"><style>${styleFor(lineCount)}</style></head><body>${body.join('')}</body></html>`,
   };
 }

@@ -30,7 +30,7 @@ function ColumnHeading({ column, sort, onSort }) {
     );
   }
   const names = { long: t(`column.${column}.long`), short: t(`column.${column}.short`) };
-  const name = names.short.length > 1 ? t('table.abbreviated', names) : names.long;
+  const name = isSorted || names.short.length > 1 ? t('table.abbreviated', names) : names.long;
   const order = sort.reversed ? 'reversedBy' : 'sortedBy';
   return (
     <Touchable
@@ -83,12 +83,12 @@ const Figure = ({ text, label, isStressed }) => (
 
 function useFitsBesideFigures(name) {
   const { width, fontScale } = useWindowDimensions();
-  const letters = Math.max(...name.split(/[ -]/).map((word) => word.length));
+  const letters = Math.max(name.length / 2, ...name.split(/[ -]/).map((word) => word.length));
   return letters * LETTER_WIDTH * Math.min(fontScale, NAME_GROWTH) <= width - WIDTH_BESIDE_NAME;
 }
 
 /**
- * `title` and `detail` say whose `line` it is. A title with a word that would break gets a line of its own.
+ * `title` and `detail` say whose `line` it is. A title too long for its corner gets a line of its own.
  * The `stressed` column stands out. A row that is a button is named by what it shows, for voice control.
  */
 export function StatRow({ rank, title, detail, columns, line, stressed, className = 'bg-clear', onPress }) {

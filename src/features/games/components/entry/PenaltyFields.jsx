@@ -1,13 +1,19 @@
 import { COMMON_PENALTY_TYPES, formatSeconds, PENALTY_TYPES, SEVERITY_MINUTES } from '@rinkday/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, ChipRow, Segments, Text } from '@shared/components';
+import { Button, Chip, ChipRow, Text } from '@shared/components';
 import { JerseyGrid } from './JerseyGrid.jsx';
 import { PenaltySearch } from './PenaltySearch.jsx';
 
-const OFFERED_SEVERITIES = ['minor', 'doubleMinor', 'major', 'misconduct', 'gameMisconduct', 'penaltyShot'];
-
-const OFFERED_AS = { benchMinor: 'minor', majorAndGame: 'major' };
+const OFFERED_SEVERITIES = [
+  'minor',
+  'doubleMinor',
+  'major',
+  'majorAndGame',
+  'misconduct',
+  'gameMisconduct',
+  'penaltyShot',
+];
 
 function classFor(severity, playerId) {
   const isMinor = severity === 'minor' || severity === 'benchMinor';
@@ -25,7 +31,7 @@ export function PenaltyFields({ match: { summary }, bench, playerIds, draft, onC
     major: formatSeconds(majorSeconds),
     misconduct: formatSeconds(misconductSeconds),
   };
-  const offered = OFFERED_AS[severity] ?? severity;
+  const offered = severity === 'benchMinor' ? 'minor' : severity;
   const chosen = PENALTY_TYPES.find(({ code }) => code === penaltyTypeCode);
   // A rare call stands alone, which brings its length into view on a small phone.
   const types = !chosen || COMMON_PENALTY_TYPES.includes(chosen) ? COMMON_PENALTY_TYPES : [chosen];
@@ -66,26 +72,19 @@ export function PenaltyFields({ match: { summary }, bench, playerIds, draft, onC
           onPress={() => setSearching(true)}
         />
       </ChipRow>
-      <Segments
-        label={t('penalty.length')}
-        options={OFFERED_SEVERITIES.map((value) => ({ value, label: t(`penalty.mark.${value}`) }))}
-        value={offered}
-        onChange={(value) => onChange(classFor(value, playerId))}
-      />
-      {offered === 'major' && (
-        <ChipRow>
-          <Chip
-            role="checkbox"
-            icon={severity === 'major' ? 'plus' : 'check'}
-            label={t('penalty.sendsOff')}
-            selected={severity !== 'major'}
-            onPress={() => onChange(classFor(severity === 'major' ? 'majorAndGame' : 'major', playerId))}
-          />
-        </ChipRow>
-      )}
       <Text variant="caption" tone="muted">
         {t(`penalty.effect.${severity}`, lengths)}
       </Text>
+      <ChipRow role="radiogroup" aria-label={t('penalty.length')}>
+        {OFFERED_SEVERITIES.map((value) => (
+          <Chip
+            key={value}
+            label={t(`penalty.mark.${value}`)}
+            selected={value === offered}
+            onPress={() => onChange(classFor(value, playerId))}
+          />
+        ))}
+      </ChipRow>
       {isSearching && <PenaltySearch onPick={pickType} onDismiss={() => setSearching(false)} />}
     </>
   );

@@ -71,7 +71,7 @@ test('a major that carries a game misconduct is one entry, and a bench minor is 
   for (const name of ['Start game', 'Penalty, Pond Herons', 'Other']) await press(name);
   await userEvent.paste(await screen.findByLabelText('Search'), 'fight');
   await press(/^Fighting/);
-  expect(await screen.findByRole('checkbox', { name: 'With a game misconduct' })).toBeChecked();
+  expect(await screen.findByRole('radio', { name: '5 min + game' })).toBeChecked();
   await press('Save penalty');
   expect(await screen.findByText('5 on 4 · 5:00')).toBeOnTheScreen();
   expect(recorded().filter(({ kind }) => kind === 'penalty')).toMatchObject([{ minutes: 25 }]);

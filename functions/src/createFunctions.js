@@ -5,6 +5,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { onDocumentCreated } from 'firebase-functions/v2/firestore';
 import { HttpsError, onCall, onRequest } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
+import { networkOf } from './accounts/index.js';
 import { createServer } from './createServer.js';
 import { features } from './features.js';
 
@@ -15,7 +16,7 @@ export function createFunctions(services) {
   const callable = (featureName) =>
     onCall({ timeoutSeconds: 120 }, async ({ data, auth, rawRequest }) => {
       try {
-        const caller = { token: auth ? { ...auth.token, uid: auth.uid } : null, ip: rawRequest.ip };
+        const caller = { token: auth ? { ...auth.token, uid: auth.uid } : null, ip: networkOf(rawRequest) };
         return await answerCall(`${featureName}.${data?.action}`, data?.input, caller);
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;

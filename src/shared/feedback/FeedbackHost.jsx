@@ -39,7 +39,7 @@ export function FeedbackHost() {
           <Snackbar
             visible
             duration={TOAST_MS}
-            action={toast.action}
+            action={toast.action && { ...toast.action, contentStyle: styles.action }}
             onDismiss={() => useToastStore.setState({ toast: null })}
             style={styles.toast}
             wrapperStyle={[aboveKeyboard(), !toast.action && styles.untouchable]}
@@ -59,5 +59,6 @@ const styles = StyleSheet.create({
     marginHorizontal: space.gutter,
     marginBottom: size.button + 2 * space.lg,
   },
+  action: { minHeight: size.target },
   untouchable: { pointerEvents: 'none' },
 });

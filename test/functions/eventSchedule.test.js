@@ -126,6 +126,8 @@ describe('a series', () => {
     await answerEvent(series[3], cast.player, 'in');
     await answerEvent(series[0], cast.captain, 'in');
     await edit(series[0], { until: '2027-10-12', scope: 'following' });
+    for (const action of ['cancel', 'restore'])
+      await cast.coach.call(`events.${action}`, { eventId: series[1].id, scope: 'following' });
     expect(await daysOfSeries(series[0])).toEqual(['10-05', '10-12']);
     expect(await whoHeard(series[2], 'eventCancelled')).toEqual(['player']);
 

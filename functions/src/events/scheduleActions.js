@@ -25,10 +25,12 @@ const readSeries = async ({ db }, event) =>
     ? readQuery(db.collection('events').where('recurrenceId', '==', event.recurrenceId))
     : [event];
 
-const eventsInScope = async (context, event, scope) =>
-  scope === 'one'
-    ? [event]
-    : (await readSeries(context, event)).filter((other) => isSameOrLater(other, event));
+/** What was taken out of the calendar does not follow an event that is still in it. */
+async function eventsInScope(context, event, scope) {
+  if (scope === 'one') return [event];
+  const series = await readSeries(context, event);
+  return series.filter((other) => isSameOrLater(other, event) && (event.hidden || !other.hidden));
+}
 
 const reschedule = async (context, plan) => notifyInvitedTeams(context, await changeEvents(context, plan));
 

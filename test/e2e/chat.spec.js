@@ -52,7 +52,7 @@ test('two teammates chat, and what is unread is counted until it is seen', async
   await send(writer, 'Who is in?');
 
   await reader.tap(/^Unread messages\s*2$/);
-  await reader.tap(/Ice Owls.*Dana Voss: Who is in\?\s*2 unread/);
+  await reader.tap(/Ice Owls.*Dana Voss: Who is in\? (Just now|\d+ min ago) 2 unread/);
   await expect(reader.text('New messages')).toBeVisible();
   await expect(reader.role('link', 'https://rink.example/times')).toBeVisible();
   await send(reader, 'Wrong chat');
@@ -64,7 +64,7 @@ test('two teammates chat, and what is unread is counted until it is seen', async
   await reader.tap('More options');
   await reader.tap('Mute');
   await reader.tap('Back');
-  await expect(reader.button(/Ice Owls.*Message deleted\s*Muted$/)).toBeVisible();
+  await expect(reader.button(/Ice Owls.*Message deleted (Just now|\d+ min ago) Muted$/)).toBeVisible();
 });
 
 test('messages written offline are marked, outlast a restart, and arrive once', async ({

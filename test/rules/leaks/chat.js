@@ -1,5 +1,5 @@
 import { teamThreadId } from '@rinkday/domain';
-import { addClip, openDirect, postMessage } from '../../../dev/builders/chat.js';
+import { addClip, appointModerator, openDirect, postMessage } from '../../../dev/builders/chat.js';
 import { addGame } from '../../../dev/builders/games.js';
 
 export async function exercise(
@@ -7,6 +7,7 @@ export async function exercise(
   server,
 ) {
   const answers = [];
+  await appointModerator(server, external);
   for (const [person, author] of [
     [hidden, hidden],
     [child, guardian],

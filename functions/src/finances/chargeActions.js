@@ -1,34 +1,14 @@
-import {
-  awaitsPayment,
-  chargeSchema,
-  dayOf,
-  hasWayToPay,
-  idField,
-  paymentsOf,
-  sharesOfBill,
-  usualDueDate,
-} from '@rinkday/domain';
+import { awaitsPayment, chargeSchema, dayOf, idField, paymentsOf, sharesOfBill } from '@rinkday/domain';
 import { partition, range } from 'es-toolkit';
 import { z } from 'zod';
 import { hashedId, readByIds, readQuery, recallDoc, requireFound } from '../core/index.js';
 import { readRoster } from '../people/index.js';
 import { changeBooks } from './changeBooks.js';
 import { refuseStatus } from './moneyChecks.js';
-import { tellDebtors, tellTreasurers } from './notifyOfMoney.js';
-import { systemPriceId } from './suggestions.js';
-import { t } from './texts.js';
+import { tellDebtors, tellOfCharges } from './notifyOfMoney.js';
 import { treasurerAction } from './treasurerAction.js';
 
 const chargeIdsOf = (team, bill) => range(bill.size).map((index) => hashedId(team.id, bill.id, index));
-
-async function tellOfCharges(context, team, charges) {
-  await tellDebtors(context, team, charges, { kind: 'charged' });
-  if (hasWayToPay(await recallDoc(context, `paymentDetails/${team.id}`))) return;
-  await tellTreasurers(context, team, 'paymentDetailsWanted', {
-    renew: false,
-    link: `/teams/${team.id}/payment-details`,
-  });
-}
 
 async function charge(context, input, team) {
   const { billId, spotIds, title, currency, dueDate, priceItemId } = input;
@@ -50,35 +30,6 @@ async function charge(context, input, team) {
   });
   await tellOfCharges(context, team, charges);
   return { chargeIds: charges.map(({ id }) => id) };
-}
-
-async function answerSuggestion(context, { suggestionId, confirm }, team) {
-  const made = await changeBooks(context, team.id, async (books) => {
-    const [suggestion] = await books.require('chargeSuggestions', [suggestionId]);
-    if (suggestion.state !== 'pending') return null;
-    books.write('chargeSuggestions', { ...suggestion, state: confirm ? 'confirmed' : 'dismissed' });
-    if (!confirm) return null;
-
-    const [item] = await books.require('priceItems', [systemPriceId(team.id, suggestion.systemCode)]);
-    return books.addCharge({
-      id: suggestionId,
-      spotId: suggestion.spotId,
-      priceItemId: item.id,
-      title: t(`system.${item.systemCode}`),
-      amountMinor: item.amountMinor,
-      currency: team.currency,
-      dueDate: usualDueDate(team, context.now),
-    });
-  });
-  if (made) await tellOfCharges(context, team, [made]);
-}
-
-async function restoreSuggestion(context, { teamId, suggestionId }) {
-  await changeBooks(context, teamId, async (books) => {
-    const [suggestion] = await books.require('chargeSuggestions', [suggestionId]);
-    if (suggestion.state === 'dismissed')
-      books.write('chargeSuggestions', { ...suggestion, state: 'pending' });
-  });
 }
 
 /** With `wholeBill`, the charges made along with it go too. Those with money paid or reported are `kept`. */
@@ -106,15 +57,11 @@ async function remind(context, _input, team) {
   return { count: await tellDebtors(context, team, open.filter(awaitsPayment), news) };
 }
 
-const suggestionSchema = z.object({ teamId: idField, suggestionId: idField });
-
 export const chargeActions = {
   charge: treasurerAction(chargeSchema, charge, ({ teamId, priceItemId }) => [
     `paymentDetails/${teamId}`,
     priceItemId && `priceItems/${priceItemId}`,
   ]),
-  answerSuggestion: treasurerAction(suggestionSchema.extend({ confirm: z.boolean() }), answerSuggestion),
-  restoreSuggestion: treasurerAction(suggestionSchema, restoreSuggestion),
   voidCharge: treasurerAction(
     z.object({ teamId: idField, chargeId: idField, wholeBill: z.boolean().default(false) }),
     voidCharge,

@@ -5,6 +5,7 @@ import { paymentActions } from './paymentActions.js';
 import { priceActions } from './priceActions.js';
 import { suggestBirthdays } from './suggestBirthdays.js';
 import { suggestFeats } from './suggestFeats.js';
+import { suggestionActions } from './suggestionActions.js';
 import { forgetSuggestions, withdrawFromLeaver } from './suggestions.js';
 
 async function exportFinances({ db }, { spots }) {
@@ -16,7 +17,7 @@ async function exportFinances({ db }, { spots }) {
 }
 
 export const finances = {
-  actions: { ...priceActions, ...chargeActions, ...paymentActions, ...ledgerActions },
+  actions: { ...priceActions, ...chargeActions, ...suggestionActions, ...paymentActions, ...ledgerActions },
   on: {
     upkeep: suggestBirthdays,
     gameResultChanged: suggestFeats,

@@ -1,5 +1,6 @@
-import { formatAmount, kittyKeepers, unpaidOn } from '@rinkday/domain';
+import { formatAmount, hasWayToPay, kittyKeepers, unpaidOn } from '@rinkday/domain';
 import { groupBy, sumBy } from 'es-toolkit';
+import { recallDoc } from '../core/index.js';
 import { notify } from '../notifications/index.js';
 import { readRoster } from '../people/index.js';
 import { t } from './texts.js';
@@ -47,5 +48,14 @@ export async function tellTreasurers(context, team, kind, { audience = kittyKeep
     text: t(kind, { team: team.name }),
     link: `/teams/${team.id}?tab=finances`,
     ...options,
+  });
+}
+
+export async function tellOfCharges(context, team, charges) {
+  await tellDebtors(context, team, charges, { kind: 'charged' });
+  if (hasWayToPay(await recallDoc(context, `paymentDetails/${team.id}`))) return;
+  await tellTreasurers(context, team, 'paymentDetailsWanted', {
+    renew: false,
+    link: `/teams/${team.id}/payment-details`,
   });
 }

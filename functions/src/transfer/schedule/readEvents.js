@@ -39,7 +39,7 @@ function readType(values, { opponent, side, inTitle }, interview) {
     typeIn(values.type) ?? typeInTitle(inTitle ? values.title.replace(opponent, '') : values.title);
   if (named === 'practice' && (!opponent || typeIn(values.type))) return named;
   if (!isUndecided(opponent)) return named === 'friendly' ? named : 'game';
-  if (named || opponent || side) return named ?? 'game';
+  if (named || opponent || (side && !isOffIce(values.title))) return named ?? 'game';
   const answer = interview.insist('untyped', () => ({
     choices: [...EVENT_TYPES, 'skip'],
     params: { value: (values.title || values.type || values.date).slice(0, LENGTH_LIMITS.title) },

@@ -70,6 +70,7 @@ test.each([
 test.each([
   ['League meeting - Hogs', 'untyped'],
   ['Ice Owls - Team photos', 'untyped'],
+  ['Team party - Home', 'untyped'],
   ['Gold vs Blue', 'ourTeam'],
   ['1st vs 4th', 'ourTeam'],
 ])('%s raises the question %s', async (title, id) => {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { firstNameOf, mayRemoveGuardian } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
-import { Avatar, IconButton, ListRow } from '@shared/components';
+import { Avatar, Button, ListRow } from '@shared/components';
 import { askToConfirm } from '@shared/feedback';
 import { useGoBack } from '@shared/hooks';
 import { useProfile, useSession } from '@shared/session';
@@ -37,13 +37,7 @@ export function GuardianRow({ child, guardianId }) {
       onPress={() => navigation.navigate('Person', { userId: guardianId })}
       actions={
         mayRemoveGuardian(uid, child, guardianId) && (
-          <IconButton
-            icon="account-remove-outline"
-            tone="danger"
-            label={label}
-            disabled={removeGuardian.isPending}
-            onPress={remove}
-          />
+          <Button compact kind="secondary" label={label} busy={removeGuardian.isPending} onPress={remove} />
         )
       }
     />

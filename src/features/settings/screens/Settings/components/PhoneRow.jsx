@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useRemovePhone } from '@features/settings/services/settingsMutations.js';
-import { IconButton, ListRow } from '@shared/components';
+import { Button, ListRow } from '@shared/components';
 import { askToConfirm } from '@shared/feedback';
 
 export function PhoneRow({ phone }) {
@@ -26,11 +26,11 @@ export function PhoneRow({ phone }) {
       onPress={() => navigation.navigate('PhoneNumber')}
       actions={
         phone && (
-          <IconButton
-            icon="trash-can-outline"
-            tone="muted"
-            label={t('phone.remove')}
-            disabled={removePhone.isPending}
+          <Button
+            compact
+            kind="secondary"
+            label={t('action.remove')}
+            busy={removePhone.isPending}
             onPress={remove}
           />
         )

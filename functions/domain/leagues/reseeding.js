@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { groupsOfStage } from './draftStage.js';
 import { replaceFixtures, teamsOfFixture } from './fixtureEdits.js';
 import { settlePlayoffs } from './playoffs.js';
-import { seedStage } from './seeding.js';
+import { fieldOf, seedStage } from './seeding.js';
 
 /** The season for seeding a published stage again: it keeps its size, and a seeded team that left since counts. */
 export const asDrawn = (season, stageIndex, seeds) => ({
@@ -29,6 +29,17 @@ const drawOf = (stage, seeds) =>
         .map((teamIds) => teamIds.sort().join())
         .sort();
 
+/** Version 0.1.0 stored no `order`, and where level teams were then swapped to part a group, the seeds hide it. */
+function mayDifferByLostOrder(season, stageIndex, { order, seeds }, earned, tables) {
+  if (order || tables.length === 1) return false;
+  const { tiers } = fieldOf(asDrawn(season, stageIndex, seeds), stageIndex, tables);
+  const rankOf = (id) => tables.flatMap(({ rows }) => rows).find(({ teamId }) => teamId === id).rank;
+  return (
+    tiers.some(({ needsOrder }) => needsOrder) &&
+    seeds.every((teamId, index) => earned.includes(teamId) && rankOf(teamId) === rankOf(earned[index]))
+  );
+}
+
 /**
  * Null while a stage's draw matches the tables before it. Otherwise it is 'pending' until an organizer reseeds
  * it or lets it stand ('stands'). A stage that is over stands.
@@ -36,10 +47,15 @@ const drawOf = (stage, seeds) =>
 export function seedingOf(season, { stages, ended }, stageIndex) {
   const [earlier, published] = [stages[stageIndex - 1], stages[stageIndex]];
   if (!earlier?.isComplete) return null;
-  const drawWith = (seeds) => drawOf(season.stages[stageIndex], seeds);
-  const earned = drawWith(earnedSeeds(season, stageIndex, published, earlier.tables));
-  if (isEqual(earned, drawWith(published.seeds))) return null;
-  const wasKept = published.declinedSeeds && isEqual(earned, drawWith(published.declinedSeeds));
+  const stage = season.stages[stageIndex];
+  const earned = earnedSeeds(season, stageIndex, published, earlier.tables);
+  const isEarned = (seeds) => isEqual(drawOf(stage, seeds), drawOf(stage, earned));
+  if (
+    isEarned(published.seeds) ||
+    mayDifferByLostOrder(season, stageIndex, published, earned, earlier.tables)
+  )
+    return null;
+  const wasKept = published.declinedSeeds && isEarned(published.declinedSeeds);
   const isOver = ended || published.isComplete || stageIndex < stages.length - 1;
   return wasKept || isOver ? 'stands' : 'pending';
 }

@@ -1,6 +1,6 @@
 import { draftStage } from './draftStage.js';
 import { teamsOfFixture } from './fixtureEdits.js';
-import { reseedStage } from './reseeding.js';
+import { earnedSeeds, reseedStage, seedingOf } from './reseeding.js';
 import { seedStage } from './seeding.js';
 import { settleSeason } from './settleSeason.js';
 import { SEASON_DEFAULTS } from './suggestSeason.js';
@@ -130,4 +130,24 @@ test('a later table minds only who is in it, and a new team takes over the games
   expect(drawn().seeding).toBe('pending');
   reseed();
   expect(pairsOf(games())).toEqual(before.map((pair) => pair.replace('D', 'E')));
+});
+
+test('a draw stored without the order of its level teams is not put in doubt', () => {
+  // Each row is a team, its rank and its points.
+  const rowOf = ([teamId, rank, points]) => ({
+    teamId,
+    rank: Number(rank),
+    points: Number(points),
+    gp: 3,
+    w: 0,
+    gf: 0,
+    ga: 0,
+  });
+  const tables = ['G19 H26 B33 F40', 'D16 C16 E33 A33'].map((rows) => ({ rows: rows.split(' ').map(rowOf) }));
+  tables[0].rows[2].gf = 1;
+  const stages = [{ type: 'groups' }, { type: 'playoffs' }];
+  const season = { ...SEASON_DEFAULTS, stages, teamIds: [...'ABCDEFGH'], withdrawnIds: [] };
+  const drawn = { seeds: seedStage(season, 1, tables, season.teamIds) };
+  expect(earnedSeeds(season, 1, drawn, tables)).not.toEqual(drawn.seeds);
+  expect(seedingOf(season, { stages: [{ tables, isComplete: true }, drawn] }, 1)).toBeNull();
 });

@@ -3,32 +3,41 @@ import { radius, size, space } from '../theme/index.js';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
 
+/** One of several exclusive choices that share a surface. */
+export function Segment({ label, selected, tone = 'muted', largestText, ...props }) {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      className={selected ? 'bg-selected' : 'bg-clear'}
+      {...props}
+    >
+      <Text
+        variant="label"
+        tone={selected ? 'onSelected' : tone}
+        centered
+        maxFontSizeMultiplier={largestText}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 /** A pill of two to four exclusive `options`, each `{ value, label }`. */
 export function Segments({ label, options, value, onChange }) {
   return (
     <View role="radiogroup" aria-label={label} className="bg-wash" style={styles.track}>
-      {options.map((option) => {
-        const selected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-checked={selected}
-            onPress={() => onChange(option.value)}
-            className={selected ? 'bg-selected' : 'bg-clear'}
-            style={[styles.segment, !option.label.includes(' ') && styles.oneWord]}
-          >
-            <Text
-              variant="label"
-              tone={selected ? 'onSelected' : 'muted'}
-              centered
-              maxFontSizeMultiplier={options.length > 2 ? 1.2 : 1.4}
-            >
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <Segment
+          key={option.label}
+          label={option.label}
+          selected={option.value === value}
+          largestText={options.length > 2 ? 1.2 : 1.4}
+          onPress={() => onChange(option.value)}
+          style={[styles.segment, !option.label.includes(' ') && styles.oneWord]}
+        />
+      ))}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Text, Touchable } from '@shared/components';
+import { Segment } from '@shared/components/Segments.jsx';
 import { radius, size } from '@shared/theme';
 import { FieldShell } from '../FieldShell.jsx';
 
@@ -9,28 +9,17 @@ export function OptionGrid({ label, columns, options, value, onChange }) {
   return (
     <FieldShell label={label}>
       <View role="radiogroup" aria-label={label} className="bg-wash" style={styles.grid}>
-        {options.map((option) => {
-          const selected = option.value === value;
-          return (
-            <Touchable
-              key={option.value}
-              role="radio"
-              aria-checked={selected}
-              onPress={() => onChange(option.value)}
-              className={selected ? 'bg-selected' : 'bg-clear'}
-              style={[styles.cell, { width }]}
-            >
-              <Text
-                variant="label"
-                tone={selected ? 'onSelected' : 'ink'}
-                centered
-                maxFontSizeMultiplier={1.3}
-              >
-                {option.label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {options.map((option) => (
+          <Segment
+            key={option.value}
+            label={option.label}
+            selected={option.value === value}
+            tone="ink"
+            largestText={1.3}
+            onPress={() => onChange(option.value)}
+            style={[styles.cell, { width }]}
+          />
+        ))}
       </View>
     </FieldShell>
   );

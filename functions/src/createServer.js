@@ -1,6 +1,6 @@
 import { parseOrRefuse, Refusal, tokenCounts } from '@rinkday/domain';
 import { compact } from 'es-toolkit';
-import { readAhead } from './core/index.js';
+import { dataOf, readAhead } from './core/index.js';
 import { features } from './features.js';
 import { queueNews } from './notifications/index.js';
 
@@ -41,7 +41,7 @@ export function createServer({ appUrl, ...services }) {
 
   /**
    * An action's `caller` is 'onboarded' unless it says 'signedIn' (deleted accounts too) or 'anyone'.
-   * `reads(input)` names documents that it needs and does not change; they come with the caller's access.
+   * `reads(input)` names documents that it will need, which then come with the caller's access.
    */
   async function runAction(name, input, { token = null, ip = null, outbox } = {}) {
     if (!actions.has(name)) throw new Refusal('refusal.unknownAction');
@@ -49,11 +49,11 @@ export function createServer({ appUrl, ...services }) {
     if (caller !== 'anyone' && !token) throw new Refusal('refusal.signedOut');
     const cleanInput = parseOrRefuse(schema, input ?? {});
     const accessPath = token && `access/${token.uid}`;
-    const documents = await readAhead(services.db, compact([accessPath, ...reads(cleanInput)]));
-    const access = token && documents.get(accessPath);
+    const snapshots = await readAhead(services, compact([accessPath, ...reads(cleanInput)]));
+    const access = token && dataOf(snapshots.get(accessPath));
     if (caller !== 'anyone' && !tokenCounts(token, access)) throw new Refusal('refusal.signedOut');
     if (caller === 'onboarded' && (!access || access.deleted)) throw new Refusal('refusal.signedOut');
-    const context = contextFor({ uid: token?.uid ?? null, token, access, ip, documents, outbox });
+    const context = contextFor({ uid: token?.uid ?? null, token, access, ip, snapshots, outbox });
     return (await run(context, cleanInput)) ?? null;
   }
 

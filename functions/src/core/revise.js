@@ -11,10 +11,11 @@ const ATTEMPTS = 40;
  *
  * `decide(current, batch)` returns the top-level fields to replace, or nothing to leave all as it is.
  * Writes that it adds to `batch` commit with them. Resolves to `{ before, after }`.
+ * With `readEarlier`, a snapshot, the first attempt needs no read.
  */
-export async function reviseDoc(ref, decide) {
+export async function reviseDoc(ref, decide, readEarlier) {
   for (let attempt = 1; ; attempt += 1) {
-    const snapshot = await ref.get();
+    const snapshot = (attempt === 1 && readEarlier) || (await ref.get());
     const before = dataOf(snapshot);
     const batch = ref.firestore.batch();
     const changes = await decide(before, batch);

@@ -1,9 +1,12 @@
 import { isCancelled, Refusal } from '@rinkday/domain';
-import { requireDoc, requirePermission } from '../core/index.js';
+import { recallDoc, requireFound, requirePermission } from '../core/index.js';
+
+/** For an action's `reads`. */
+export const itsEvent = ({ eventId }) => [`events/${eventId}`];
 
 /** The event, if the caller has the permission on its team. */
 export async function requireEvent(context, eventId, permission) {
-  const event = await requireDoc(context.db.doc(`events/${eventId}`));
+  const event = requireFound(await recallDoc(context, `events/${eventId}`));
   requirePermission(context, event.teamId, permission);
   return event;
 }

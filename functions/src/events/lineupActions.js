@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
 import { requireFound } from '../core/index.js';
 import { readRoster } from '../people/index.js';
-import { requireEvent, requireScheduled } from './eventChecks.js';
+import { itsEvent, requireEvent, requireScheduled } from './eventChecks.js';
 import { managesEvents, notifyOfEvent } from './notifyOfEvents.js';
 
 const lineupSchema = z.object({ eventId: idField, lineup: lineupField });
@@ -13,6 +13,7 @@ const draftRef = ({ db }, event) => db.doc(`teams/${event.teamId}/lineupDrafts/$
 export const lineupActions = {
   saveLineup: {
     schema: lineupSchema,
+    reads: itsEvent,
     async run(context, { eventId, lineup }) {
       const event = await requireEvent(context, eventId, 'editLineup');
       const roster = await readRoster(context, event.teamId);
@@ -32,6 +33,7 @@ export const lineupActions = {
 
   publishLineup: {
     schema: lineupSchema,
+    reads: itsEvent,
     async run(context, { eventId, lineup }) {
       const { db, now } = context;
       const event = requireScheduled(await requireEvent(context, eventId, 'manageEvents'));

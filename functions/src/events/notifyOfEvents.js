@@ -1,8 +1,8 @@
 import { isActive, isCancelled, isExternal, meansToCome, spotIsGranted } from '@rinkday/domain';
 import { groupBy, isEqual, pick, sortBy } from 'es-toolkit';
-import { recallDoc } from '../core/index.js';
+import { readAhead, recallDoc } from '../core/index.js';
 import { notify } from '../notifications/index.js';
-import { readRoster } from '../people/index.js';
+import { readRoster, teamAndRoster } from '../people/index.js';
 import { describeEvent, describeMove } from './describeEvent.js';
 import { t } from './texts.js';
 
@@ -22,10 +22,9 @@ const WHEN_AND_WHERE = ['start', 'end', 'timeTbd', 'rink'];
 
 /** Tells those of the event's team for whom `concerns(spot)` holds. `kind` also names the text. */
 export async function notifyOfEvent(context, event, { kind, concerns, key, count = 1, words, ...options }) {
-  const [team, roster] = await Promise.all([
-    recallDoc(context, `teams/${event.teamId}`),
-    readRoster(context, event.teamId),
-  ]);
+  const known = { snapshots: await readAhead(context, teamAndRoster(event)) };
+  const team = await recallDoc(known, `teams/${event.teamId}`);
+  const roster = await readRoster(known, event.teamId);
   await notify(context, {
     key: [kind, event.id, event.teamId, ...key],
     userIds: roster.filter((spot) => isActive(spot) && concerns(spot)).map((spot) => spot.userId),

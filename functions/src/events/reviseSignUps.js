@@ -1,7 +1,7 @@
 import { admittedSpotIds, dropoutIds, spotIsGranted, withWaitlistAdmitted } from '@rinkday/domain';
 import { difference, pick } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
-import { requireFound, reviseDoc } from '../core/index.js';
+import { requireFound, reviseDoc, takeSnapshot } from '../core/index.js';
 import { notifyOfEvent } from './notifyOfEvents.js';
 
 export const noteRef = ({ db }, eventId, spotId) => db.doc(`answerNotes/${eventId}_${spotId}`);
@@ -35,14 +35,18 @@ async function notifyOfSignUps(context, before, after) {
  */
 export async function reviseSignUps(context, eventId, decide) {
   const { db, now } = context;
-  const { before, after } = await reviseDoc(db.doc(`events/${eventId}`), async (stored, batch) => {
+  const ref = db.doc(`events/${eventId}`);
+
+  async function revise(stored, batch) {
     // Those who wait come first, also in the moment after a capacity was raised.
     const decided = await decide(withWaitlistAdmitted(requireFound(stored), now), batch);
     stageGameSpares(context, batch, stored, decided);
     const withdrawn = difference(Object.keys(stored.answers), Object.keys(decided.answers));
     withdrawn.forEach((spotId) => batch.delete(noteRef(context, eventId, spotId)));
     return pick(withWaitlistAdmitted(decided, now), ['answers', 'externalSpotIds']);
-  });
+  }
+
+  const { before, after } = await reviseDoc(ref, revise, takeSnapshot(context, ref));
   if (after.end > now) await notifyOfSignUps(context, before, after);
   return { before, after };
 }

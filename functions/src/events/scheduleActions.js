@@ -14,7 +14,7 @@ import { z } from 'zod';
 import { hashedId, readQuery, recallDoc, requireFound, requirePermission } from '../core/index.js';
 import { teamAndRoster } from '../people/index.js';
 import { changeEvents } from './changeEvents.js';
-import { requireEvent } from './eventChecks.js';
+import { itsEvent, requireEvent } from './eventChecks.js';
 import { invitationFields, notifyInvitedTeams } from './gameRequestActions.js';
 import { planEdit, planSeriesEdit } from './planEdit.js';
 
@@ -36,6 +36,7 @@ const reschedule = async (context, plan) => notifyInvitedTeams(context, await ch
 
 const statusAction = (change) => ({
   schema: scopedSchema,
+  reads: itsEvent,
   async run(context, { eventId, scope }) {
     const event = await requireEvent(context, eventId, 'manageEvents');
     if (event.seasonId) throw new Refusal('events:refusal.leagueGame');
@@ -70,6 +71,7 @@ export const scheduleActions = {
 
   update: {
     schema: editEventSchema,
+    reads: itsEvent,
     async run(context, { scope, ...form }) {
       const event = await requireEvent(context, form.eventId, 'manageEvents');
       const edit = { event, form, invitation: await invitationFields(context, form, event) };
@@ -87,6 +89,7 @@ export const scheduleActions = {
   /** Takes cancelled events out of the team's lists. */
   hide: {
     schema: scopedSchema,
+    reads: itsEvent,
     async run(context, { eventId, scope }) {
       const events = await eventsInScope(
         context,

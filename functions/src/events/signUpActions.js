@@ -44,7 +44,7 @@ export const signUpActions = {
   /** A note belongs to its answer, so an answer without one clears the last. */
   answer: {
     schema: answerSchema,
-    reads: ({ spotId }) => [`memberships/${spotId}`],
+    reads: ({ eventId, spotId }) => [`events/${eventId}`, `memberships/${spotId}`],
     async run(context, { eventId, spotId, state, note }) {
       const spot = requireFound(await recallDoc(context, `memberships/${spotId}`));
       await reviseSignUps(context, eventId, (event, batch) => {

@@ -1,9 +1,20 @@
 import { EMPTY_KITTY, kittyWithCharge, kittyWithEntry, newCharge, newLedgerEntry } from '@rinkday/domain';
 import { omit } from 'es-toolkit';
-import { readByIds, requireFound, reviseDoc } from '../core/index.js';
+import { recallDocs, requireFound, reviseDoc, takeSnapshot } from '../core/index.js';
+import { teamAndRoster } from '../people/index.js';
 
-function openBooks({ db, now }, teamId, opening, batch) {
+export const pathsIn = (collection, ids) => ids.map((id) => `${collection}/${id}`);
+
+/** For an action's `reads`: what it takes to change the books and to tell of it. */
+export const teamAndBooks = ({ teamId, chargeIds = [] }) => [
+  ...teamAndRoster({ teamId }),
+  `kitties/${teamId}`,
+  ...pathsIn('charges', chargeIds),
+];
+
+function openBooks({ db, now, snapshots }, teamId, opening, batch) {
   let kitty = opening;
+  const find = (collection, ids) => recallDocs({ db, snapshots }, pathsIn(collection, ids));
 
   function write(collection, document, totals = kitty) {
     batch.set(db.doc(`${collection}/${document.id}`), omit(document, ['id']));
@@ -12,6 +23,7 @@ function openBooks({ db, now }, teamId, opening, batch) {
   }
 
   return {
+    find,
     write,
 
     erase(collection, { id }) {
@@ -21,7 +33,7 @@ function openBooks({ db, now }, teamId, opening, batch) {
 
     /** Refuses unless every id names a document of this team. */
     async require(collection, ids) {
-      const found = await readByIds(db.collection(collection), ids);
+      const found = await find(collection, ids);
       return ids.map((id) => requireFound(found.find((one) => one.id === id && one.teamId === teamId)));
     },
 
@@ -50,11 +62,19 @@ function openBooks({ db, now }, teamId, opening, batch) {
  * which holds only if nobody else has changed the books meanwhile. `change(books)` may run more than once.
  */
 export async function changeBooks(context, teamId, change) {
+  const ref = context.db.doc(`kitties/${teamId}`);
+  const readEarlier = takeSnapshot(context, ref);
+  // Nothing in the books may be older than the kitty, so what was read ahead serves only the first attempt.
+  let snapshots = readEarlier && context.snapshots;
   let result;
-  await reviseDoc(context.db.doc(`kitties/${teamId}`), async (kitty, batch) => {
-    const books = openBooks(context, teamId, kitty ?? EMPTY_KITTY, batch);
+
+  async function revise(kitty, batch) {
+    const books = openBooks({ ...context, snapshots }, teamId, kitty ?? EMPTY_KITTY, batch);
+    snapshots = undefined;
     result = await change(books);
     return books.changedKitty();
-  });
+  }
+
+  await reviseDoc(ref, revise, readEarlier);
   return result;
 }

@@ -1,9 +1,9 @@
 import { awaitsPayment, chargeSchema, dayOf, idField, paymentsOf, sharesOfBill } from '@rinkday/domain';
 import { partition, range } from 'es-toolkit';
 import { z } from 'zod';
-import { hashedId, readByIds, readQuery, recallDoc, requireFound } from '../core/index.js';
+import { hashedId, readQuery, recallDoc, requireFound } from '../core/index.js';
 import { readRoster } from '../people/index.js';
-import { changeBooks } from './changeBooks.js';
+import { changeBooks, pathsIn } from './changeBooks.js';
 import { refuseStatus } from './moneyChecks.js';
 import { tellDebtors, tellOfCharges } from './notifyOfMoney.js';
 import { treasurerAction } from './treasurerAction.js';
@@ -22,7 +22,7 @@ async function charge(context, input, team) {
   const bill = { id: billId, size: spotIds.length };
   const ids = chargeIdsOf(team, bill);
   const charges = await changeBooks(context, team.id, async (books) => {
-    const earlier = await readByIds(context.db.collection('charges'), ids);
+    const earlier = await books.find('charges', ids);
     if (earlier.length > 0) return earlier;
     return sharesOfBill(input).map((amountMinor, index) =>
       books.addCharge({ ...terms, bill, id: ids[index], spotId: spotIds[index], amountMinor }),
@@ -58,7 +58,8 @@ async function remind(context, _input, team) {
 }
 
 export const chargeActions = {
-  charge: treasurerAction(chargeSchema, charge, ({ teamId, priceItemId }) => [
+  charge: treasurerAction(chargeSchema, charge, ({ teamId, billId, spotIds, priceItemId }) => [
+    ...pathsIn('charges', chargeIdsOf({ id: teamId }, { id: billId, size: spotIds.length })),
     `paymentDetails/${teamId}`,
     priceItemId && `priceItems/${priceItemId}`,
   ]),

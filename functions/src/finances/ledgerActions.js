@@ -8,17 +8,19 @@ import {
   UNPAID,
 } from '@rinkday/domain';
 import { z } from 'zod';
-import { hashedId, readDoc } from '../core/index.js';
+import { hashedId } from '../core/index.js';
 import { changeBooks } from './changeBooks.js';
 import { refuseFutureDay } from './moneyChecks.js';
 import { tellDebtors } from './notifyOfMoney.js';
 import { treasurerAction } from './treasurerAction.js';
 
+const storedId = ({ teamId, entryId }) => hashedId('entry', teamId, entryId);
+
 async function addEntry(context, { entryId, currency, ...fields }, team) {
   refuseFutureDay(context, team, fields.date);
-  const id = hashedId('entry', team.id, entryId);
+  const id = storedId({ teamId: team.id, entryId });
   await changeBooks(context, team.id, async (books) => {
-    if (!(await readDoc(context.db.doc(`ledgerEntries/${id}`)))) books.addEntry({ ...fields, id });
+    if ((await books.find('ledgerEntries', [id])).length === 0) books.addEntry({ ...fields, id });
   });
   return { entryId: id };
 }
@@ -45,6 +47,6 @@ async function reverseEntry(context, { entryId }, team) {
 }
 
 export const ledgerActions = {
-  addEntry: treasurerAction(ledgerEntrySchema, addEntry),
+  addEntry: treasurerAction(ledgerEntrySchema, addEntry, (input) => [`ledgerEntries/${storedId(input)}`]),
   reverseEntry: treasurerAction(z.object({ teamId: idField, entryId: idField }), reverseEntry),
 };

@@ -1,5 +1,5 @@
 import { dayOf, isOwnCharge, Refusal } from '@rinkday/domain';
-import { readDoc, requireThat } from '../core/index.js';
+import { recallDoc, requireThat } from '../core/index.js';
 
 export function refuseStatus(charges, status) {
   if (charges.some((charge) => charge.status === status)) throw new Refusal(`finances:refusal.${status}`);
@@ -11,9 +11,9 @@ export function refuseFutureDay({ now }, team, date) {
 }
 
 /** The charges, if all are the caller's own or their dependents', also on a team that they have left. */
-export async function requireOwnCharges({ db, access }, books, { teamId, chargeIds }) {
+export async function requireOwnCharges(context, books, { teamId, chargeIds }) {
   const charges = await books.require('charges', chargeIds);
-  requireThat(charges.every((charge) => isOwnCharge(access, charge)));
-  if ((await readDoc(db.doc(`teams/${teamId}`))).archived) throw new Refusal('teams:refusal.archived');
+  requireThat(charges.every((charge) => isOwnCharge(context.access, charge)));
+  if ((await recallDoc(context, `teams/${teamId}`)).archived) throw new Refusal('teams:refusal.archived');
   return charges;
 }

@@ -8,11 +8,11 @@ import {
   paymentSchema,
 } from '@rinkday/domain';
 import { isEqual, omit } from 'es-toolkit';
-import { readDoc, reviseDoc } from '../core/index.js';
-import { changeBooks } from './changeBooks.js';
+import { recallDoc, reviseDoc } from '../core/index.js';
+import { changeBooks, teamAndBooks } from './changeBooks.js';
 import { refuseStatus, requireOwnCharges } from './moneyChecks.js';
 import { tellDebtors, tellTreasurers } from './notifyOfMoney.js';
-import { recordPartPayment, recordPayment } from './recordPayments.js';
+import { entriesOfPayment, recordPartPayment, recordPayment } from './recordPayments.js';
 import { treasurerAction } from './treasurerAction.js';
 
 async function reportPayment(context, input) {
@@ -22,7 +22,7 @@ async function reportPayment(context, input) {
       .map((charge) => books.changeCharge(charge, { reportedMethod: input.method })),
   );
   if (reported.length === 0) return;
-  await tellTreasurers(context, await readDoc(context.db.doc(`teams/${input.teamId}`)), 'paymentReported');
+  await tellTreasurers(context, await recallDoc(context, `teams/${input.teamId}`), 'paymentReported');
 }
 
 const clearReports = (books, charges) =>
@@ -56,10 +56,10 @@ async function savePaymentDetails(context, input, team) {
 }
 
 export const paymentActions = {
-  reportPayment: { schema: paymentReportSchema, run: reportPayment },
-  withdrawReport: { schema: chargeRefsSchema, run: withdrawReport },
+  reportPayment: { schema: paymentReportSchema, reads: teamAndBooks, run: reportPayment },
+  withdrawReport: { schema: chargeRefsSchema, reads: teamAndBooks, run: withdrawReport },
   declineReport: treasurerAction(chargeRefsSchema, declineReport),
-  recordPayment: treasurerAction(paymentSchema, recordPayment),
-  recordPartPayment: treasurerAction(partPaymentSchema, recordPartPayment),
+  recordPayment: treasurerAction(paymentSchema, recordPayment, entriesOfPayment),
+  recordPartPayment: treasurerAction(partPaymentSchema, recordPartPayment, entriesOfPayment),
   savePaymentDetails: treasurerAction(paymentDetailsSchema, savePaymentDetails),
 };

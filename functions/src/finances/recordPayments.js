@@ -7,10 +7,15 @@ import {
   sumUnpaid,
   unpaidOn,
 } from '@rinkday/domain';
-import { hashedId, readByIds } from '../core/index.js';
-import { changeBooks } from './changeBooks.js';
+import { hashedId } from '../core/index.js';
+import { changeBooks, pathsIn } from './changeBooks.js';
 import { refuseFutureDay, refuseStatus } from './moneyChecks.js';
 import { tellDebtors } from './notifyOfMoney.js';
+
+const entryIdOf = (paymentId) => (chargeId) => hashedId(paymentId, chargeId);
+
+export const entriesOfPayment = ({ paymentId, chargeIds }) =>
+  pathsIn('ledgerEntries', chargeIds.map(entryIdOf(paymentId)));
 
 function pay(books, { charge, amountMinor }, { entryId, date, method, now }) {
   books.addEntry({
@@ -33,16 +38,13 @@ function pay(books, { charge, amountMinor }, { entryId, date, method, now }) {
 
 /** `amountFor(open)` says how much is paid on those of the charges that are still open. */
 async function record(context, { paymentId, chargeIds, method, date }, team, amountFor) {
-  const { db, now } = context;
-  const entryIdFor = (chargeId) => hashedId(paymentId, chargeId);
+  const { now } = context;
+  const entryIdFor = entryIdOf(paymentId);
   const paid = await changeBooks(context, team.id, async (books) => {
-    const [earlier, charges] = await Promise.all([
-      readByIds(db.collection('ledgerEntries'), chargeIds.map(entryIdFor)),
-      books.require('charges', chargeIds),
-    ]);
     // A repeat that arrives after the payment was reversed must not pay it again.
+    const earlier = await books.find('ledgerEntries', chargeIds.map(entryIdFor));
     if (earlier.length > 0) return [];
-    const open = refuseStatus(charges, 'void').filter(isOpenCharge);
+    const open = refuseStatus(await books.require('charges', chargeIds), 'void').filter(isOpenCharge);
     return spreadPayment(amountFor(open), open).map((share) =>
       pay(books, share, { entryId: entryIdFor(share.charge.id), date, method, now }),
     );

@@ -1,6 +1,7 @@
 import { Refusal } from '@rinkday/domain';
 import { recallDoc, requirePermission } from '../core/index.js';
-import { changePeople, teamAndRoster } from '../people/index.js';
+import { changePeople } from '../people/index.js';
+import { teamAndBooks } from './changeBooks.js';
 
 function requireCurrency(team, { currency = team.currency }) {
   if (currency !== team.currency) {
@@ -18,7 +19,7 @@ const lockCurrency = (context, input) =>
 /** An action for those who manage the finances: `run(context, input, team)`. A first amount fixes the currency. */
 export const treasurerAction = (schema, run, reads = () => []) => ({
   schema,
-  reads: (input) => [...teamAndRoster(input), ...reads(input)],
+  reads: (input) => [...teamAndBooks(input), ...reads(input)],
   async run(context, input) {
     requirePermission(context, input.teamId, 'manageFinances');
     const team = requireCurrency(await recallDoc(context, `teams/${input.teamId}`), input);

@@ -165,7 +165,7 @@ test('the ice bill is split among those who came, and mistakes are voided and re
   await expect(balanceOn(phone)).toHaveText('£33.34');
   await expect(phone.button(/^Ice time Revers/)).toHaveCount(2);
   await phone.tap('Member payments', 'radio');
-  await expect(phone.button(/£/)).toHaveText([/Ana Lind/]);
+  await expect(phone.button(/£/)).toHaveText([/Ana Lind.*\+£13.34/, /Ana Lind.*\+£20.00/]);
 });
 
 test('the price list fills a charge in, and a priced hat trick is suggested', async ({

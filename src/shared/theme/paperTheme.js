@@ -1,9 +1,10 @@
 import { mapValues } from 'es-toolkit/object';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme as base } from 'react-native-paper';
 import { colors, fonts } from './tokens.js';
 
+// Both start from DefaultTheme: importing MD3DarkTheme would bring all of Paper into the bundle.
 // Every Material colour is set, or Paper's purple shows through.
-function buildPaperTheme(base, token) {
+function buildPaperTheme(token, scheme) {
   const role = (name, color, container) => {
     const capitalized = name[0].toUpperCase() + name.slice(1);
     return {
@@ -15,6 +16,7 @@ function buildPaperTheme(base, token) {
   };
   return {
     ...base,
+    dark: scheme === 'dark',
     fonts: mapValues(base.fonts, (font) => ({
       ...font,
       fontFamily: font.fontWeight === '400' ? fonts.regular : fonts.strong,
@@ -48,7 +50,4 @@ function buildPaperTheme(base, token) {
   };
 }
 
-export const paperThemes = {
-  light: buildPaperTheme(MD3LightTheme, colors.light),
-  dark: buildPaperTheme(MD3DarkTheme, colors.dark),
-};
+export const paperThemes = mapValues(colors, buildPaperTheme);

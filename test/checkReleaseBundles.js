@@ -1,4 +1,4 @@
-// Exports the release entry for iOS and Android, and fails if either holds anything from dev/.
+// Exports the release entry for iOS and Android, and fails if either is too large or holds anything from dev/.
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { sumBy } from 'es-toolkit';
@@ -10,7 +10,13 @@ import { exportApp } from './support/exportApp.js';
 
 const folder = fromRoot('.local/release');
 const filesIn = (path) => readdirSync(join(folder, path)).map((name) => join(folder, path, name));
-const megabytes = (files) => `${(sumBy(files, (file) => statSync(file).size) / 1e6).toFixed(2)} MB`;
+
+function requireWithin(mostMegabytes, label, files) {
+  const megabytes = sumBy(files, (file) => statSync(file).size) / 1e6;
+  const report = `${label}: ${megabytes.toFixed(2)} MB of ${mostMegabytes} allowed`;
+  if (megabytes > mostMegabytes) stopWith(report);
+  console.log(report);
+}
 
 await exportApp(['--platform', 'ios', '--platform', 'android', '--source-maps', '--output-dir', folder]);
 
@@ -26,6 +32,6 @@ for (const platform of ['ios', 'android']) {
     ...[PROJECT_ID, TEST_PASSWORD].filter((text) => readFileSync(bundle).includes(text)),
   ];
   if (strays.length > 0) stopWith(`The ${platform} release holds dev tooling: ${strays.join(', ')}`);
-  console.log(`${platform}: ${megabytes([bundle])} of bytecode, and nothing from dev/`);
+  requireWithin(8, `${platform} bytecode, with nothing from dev/`, [bundle]);
 }
-console.log(`assets: ${megabytes(filesIn('assets'))}`);
+requireWithin(4, 'assets', filesIn('assets'));

@@ -3,7 +3,15 @@ import BottomSheet, {
   BottomSheetFooter,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useEffect, useEffectEvent } from 'react';
+import {
+  createContext,
+  startTransition,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -44,11 +52,33 @@ function Footer(props) {
   );
 }
 
+/** `ref.close()` hides the sheet in the frame that answers the tap, and takes it apart straight after. */
+function Scrim({ ref, title, onClose, children }) {
+  const [isHidden, setHidden] = useState(false);
+  useImperativeHandle(ref, () => ({
+    close() {
+      setHidden(true);
+      startTransition(onClose);
+    },
+  }));
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      className="bg-scrim"
+      style={[StyleSheet.absoluteFill, isHidden && styles.hidden]}
+    >
+      {children}
+    </View>
+  );
+}
+
 /**
  * A bottom sheet, open for as long as it is rendered. `header` replaces the drawn title, and `footer` is
  * a line of buttons that stays in view. It is for tapping; for typing, use a Dialog.
  */
-export function Sheet({ title, header, footer, onClose, children }) {
+export function Sheet({ ref, title, header, footer, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
@@ -66,7 +96,7 @@ export function Sheet({ title, header, footer, onClose, children }) {
 
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label={title} className="bg-scrim" style={StyleSheet.absoluteFill}>
+      <Scrim ref={ref} title={title} onClose={onClose}>
         <AfterFirstFrame>
           <FooterContext value={footer}>
             <BottomSheet
@@ -101,13 +131,14 @@ export function Sheet({ title, header, footer, onClose, children }) {
             </BottomSheet>
           </FooterContext>
         </AfterFirstFrame>
-      </View>
+      </Scrim>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  hidden: { opacity: 0 },
   background: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   handle: { alignSelf: 'center', width: 44, height: 4, marginVertical: space.sm, borderRadius: radius.pill },
   content: { gap: space.md, paddingHorizontal: space.gutter },

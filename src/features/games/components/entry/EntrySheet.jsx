@@ -46,6 +46,7 @@ export function EntrySheet({ match, entry, asksTime = false, onClose }) {
     ...entry,
   }));
   const [isTiming, setTiming] = useState(asksTime);
+  const sheet = useRef(null);
   const isSaving = useRef(false);
   const change = (changes) => setDraft((current) => ({ ...current, ...changes }));
   const title = t('entry.line', { what: t(`kind.${kind}`), who: bench.team.name });
@@ -54,7 +55,7 @@ export function EntrySheet({ match, entry, asksTime = false, onClose }) {
     if (isSaving.current) return null;
     isSaving.current = true;
     const events = await record([event]);
-    if (events) onClose();
+    if (events) sheet.current?.close();
     else isSaving.current = false;
     return events?.at(-1);
   }
@@ -103,7 +104,7 @@ export function EntrySheet({ match, entry, asksTime = false, onClose }) {
   );
 
   return (
-    <Sheet title={title} header={header} footer={footer} onClose={onClose}>
+    <Sheet ref={sheet} title={title} header={header} footer={footer} onClose={onClose}>
       <Text variant="caption" tone="muted">
         {t(`hint.${kind}`)}
       </Text>

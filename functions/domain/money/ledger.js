@@ -33,7 +33,10 @@ export const ledgerEntrySchema = teamAmountSchema
     error: NO_CATEGORY,
   });
 
-/** A `ledgerEntries` document. `fields` has teamId, type, amountMinor, category, date and createdAt. */
+/**
+ * A `ledgerEntries` document. `fields` has teamId, type, amountMinor, category, date and createdAt.
+ * What is `carriedOver` is no month's income. An opening balance that 0.1.0 stored was, and so lacks the mark.
+ */
 export const newLedgerEntry = (fields) => ({
   format: FORMAT_VERSION,
   note: null,
@@ -42,6 +45,7 @@ export const newLedgerEntry = (fields) => ({
   method: null,
   reversalOf: null,
   reversed: false,
+  ...(fields.category === 'openingBalance' && !fields.reversalOf && { carriedOver: true }),
   ...fields,
 });
 
@@ -63,13 +67,15 @@ const QUIET_MONTH = { income: 0, expense: 0 };
 export const ledgerMonthOf = (day) => day.slice(0, 7);
 
 export function kittyWithEntry(kitty, entry) {
+  const balanceMinor = kitty.balanceMinor + signedAmount(entry);
+  if (entry.carriedOver) return { ...kitty, balanceMinor };
   const month = ledgerMonthOf(entry.date);
   const totals = kitty.months[month] ?? QUIET_MONTH;
   const type = countedType(entry);
   const change = entry.reversalOf ? -entry.amountMinor : entry.amountMinor;
   return {
     ...kitty,
-    balanceMinor: kitty.balanceMinor + signedAmount(entry),
+    balanceMinor,
     months: { ...kitty.months, [month]: { ...totals, [type]: totals[type] + change } },
   };
 }

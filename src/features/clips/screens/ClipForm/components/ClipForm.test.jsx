@@ -1,5 +1,5 @@
 import { Refusal } from '@rinkday/domain';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createClip } from '@features/clips/services/clipApi.js';
 import { pickVideo } from '@shared/libs/pickMedia.js';
 import { uploadPicked } from '@shared/libs/uploadPicked.js';
@@ -48,6 +48,7 @@ test('a second try has the new minute and tags, and does not upload again', asyn
   await press('Ana Lind', 'checkbox');
   await press('Try again');
   await screen.findByText('Clip added');
+  await screen.unmountAsync();
   expect(callServer.mock.calls).toEqual([['clips.edit', { clipId, minute: '34', playerIds: ['ana'] }]]);
   expect(uploadPicked).toHaveBeenCalledTimes(1);
 });
@@ -60,4 +61,12 @@ test('a second try with another video takes the first one back', async () => {
   expect(callServer.mock.calls).toEqual([['clips.remove', { clipId }]]);
   expect(media.remove).toHaveBeenCalledWith('key of goal.mp4');
   expect(createClip.mock.lastCall[2].storageKey).toBe('key of save.mp4');
+});
+
+test('leaving after a failed try takes its video back, once the server can be reached', async () => {
+  const { callServer, media, clipId } = await failOnce();
+  callServer.mockRejectedValueOnce(new Refusal('refusal.unreachable'));
+  await screen.unmountAsync();
+  await waitFor(() => expect(media.remove).toHaveBeenCalledWith('key of goal.mp4'), { timeout: 5000 });
+  expect(callServer.mock.calls).toEqual(Array(2).fill(['clips.remove', { clipId }]));
 });

@@ -202,7 +202,8 @@ test("the ledger and the charges add up, with the reader's decimal sign", async 
     expect.objectContaining({ Type: 'Expense', Amount: '12.50', Status: 'Reversal' }),
   );
 
-  await recordPartPayment(team, [partPaid], { amountMinor: 550, owedMinor: 2000, date: '2027-09-30' });
+  await recordPartPayment(team, [partPaid], { amountMinor: 500, owedMinor: 2000, date: '2027-09-30' });
+  await recordPartPayment(team, [partPaid], { amountMinor: 50, owedMinor: 1500, date: '2027-09-12' });
   await manageKitty(team, 'voidCharge', { chargeId: voided });
   expect(await rowsOf(cast.treasurer, 'Charges', { decimalComma: true })).toMatchObject([
     { 'Charge number': '1001', Name: 'H. Q.', Paid: '20,00', Open: '0,00', Status: 'Paid' },

@@ -19,6 +19,8 @@ export async function chargesTable(context, team) {
   const { currency, timeZone } = team;
   const rows = sortBy(charges, ['number']).map((charge) => {
     const payments = paymentsOf(charge);
+    // A payment can be recorded with an earlier day than the one before it.
+    const paidDays = payments.map(({ date }) => dayOf(date, timeZone)).sort();
     return {
       ...charge,
       ...playerCells(charge.spotId),
@@ -27,7 +29,7 @@ export async function chargesTable(context, team) {
       amount: amountCell(charge.amountMinor, currency),
       paid: amountCell(sumAmounts(payments), currency),
       open: amountCell(isOpenCharge(charge) ? unpaidOn(charge) : 0, currency),
-      lastPaidOn: payments.length > 0 ? dayOf(payments.at(-1).date, timeZone) : null,
+      lastPaidOn: paidDays.at(-1) ?? null,
       status: t(`status.${charge.status}`),
     };
   });

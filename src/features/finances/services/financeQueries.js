@@ -56,12 +56,15 @@ export const usePaymentDetails = (teamId) =>
     source: (db) => paymentDetailsDoc(db, teamId),
   });
 
-export const useSuggestedCharges = (teamId) =>
-  useLivePages({
+/** Reads one more than it shows, so that Show more is offered only when there is more. */
+export function useSuggestedCharges(teamId) {
+  const pages = useLivePages({
     queryKey: financeKeys.suggestions(teamId),
     source: (db) => pendingSuggestions(db, teamId),
-    pageSize: SUGGESTIONS_SHOWN,
+    pageSize: SUGGESTIONS_SHOWN + 1,
   });
+  return { ...pages, data: pages.hasMore ? pages.data.slice(0, -1) : pages.data };
+}
 
 const chargeQuery = (chargeId) => ({
   queryKey: financeKeys.charge(chargeId),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { foundLeague } from '../../dev/builders/leagues.js';
+import { foundLeague, inviteToLeague } from '../../dev/builders/leagues.js';
 import { foundTeam } from '../../dev/builders/teams.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -21,17 +21,19 @@ async function whoseIs(storageKey) {
   return file ? (file.personal ? 'uploader' : 'group') : 'erased';
 }
 
+const articleIn = (league) => ({
+  articleId: randomUUID(),
+  leagueId: league.id,
+  title: 'News',
+  body: 'Text',
+  published: false,
+});
+
 const setLogo = (team, logoKey) => team.admin.call('teams.update', { ...team, teamId: team.id, logoKey });
 
 test("an article's image is erased when it is replaced, the article is deleted or the league closes", async () => {
   const league = await foundLeague(owner);
-  const article = {
-    articleId: randomUUID(),
-    leagueId: league.id,
-    title: 'News',
-    body: 'Text',
-    published: false,
-  };
+  const article = articleIn(league);
   const save = (imageKey) => owner.call('leagues.saveArticle', { ...article, imageKey });
   const [first, second] = [await upload(owner), await upload(owner)];
 
@@ -47,6 +49,20 @@ test("an article's image is erased when it is replaced, the article is deleted o
   await save(last);
   await owner.call('leagues.removeOrganizer', { leagueId: league.id, userId: owner.id });
   expect(await whoseIs(last)).toBe('erased');
+});
+
+test("a league's news and its images go with the account of its last organizer", async () => {
+  const [founder, heir] = await Promise.all([server.signUp(), server.signUp()]);
+  const league = await foundLeague(founder);
+  await heir.call('leagues.acceptInvite', await inviteToLeague(league, { purpose: 'organizer' }));
+  const article = { ...articleIn(league), imageKey: await upload(founder) };
+  await founder.call('leagues.saveArticle', article);
+
+  await founder.call('accounts.deleteAccount');
+  expect(await whoseIs(article.imageKey)).toBe('group');
+  await heir.call('accounts.deleteAccount');
+  expect(await whoseIs(article.imageKey)).toBe('erased');
+  expect(await server.read(`articles/${article.articleId}`)).toBeNull();
 });
 
 test("a logo is erased by its own team, and nobody takes or erases another's file by naming its key", async () => {

@@ -9,13 +9,13 @@ import { accountOrNull } from './users.js';
 const FRESH_SIGN_IN_MS = 5 * 60_000;
 
 /** Every step may run again, and the note goes last, so a crash loses none of them. */
-async function finishDeletion(context, { user, spots, stayingChildIds }) {
+async function finishDeletion(context, { user, spots, stayingChildIds, closedLeagueIds = [] }) {
   const { auth, db } = context;
   await accountOrNull(auth.deleteUser(user.id));
   for (const spot of spots) await context.announce('spotChanged', { spot });
   for (const child of await readByIds(db.collection('users'), stayingChildIds))
     await context.announce('guardiansChanged', { user: child });
-  await context.announce('personDeleted', { user, spots });
+  await context.announce('personDeleted', { user, spots, closedLeagueIds });
   await db.doc(`deletions/${user.id}`).delete();
 }
 

@@ -2,15 +2,18 @@ import { dependsOnlyOn, Refusal, withoutGuardian } from '@rinkday/domain';
 import { partition, without } from 'es-toolkit';
 import { retireSpot } from '../teams/index.js';
 
-/** A league that teams still play in needs an organizer. */
+/** A league that teams still play in needs an organizer. Resolves to the ids of those left with none. */
 async function leaveLeagues(draft, userId) {
+  const closedIds = [];
   for (const league of await draft.find('leagues', 'organizerIds', 'array-contains', userId)) {
     const organizerIds = without(league.organizerIds, userId);
     const teams = await draft.find('teams', 'leagueIds', 'array-contains', league.id);
     if (organizerIds.length === 0 && teams.some((team) => !team.archived))
       throw new Refusal('settings:refusal.lastOrganizer', { params: { league: league.name } });
     draft.set('leagues', { ...league, organizerIds });
+    if (organizerIds.length === 0) closedIds.push(league.id);
   }
+  return closedIds;
 }
 
 /**
@@ -28,7 +31,7 @@ export async function erasePerson(context, draft, user) {
 
   const namelessSpots = [];
   for (const spot of spots) namelessSpots.push(await retireSpot(context, draft, { ...spot, userId: null }));
-  await leaveLeagues(draft, user.id);
+  const closedLeagueIds = await leaveLeagues(draft, user.id);
 
   draft.delete('users', user.id);
   draft.delete('guardianInvites', user.id);
@@ -37,6 +40,7 @@ export async function erasePerson(context, draft, user) {
     user,
     spots: namelessSpots,
     stayingChildIds: staying.map(({ id }) => id),
+    closedLeagueIds,
     askedBy: context.uid,
   });
 }

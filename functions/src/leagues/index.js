@@ -1,5 +1,5 @@
 import { deleteAll, readQuery } from '../core/index.js';
-import { articleActions } from './articleActions.js';
+import { articleActions, eraseNewsOf } from './articleActions.js';
 import { fixtureActions } from './fixtureActions.js';
 import { dropOldInvites, inviteActions } from './inviteActions.js';
 import { leagueActions } from './leagueActions.js';
@@ -24,8 +24,10 @@ export const leagues = {
     gameResultChanged: recordResult,
     teamChanged: refreshTeamCards,
     upkeep: (context) => Promise.all([catchUpSeasons(context), dropOldInvites(context)]),
-    personDeleted: ({ db }, { user }) =>
-      deleteAll(db.collection('leagueInvites').where('createdBy', '==', user.id)),
+    async personDeleted(context, { user, closedLeagueIds }) {
+      await deleteAll(context.db.collection('leagueInvites').where('createdBy', '==', user.id));
+      for (const leagueId of closedLeagueIds) await eraseNewsOf(context, leagueId);
+    },
     personExported: ({ db }, { user }) =>
       readQuery(db.collection('leagues').where('organizerIds', 'array-contains', user.id).select('name')),
   },

@@ -3,6 +3,9 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+// In points. iOS prints to the paper's edge without them; Android takes the page's own CSS.
+const MARGINS = { top: 34, right: 34, bottom: 34, left: 34 };
+
 const cacheFile = (name) => new File(Paths.cache, name.replace(/^\.+|[\\/:*?"<>|#%[\]]/g, '-'));
 
 async function shareFile({ name, mimeType, content, encoding = 'utf8' }) {
@@ -27,7 +30,7 @@ export const deviceSharing = {
   shareFile,
   shareStored,
   async sharePdf({ name, html }) {
-    const { base64 } = await printToFileAsync({ html, base64: true });
+    const { base64 } = await printToFileAsync({ html, base64: true, margins: MARGINS });
     await shareFile({ name, mimeType: 'application/pdf', content: base64, encoding: 'base64' });
   },
 };

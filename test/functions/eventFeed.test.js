@@ -68,7 +68,7 @@ test('what a coach typed stays text', async () => {
 });
 
 test("it names no person, has a guardian's children's events, and a spare's assigned ones only", async () => {
-  const [assigned] = [await schedule({ note: 'Ask The coach' }), await schedule()];
+  const [assigned] = [await schedule({ note: 'Ask The coach' }), await schedule({ startTime: '19:00' })];
   await answerEvent(assigned, cast.player, 'in', { note: 'With The captain' });
   await cast.coach.call('events.assignSpares', { eventId: assigned.id, spotIds: [cast.external.spotId] });
   const feedOf = async (name) => fetchFeed(await openFeed(cast[name]));

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { attendeeIds, formOfEvent, NAMED_OPPONENT_ID, originIdOf } from '@rinkday/domain';
 import { range, sortBy } from 'es-toolkit';
+import { FieldValue } from 'firebase-admin/firestore';
 import { answerEvent, eventForm, scheduleFriendly, scheduleWeekly } from '../../dev/builders/events.js';
 import { play, playGame } from '../../dev/builders/games.js';
 import { foundTeam } from '../../dev/builders/teams.js';
@@ -18,7 +19,11 @@ const rereadAll = (events) => Promise.all(events.map(reread));
 const gameOf = (event) => server.read(`games/${event.gameId}`);
 
 test.each([
-  ['create', () => eventForm(cast.team, { day: DAY })],
+  [
+    'create',
+    (_event, person) =>
+      eventForm(cast.team, { day: DAY, startTime: person === cast.coach ? '18:00' : '19:00' }),
+  ],
   ['update', formOfEvent],
   ['cancel', ({ id }) => ({ eventId: id })],
   ['restore', ({ id }) => ({ eventId: id })],
@@ -27,10 +32,9 @@ test.each([
   ['answerRequest', ({ id, teamId }) => ({ teamId, requestId: id, accept: false })],
 ])('only coaches and admins may %s', async (action, inputFor) => {
   const event = await schedule();
-  expect(await whoSucceeds(cast, (person) => person.call(`events.${action}`, inputFor(event)))).toEqual([
-    'coach',
-    'admin',
-  ]);
+  expect(
+    await whoSucceeds(cast, (person) => person.call(`events.${action}`, inputFor(event, person))),
+  ).toEqual(['coach', 'admin']);
 });
 
 test("naming one's own team does not open another's event", async () => {
@@ -172,6 +176,55 @@ describe('a series', () => {
   });
 });
 
+describe('a second event of a type at one start', () => {
+  const DOUBLE = 'events:refusal.double';
+
+  test('is not created, moved there or restored, unless the first is cancelled', async () => {
+    const [first, earlier] = [await schedule(), await schedule({ startTime: '19:00' })];
+    await schedule({ type: 'camp' });
+    await schedule({}, cast.otherTeam);
+    expect(await outcomeOf(schedule())).toBe(DOUBLE);
+    expect(await outcomeOf(edit(earlier, { startTime: '21:00' }))).toBe(DOUBLE);
+
+    await cast.coach.call('events.cancel', { eventId: first.id });
+    await edit(earlier, { startTime: '21:00' });
+    expect(await outcomeOf(cast.coach.call('events.restore', { eventId: first.id }))).toBe(DOUBLE);
+  });
+
+  test('does not come of extending a series over a part that was split off with no link', async () => {
+    const series = await tuesdaysUntil('2027-10-19');
+    await edit(series[2], { rink: 'Millpond', scope: 'following' });
+    await server.db.doc(`events/${series[2].id}`).update({ originId: FieldValue.delete() });
+    await expect(edit(series[0], { until: '2027-10-26', scope: 'following' })).rejects.toMatchObject({
+      reason: DOUBLE,
+      params: { when: 'Tue 19 Oct at 21:00' },
+    });
+    expect(await server.readAll('events', 'teamId', cast.team.id)).toHaveLength(3);
+  });
+
+  test('does not come of accepting a game', async () => {
+    await schedule({ type: 'friendly', opponentName: 'Pond Herons' });
+    const { id } = await schedule({ type: 'friendly', opponentTeamId: cast.team.id }, cast.otherTeam);
+    const answer = { teamId: cast.team.id, requestId: id, accept: true };
+    expect(await outcomeOf(cast.coach.call('events.answerRequest', answer))).toBe(DOUBLE);
+  });
+
+  test('that is stored already can still be edited', async () => {
+    const { id, ...fields } = await schedule();
+    await server.db.doc('events/twin').set(fields);
+    expect(await outcomeOf(edit({ ...fields, id }, { capacity: 12 }))).toBe('accepted');
+  });
+
+  test('is not seen in a series that moves by a week', async () => {
+    const series = await tuesdaysUntil('2027-10-12');
+    await edit(series[0], { day: '2027-10-12', scope: 'following' });
+    expect((await rereadAll(series)).map((event) => formOfEvent(event).day)).toEqual([
+      '2027-10-12',
+      '2027-10-19',
+    ]);
+  });
+});
+
 describe('a game against a name', () => {
   const scheduleGame = () => schedule({ type: 'game', opponentName: 'Pond Herons' });
 
@@ -276,8 +329,8 @@ describe('a friendly against a team in the app', () => {
 
   test('cannot be accepted once it is declined or withdrawn', async () => {
     const guest = await newOpponent();
-    const invite = () => schedule({ type: 'friendly', opponentTeamId: guest.id });
-    const [declined, withdrawn] = [await invite(), await invite()];
+    const invite = (startTime) => schedule({ type: 'friendly', opponentTeamId: guest.id, startTime });
+    const [declined, withdrawn] = [await invite('19:00'), await invite('21:00')];
     await answer(guest, declined, false);
     await cast.coach.call('events.cancel', { eventId: withdrawn.id });
 

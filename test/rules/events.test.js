@@ -6,7 +6,7 @@ const WITH_SPARE = [...MEMBERS, 'external'];
 
 async function arrange({ team, otherTeam, coach, player, external }, server) {
   const schedule = (host, fields) => scheduleEvent(server, host, { day: '2027-10-05', ...fields });
-  const [event, assigned] = [await schedule(team), await schedule(team)];
+  const [event, assigned] = [await schedule(team), await schedule(team, { startTime: '19:00' })];
   await coach.call('events.assignSpares', { eventId: assigned.id, spotIds: [external.spotId] });
   await coach.call('events.saveLineup', { eventId: assigned.id, lineup: {} });
   for (const person of [player, external])

@@ -1,15 +1,17 @@
 import { scheduleEvent } from '../../../dev/builders/events.js';
+import { deleteAll } from '../../../functions/src/core/index.js';
 import { castTeam, EVERYONE } from '../../support/cast.js';
 import { startTestServer } from './testServer.js';
 
 /** A Tuesday, four days after the test clock's start. */
 export const DAY = '2027-10-05';
 
-/** A test server with a `cast`, which is filled before the first test. */
+/** A test server with a `cast`, which is filled before the first test. Each test starts with no events. */
 export function startEventServer() {
   const server = startTestServer();
   const cast = {};
   beforeAll(async () => void Object.assign(cast, await castTeam(server)));
+  afterEach(() => deleteAll(server.db.collection('events')));
 
   async function newsOf(event, kind) {
     const news = await server.readAll('notifications', 'refId', event.id);

@@ -1,5 +1,6 @@
 import { teamThreadId } from '@rinkday/domain';
 import { appointModerator, attachmentOf, openDirect, postMessage } from '../../dev/builders/chat.js';
+import { foundTeam, joinTeam } from '../../dev/builders/teams.js';
 import { castTeam, MEMBERS, whoSucceeds } from '../support/cast.js';
 import { outcomeOf, startTestServer } from './support/testServer.js';
 
@@ -24,6 +25,23 @@ test("who may report, dismiss and remove in a team's chat", async () => {
   expect(await whoSucceeds(cast, (person) => report(person, place))).toEqual(['external', ...MEMBERS]);
   expect(await whoSucceeds(cast, (person) => person.call('chat.dismissReport', place))).toEqual(['admin']);
   expect(await whoSucceeds(cast, (person) => remove(person, place))).toEqual(['player', 'admin']);
+});
+
+test('an admin judges a report of their own message only while the team has no other', async () => {
+  const team = await foundTeam(await server.signUp());
+  const reporter = await joinTeam(team, await server.signUp());
+  const place = await postMessage(server, teamThreadId(team.id), team.admin, 'Rude');
+  const dismiss = (person) => outcomeOf(person.call('chat.dismissReport', place));
+  await report(reporter, place);
+  expect(await dismiss(team.admin)).toBe('accepted');
+
+  const second = await joinTeam(team, await server.signUp(), { role: 'admin' });
+  await report(reporter, place);
+  expect(await dismiss(team.admin)).toBe('refusal.notAllowed');
+  await remove(team.admin, place);
+  expect(await reportsOf(place)).toHaveLength(1);
+  expect(await dismiss(second)).toBe('accepted');
+  expect(await reportsOf(place)).toEqual([]);
 });
 
 describe('a direct message', () => {

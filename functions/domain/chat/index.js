@@ -1,3 +1,4 @@
 export * from './clips.js';
 export * from './messages.js';
+export * from './reports.js';
 export * from './threads.js';

@@ -3,7 +3,7 @@ import { pick } from 'es-toolkit';
 import { z } from 'zod';
 import { readDoc, requireFound, requireThat } from '../core/index.js';
 import { eraseUpload } from '../media/index.js';
-import { closeReport, fileReport, moderates, reportReasonField, reportRef } from './reports.js';
+import { closeReport, fileReport, judges, moderates, reportReasonField, reportRef } from './reports.js';
 import { messagesIn, noteMessage, readMessage } from './threads.js';
 
 const placeSchema = z.object({ threadId: threadIdField, messageId: idField });
@@ -14,7 +14,7 @@ const teamIdOf = ({ threadId }) => readThreadId(threadId).teamId;
 async function judgeRole(context, place, report) {
   const { db, uid } = context;
   const teamId = teamIdOf(place);
-  if (teamId) return moderates(context, teamId) ? 'admin' : null;
+  if (teamId) return (report ? await judges(context, report) : moderates(context, teamId)) ? 'admin' : null;
   const isOthers = report && report.message.authorId !== uid;
   return isOthers && (await readDoc(db.doc(`moderators/${uid}`))) ? 'moderator' : null;
 }

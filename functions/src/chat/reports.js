@@ -1,10 +1,10 @@
-import { isGranted, REPORT_REASONS } from '@rinkday/domain';
+import { isGranted, judgeIdsOf, REPORT_REASONS } from '@rinkday/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import { z } from 'zod';
 import { hashedId, limitRate, readDoc, readQuery } from '../core/index.js';
 import { notify } from '../notifications/index.js';
-import { readGrantedIds } from '../people/index.js';
+import { readRoster } from '../people/index.js';
 import { t } from './texts.js';
 
 // A team's reports go to its admins. Those of direct threads have no team, and go to the accounts
@@ -21,11 +21,19 @@ export const reportRef = (db, { threadId, messageId, clipId }) =>
 /** Also on an archived team, whose chat and clips can still be seen. */
 export const moderates = ({ access }, teamId) => teamId !== null && isGranted(access, teamId, 'manageTeam');
 
-async function newsForAdmins(context, place, teamId) {
-  const kind = place.clipId ? 'clipReported' : 'messageReported';
+const readJudgeIds = async (context, { teamId, message }) =>
+  judgeIdsOf(await readRoster(context, teamId), message.authorId);
+
+/** Whether the caller may end a team's report. */
+export const judges = async (context, report) =>
+  moderates(context, report.teamId) && (await readJudgeIds(context, report)).includes(context.uid);
+
+async function newsForAdmins(context, report) {
+  const { clipId, teamId } = report;
+  const kind = clipId ? 'clipReported' : 'messageReported';
   const [team, userIds] = await Promise.all([
     readDoc(context.db.doc(`teams/${teamId}`)),
-    readGrantedIds(context, teamId, 'manageTeam'),
+    readJudgeIds(context, report),
   ]);
   return {
     kind,
@@ -53,7 +61,7 @@ export async function fileReport(context, place, { teamId, message, reason }) {
   const reporters = !teamId && { reporterIds: FieldValue.arrayUnion(uid) };
   await reportRef(db, place).set({ ...report, ...reporters }, { merge: true });
 
-  const news = await (teamId ? newsForAdmins(context, place, teamId) : newsForModerators(context, message));
+  const news = await (teamId ? newsForAdmins(context, report) : newsForModerators(context, message));
   await notify(context, { ...news, key: [news.kind, news.refId], renew: true, topic: 'chat' });
 }
 

@@ -1,5 +1,6 @@
-import { chatPersonIds } from '@rinkday/domain';
+import { chatPersonIds, judgeIdsOf } from '@rinkday/domain';
 import { useQuery } from '@tanstack/react-query';
+import { useRoster } from '@features/teams';
 import { useIsOnline, useLivePages, useLiveQueries, useLiveQuery } from '@shared/data';
 import { useServices } from '@shared/libs/services.js';
 import { useSession } from '@shared/session';
@@ -77,12 +78,14 @@ export function useIsModerator() {
   );
 }
 
-/** With a null `teamId`, those of direct threads. A moderator's own messages are for another to judge. */
+/** The reports that the user judges: a team's, or with a null `teamId` those of direct threads. */
 export function useReports(teamId) {
   const { uid } = useSession();
   const pages = useLivePages({
     queryKey: chatKeys.reports(teamId),
     source: (db) => latestReports(db, teamId),
   });
-  return { ...pages, data: pages.data?.filter(({ message }) => teamId || message.authorId !== uid) };
+  const { data: roster } = useRoster(teamId);
+  const judgesOwn = judgeIdsOf(roster?.active ?? [], uid).includes(uid);
+  return { ...pages, data: pages.data?.filter(({ message }) => judgesOwn || message.authorId !== uid) };
 }

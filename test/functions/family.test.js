@@ -97,7 +97,10 @@ describe('a second guardian', () => {
     expect(await outcomeOf(second.call('accounts.deleteChild', { childId: child.id }))).toBe(
       'refusal.notAllowed',
     );
-    expect(await remove(parent, second)).toBe('accepted');
+    for (const person of [second, second, cast.stranger])
+      expect(await remove(parent, person)).toBe('accepted');
+    expect(await kindsToldTo(second)).toEqual(['guardianRemoved']);
+    expect(await kindsToldTo(cast.stranger)).not.toContain('guardianRemoved');
     expect(await accessOf(second)).toMatchObject({ dependentIds: [], memberTeamIds: [] });
     expect(await accept(second, invite)).toBe('family:refusal.wrongInvite');
     expect(await remove(parent, parent)).toBe('refusal.notAllowed');

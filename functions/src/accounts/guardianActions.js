@@ -97,11 +97,21 @@ export const guardianActions = {
     schema: childRefSchema.extend({ guardianId: idField }),
     async run(context, { childId, guardianId }) {
       requireGuardianOf(context, childId);
+      let wasGuardian;
       const user = await reviseUser(context, childId, (child) => {
         requireThat(mayRemoveGuardian(context.uid, child, guardianId));
+        wasGuardian = child.guardianIds.includes(guardianId);
         return withoutGuardian(child, guardianId);
       });
       await context.announce('guardiansChanged', { user });
+      if (!wasGuardian) return;
+      await notifyOfChild(context, user, {
+        kind: 'guardianRemoved',
+        key: ['guardianRemoved', childId, context.now],
+        userIds: [guardianId],
+        link: '/family',
+        byMail: true,
+      });
     },
   },
 };

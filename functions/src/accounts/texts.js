@@ -18,6 +18,7 @@ export const t = createTexts({
     'Open Rinkday and sign in with a code sent to this address:\n{{link}}',
   handedOver: 'Your child now has an account of their own',
   guardianAdded: 'A second guardian has accepted the invite',
+  guardianRemoved: 'A parent removed you as their child’s guardian, so you no longer see that child’s teams',
   readyForHandOver: 'Old enough for an account of their own: you can now hand the profile over',
   guardianshipEnded: 'Your child has turned 18, and now looks after their own profile',
 });

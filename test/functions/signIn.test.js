@@ -114,6 +114,14 @@ test('a number is one however it is typed, is shown spaced, and must exist in it
   await expect(request('+1 416 555 01')).rejects.toMatchObject({ reason: 'problem.phone', field: 'address' });
 });
 
+test('a number that was stored with no spaced form gets one, for teammates too', async () => {
+  const person = await server.signUp();
+  await server.db.doc(`users/${person.id}`).update({ phone: '+420601123456' });
+  await person.call('accounts.spacePhone');
+  expect((await server.read(`users/${person.id}`)).phone).toBe('+420601123456');
+  expect((await server.read(`contacts/${person.id}`)).phone).toBe('+420 601 123 456');
+});
+
 test('a phone number signs in only once proved, and as whoever proved it last', async () => {
   const phone = '+14165550101';
   const [first, second] = [await server.signUp(), await server.signUp()];

@@ -35,6 +35,18 @@ export const phoneActions = {
     },
   },
 
+  /** For a number that version 0.1.0 stored. */
+  spacePhone: {
+    schema: z.object({}),
+    async run(context) {
+      await reviseUser(
+        context,
+        context.uid,
+        ({ phone }) => phone && { spacedPhone: parsePhone(phone)?.spacedPhone ?? phone },
+      );
+    },
+  },
+
   removePhone: {
     schema: z.object({}),
     async run(context) {

@@ -1,3 +1,4 @@
+import { PhoneSpacer } from './components/PhoneSpacer.js';
 import strings from './locales/en.json';
 import { AlertSettingsScreen } from './screens/AlertSettings/AlertSettingsScreen.jsx';
 import { ChangePasswordScreen } from './screens/ChangePassword/ChangePasswordScreen.jsx';
@@ -20,4 +21,5 @@ export const settingsFeature = {
     { name: 'PrivacyNotice', path: 'privacy', component: PrivacyNoticeScreen, stages },
     { name: 'Terms', path: 'terms', component: TermsScreen, stages },
   ],
+  Background: PhoneSpacer,
 };

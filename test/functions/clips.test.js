@@ -84,6 +84,17 @@ describe('moderation', () => {
     expect(await readClip(clipId)).not.toBeNull();
   });
 
+  test('an admin leaves a report of their own clip to another admin', async () => {
+    const { home, upload: uploadAsAdmin } = await arrange({ leagueId: null });
+    const other = await joinTeam(home, await server.signUp(), { role: 'admin' });
+    const clipId = await uploadAsAdmin();
+    await report(other, clipId);
+    const dismiss = (person) => person.call('clips.dismissReport', { clipId });
+    await expect(dismiss(home.admin)).rejects.toMatchObject({ reason: 'refusal.notAllowed' });
+    await dismiss(other);
+    expect(await reportsOf(clipId)).toEqual([]);
+  });
+
   test('a report ends with its clip', async () => {
     const clipId = await upload();
     await report(cast.coach, clipId);

@@ -5,7 +5,7 @@ import { moderationActions } from './moderationActions.js';
 import { eraseChatOf, exportChatOf } from './personalData.js';
 import { reviewThreadsOf } from './threads.js';
 
-export { fileReport, judges, moderates, reportReasonField, reportRef } from './reports.js';
+export { fileReport, judges, reportReasonField, reportRef } from './reports.js';
 
 export const chat = {
   actions: { ...directActions, ...blockActions, ...moderationActions },

@@ -1,6 +1,6 @@
 import { audiencesOf, clipCaptionSchema, idField, mayChangeClip } from '@rinkday/domain';
 import { z } from 'zod';
-import { fileReport, moderates, reportReasonField, reportRef } from '../chat/index.js';
+import { fileReport, judges, reportReasonField, reportRef } from '../chat/index.js';
 import { readDoc, requireDoc, requireThat } from '../core/index.js';
 import { eraseUpload } from '../media/index.js';
 import { readBothRosters, tagsAmong } from './audience.js';
@@ -55,7 +55,7 @@ export const clipActions = {
       const ref = reportRef(context.db, place);
       const report = await readDoc(ref);
       if (!report) return;
-      requireThat(moderates(context, report.teamId));
+      requireThat(await judges(context, report));
       await ref.delete();
     },
   },

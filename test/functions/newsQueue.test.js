@@ -41,3 +41,14 @@ test('upkeep delivers what the trigger missed, dated when it happened, and not t
   expect(await heardBy(team.admin, 'eventCreated')).toEqual([]);
   expect(await readQueue()).toEqual([]);
 });
+
+test('news that cannot be delivered holds up no other, and is dropped in the end', async () => {
+  await server.db.doc('newsQueue/broken').set({ news: '[{}]', createdAt: server.clock.now() });
+  server.clock.advance({ minutes: 1 });
+  await chargeMembers(team, players);
+  server.clock.advance({ days: 3 });
+  await server.runUpkeep();
+
+  expect(await heardBy(players[0], 'charged')).toHaveLength(1);
+  expect(await readQueue()).toEqual([]);
+});

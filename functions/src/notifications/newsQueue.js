@@ -1,10 +1,12 @@
 import { shiftInstant } from '@rinkday/domain';
 import { chunk } from 'es-toolkit';
-import { readQuery, writeAll } from '../core/index.js';
+import { error as logError } from 'firebase-functions/logger';
+import { deleteAll, readQuery, writeAll } from '../core/index.js';
 import { deliverNews } from './deliverNews.js';
 
 const NEWS_PER_DOCUMENT = 50;
 const OVERDUE_MINUTES = 10;
+const KEPT_DAYS = 2;
 const RETRIES_PER_RUN = 200;
 
 /** Stores what an action had to tell, so that its caller does not wait for recipients, push and mail. */
@@ -20,8 +22,10 @@ export async function deliverQueuedNews(context, { id, news, createdAt }) {
 }
 
 export async function retryNews(context) {
-  const before = shiftInstant(context.now, { minutes: -OVERDUE_MINUTES });
-  const overdue = context.db.collection('newsQueue').where('createdAt', '<', before);
+  const olderThan = (duration) =>
+    context.db.collection('newsQueue').where('createdAt', '<', shiftInstant(context.now, duration));
+  const overdue = olderThan({ minutes: -OVERDUE_MINUTES });
   for (const queued of await readQuery(overdue.limit(RETRIES_PER_RUN)))
-    await deliverQueuedNews(context, queued);
+    await deliverQueuedNews(context, queued).catch((error) => logError('News was not delivered', error));
+  await deleteAll(olderThan({ days: -KEPT_DAYS }));
 }

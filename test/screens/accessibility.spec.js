@@ -45,15 +45,6 @@ for (const person of tour) {
     const faults = [];
     for (const path of person.paths) {
       await visit(phone, path);
-      console.log(
-        path,
-        '=>',
-        await phone.page
-          .getByRole('heading')
-          .first()
-          .textContent({ timeout: 500 })
-          .catch(() => ''),
-      );
       const found = [
         ...(await phone.text(DEAD_END).allTextContents()),
         ...(await findAccessFaults(phone)),

@@ -79,6 +79,8 @@ export async function startEmulators({ ports, host, dataFolder }) {
       env: {
         XDG_CONFIG_HOME: writeCliProfile(),
         TMPDIR: makeTempFolder(ports),
+        // Java's second compiler takes two fifths of the Firestore emulator's CPU, and never earns it back here.
+        JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
         FUNCTIONS_EMULATOR_PARALLEL: '4',
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
       },

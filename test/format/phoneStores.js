@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { jest } from '@jest/globals';
-import storage from '@react-native-async-storage/async-storage/jest/async-storage-mock.js';
+import { vi } from 'vitest';
 import { confirmed } from '@shared/data/confirmed.js';
 import { createOnce } from '@shared/data/createOnce.js';
 
-jest.unstable_mockModule('@react-native-async-storage/async-storage', () => ({ default: storage }));
+// The library's own mock is written for Jest.
+vi.stubGlobal('jest', vi);
+const { default: storage } =
+  await import('@react-native-async-storage/async-storage/jest/async-storage-mock.js');
+
+vi.doMock('@react-native-async-storage/async-storage', () => ({ default: storage }));
 // The rest of that folder needs React Native.
-jest.unstable_mockModule('@shared/data', () => ({ confirmed, createOnce }));
+vi.doMock('@shared/data', () => ({ confirmed, createOnce }));
 
 const { postMessage, setThreadMuted } = await import('@features/chat/services/chatApi.js');
 const { createOutbox } = await import('@features/chat/store/createOutbox.js');
@@ -17,7 +21,7 @@ export { setThreadMuted, storage };
 
 /** The app's own scoring queue and chat outbox, on `storage`. With a `failure`, all that they send meets it. */
 export async function openPhoneStores(uid, db, failure) {
-  const crashReporter = { report: jest.fn() };
+  const crashReporter = { report: vi.fn() };
   const through =
     (write) =>
     (...parts) =>

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { jest } from '@jest/globals';
+import { vi } from 'vitest';
 import { teamThreadId } from '@rinkday/domain';
 import { addClip, openDirect, postMessage } from '../../dev/builders/chat.js';
 import { answerEvent, scheduleEvent } from '../../dev/builders/events.js';
@@ -37,7 +37,7 @@ async function addPeople(server) {
   await marek.call('teams.redeemInvite', { code: link.code, forUserId: marek.id });
 
   const leaver = await joinTeam(owls, await signUp('Lou'));
-  jest.spyOn(server.auth, 'deleteUser').mockRejectedValueOnce(new Error('Interrupted'));
+  vi.spyOn(server.auth, 'deleteUser').mockRejectedValueOnce(new Error('Interrupted'));
   await expect(leaver.call('accounts.deleteAccount')).rejects.toThrow('Interrupted');
   return { owls, blades, marek, child, importedSpotId, inviteCode: invite.code };
 }

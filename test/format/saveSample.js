@@ -1,5 +1,5 @@
-// Saves a sample of today's format. It runs under Jest, which can load the phone's stores:
-//   npm run test:functions -- --testMatch '**/saveSample.js'
+// Saves a sample of today's format. It runs under Vitest, which can load the phone's stores:
+//   npm run backend -- vitest run --project sample
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { FORMAT_VERSION, Refusal, teamThreadId } from '@rinkday/domain';

@@ -1,4 +1,4 @@
-import { jest } from '@jest/globals';
+import { vi } from 'vitest';
 import { addChild, shareChild } from '../../dev/builders/family.js';
 import { enterLeague, foundLeague } from '../../dev/builders/leagues.js';
 import { foundTeam, joinTeam } from '../../dev/builders/teams.js';
@@ -51,7 +51,7 @@ test.each([
   ['a repeat', () => player.call('accounts.deleteAccount')],
   ['the upkeep job', () => server.runUpkeep()],
 ])('after a crash, %s finishes it', async (_title, resume) => {
-  jest.spyOn(server.auth, 'deleteUser').mockRejectedValueOnce(new Error('crash'));
+  vi.spyOn(server.auth, 'deleteUser').mockRejectedValueOnce(new Error('crash'));
   await expect(player.call('accounts.deleteAccount')).rejects.toThrow('crash');
   expect(await tracesOf(player)).toEqual(['auth', 'deletions', 'notifications']);
   await resume();

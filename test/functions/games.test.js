@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { jest } from '@jest/globals';
+import { vi } from 'vitest';
 import { GAME_PRESETS, shiftInstant } from '@rinkday/domain';
 import {
   addGame,
@@ -17,10 +17,11 @@ import { castTeam, whoSucceeds } from '../support/cast.js';
 import { outcomeOf, startTestServer } from './support/testServer.js';
 
 const server = startTestServer();
-const listener = jest.fn();
+const listener = vi.fn();
 features.listening = {
   on: { gameResultChanged: (_context, { summary }) => listener(summary.state, summary.score) },
 };
+afterAll(() => void delete features.listening);
 
 const START = { kind: 'gameStart' };
 const leagueId = randomUUID();
@@ -43,7 +44,7 @@ beforeAll(async () => {
     draft.set('leagues', { id: leagueId, organizerIds: [cast.stranger.id] }),
   );
 });
-beforeEach(() => listener.mockReset());
+beforeEach(() => void listener.mockReset());
 
 describe('events reaching the server', () => {
   const script = [

@@ -1,6 +1,6 @@
 // The contract that every MediaStore keeps. A new adapter gets a row in STORES and must pass it all.
 import { randomUUID } from 'node:crypto';
-import { jest } from '@jest/globals';
+import { vi } from 'vitest';
 import { browserServices } from '../../dev/standIns/browserServices.js';
 import { controls } from '../../dev/standIns/controls.js';
 import { createLocalMediaStore } from '../../dev/standIns/localMediaStore.js';
@@ -10,7 +10,7 @@ import { startRulesServer } from './support/rulesTable.js';
 
 // Node has no IndexedDB. The browser tests use the real one.
 const blobs = new Map();
-jest.unstable_mockModule('idb-keyval', () => ({
+vi.doMock('idb-keyval', () => ({
   get: async (key) => blobs.get(key),
   set: async (key, blob) => void blobs.set(key, blob),
   del: async (key) => void blobs.delete(key),
@@ -108,7 +108,7 @@ describe.each(Object.entries(STORES))('%s', (_name, createStore) => {
 });
 
 test('the local store can be set to fail', async () => {
-  jest.replaceProperty(controls, 'uploadFails', true);
+  vi.spyOn(controls, 'uploadFails', 'get').mockReturnValue(true);
   expect(await outcomeOf(open(STORES['the local store']).upload(fileOf()))).toBe('refusal.uploadFailed');
-  jest.restoreAllMocks();
+  vi.restoreAllMocks();
 });

@@ -22,6 +22,10 @@ const FEATURE_ORDER = [
   'settings',
 ];
 
+const HOOK_RULES = expo
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((name) => name.startsWith('react-hooks/'));
+
 const ban = (regex, message) => ({ regex, message });
 const DEV = ban('(^|/)(dev|test|bench)/', 'Only tests and benchmarks import dev tooling.');
 const APP = ban('^@app', 'Imports run app → features → shared → domain.');
@@ -81,6 +85,11 @@ export default defineConfig([
     files: ['index.js', 'src/**', 'functions/**'],
     ignores: ['**/*.test.*'],
     rules: { 'no-console': 'error' },
+  },
+  // The hook rules compile every file that they see, and these hold no components.
+  {
+    files: ['{functions,test,bench}/**/*.js', 'dev/*/**'],
+    rules: Object.fromEntries(HOOK_RULES.map((name) => [name, 'off'])),
   },
   { files: ['**/*.test.*', 'test/**'], languageOptions: { globals: globals.jest } },
   restrictImports(['index.js'], [DEV]),

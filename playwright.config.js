@@ -6,7 +6,8 @@ import { requireProgram } from './dev/backend/preflight.js';
 const port = Number(process.env.RINKDAY_PORT);
 
 export default defineConfig({
-  testDir: 'test/e2e',
+  projects: ['screens', 'e2e'].map((name) => ({ name, testDir: fromRoot(`test/${name}`) })),
+  testMatch: '*.spec.js',
   outputDir: fromRoot('.local/playwright'),
   globalTeardown: fromRoot('test/e2e/support/checkIndexes.js'),
   fullyParallel: true,

@@ -12,6 +12,7 @@ import { connectFirebase, createFirebaseServices } from '@shared/adapters/fireba
 import { reconnect } from '@shared/data/connection.js';
 import { i18n } from '@shared/libs/i18n.js';
 import { portsFrom, PROJECT_ID } from './ports.js';
+import { showLink } from './showLink.js';
 import { browserServices } from './standIns/browserServices.js';
 import { browserShelf } from './standIns/browserShelf.js';
 import { createLocalMediaStore } from './standIns/localMediaStore.js';
@@ -51,6 +52,8 @@ i18n.on('missingKey', (_languages, namespace, key) => console.error(`No text for
 const useIsRunning = create(() => true);
 globalThis.quitApp = () => useIsRunning.setState(false);
 globalThis.reconnect = () => reconnect(firebase.db);
+
+globalThis.showLink = showLink;
 
 function DevApp() {
   return useIsRunning() && <App services={services} />;

@@ -2,6 +2,7 @@ import { answerEvent } from '../../dev/builders/events.js';
 import { addGame, play, playGame } from '../../dev/builders/games.js';
 import { foundLeague, nameTeams } from '../../dev/builders/leagues.js';
 import { joinTeam } from '../../dev/builders/teams.js';
+import { findAccessFaults } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
 import { friendlyTonight, rowOf, setClock } from './support/rink.js';
 
@@ -40,6 +41,7 @@ test('Acceptance 5, live goal: a power-play goal with two assists reaches scoreb
   await coach.tap('Penalty, Ice Owls');
   await coach.tap('#27 Ben Okafor', 'checkbox');
   await coach.tap('Tripping', 'radio');
+  expect(await findAccessFaults(coach)).toEqual([]);
   await coach.tap('Save penalty');
   await setClock(coach, '14:12');
   await expect(coach.text('4 on 5 · 1:12')).toBeVisible();
@@ -48,6 +50,7 @@ test('Acceptance 5, live goal: a power-play goal with two assists reaches scoreb
   for (const player of ['#10 Fay Chen', '#8 Tom Reyes', '#3 Rex Moran']) await coach.tap(player, 'checkbox');
   await expect(coach.role('radio', 'Power play')).toBeChecked();
   await expect(coach.text("Ends #27's minor")).toBeVisible();
+  expect(await findAccessFaults(coach)).toEqual([]);
   await coach.tap('Save goal');
   await expect(coach.text(/4 on 5/)).toBeHidden();
 

@@ -2,19 +2,12 @@ import { findAccessFaults } from '../e2e/support/accessibility.js';
 import { expect, test } from '../e2e/support/fixtures.js';
 import { DEAD_END, tour } from './tour.js';
 
-const untilLoaded = (phone) => expect(phone.role('progressbar', 'Loading')).toHaveCount(0);
-
-/** Follows a link within the running app, as the browser's Back and Forward do. */
-async function visit(phone, path) {
-  await phone.page.evaluate((link) => {
-    history.pushState(null, '', link);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, path);
-  // Once it shows the screen, the navigator writes its own entry over ours.
-  await phone.page.waitForFunction(() => history.state !== null);
-  expect(new URL(phone.page.url()).pathname).toBe(path.split('?')[0]);
+async function visit(phone, path, stage) {
+  await phone.page.evaluate((parts) => globalThis.showLink(...parts), [path, stage]);
+  await phone.page.waitForURL(({ pathname }) => pathname === path.split('?')[0]);
+  await phone.page.evaluate(() => new Promise(requestAnimationFrame));
   await expect(phone.page.getByRole('button').first()).toBeVisible();
-  await untilLoaded(phone);
+  await expect(phone.role('progressbar', 'Loading')).toHaveCount(0);
 }
 
 /** Opens one of each kind of menu and picker on the screen. A kind is known by the icon that ends its button. */
@@ -44,7 +37,7 @@ for (const person of tour) {
     await expect(phone.page.getByRole('button').first()).toBeVisible();
     const faults = [];
     for (const path of person.paths) {
-      await visit(phone, path);
+      await visit(phone, path, person.stage);
       const found = [
         ...(await phone.text(DEAD_END).allTextContents()),
         ...(await findAccessFaults(phone)),

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { getStateFromPath } from '@react-navigation/native';
 import { act, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { difference } from 'es-toolkit/array';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import { App } from '@app/App.js';
 import { deviceServices } from '@app/deviceServices.js';
-import { appNavigation, linkingFor } from '@app/navigation/linking.js';
+import { appNavigation } from '@app/navigation/linking.js';
 import { routes } from '@app/navigation/routes.js';
 import { useDeviceStore } from '@shared/session';
 import { portsFrom, PROJECT_ID } from '../../dev/ports.js';
+import { showLink, showsLink, stateAt } from '../../dev/showLink.js';
 import { createLocalMediaStore } from '../../dev/standIns/localMediaStore.js';
 import { phoneShelf } from '../../dev/standIns/phoneShelf.js';
 import { silentPush } from '../../dev/standIns/silentPush.js';
@@ -23,8 +23,6 @@ jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), create
 jest.setTimeout(400_000);
 applyNativeStyles();
 
-const STAGES = { visitor: 'signedOut', onboarding: 'onboarding' };
-const stateAt = (path, who) => getStateFromPath(path, linkingFor(STAGES[who] ?? 'ready').config);
 const PATIENCE = { timeout: 30_000, interval: 100 };
 
 /** The phone's own adapters, on Expo's mocks and the emulators. */
@@ -67,13 +65,12 @@ test.each(tour)('every screen of the $who renders', async (person) => {
   );
 
   for (const path of person.paths) {
-    const state = stateAt(path, person.who);
-    await act(async () => appNavigation.resetRoot(state));
+    await act(async () => showLink(path, person.stage));
     await waitFor(
       () => expect([path, screen.queryAllByLabelText('Loading').length]).toEqual([path, 0]),
       PATIENCE,
     );
-    expect([path, appNavigation.getRootState().routes.at(-1).name]).toEqual([path, state.routes.at(-1).name]);
+    expect([path, showsLink(path, person.stage)]).toEqual([path, true]);
     expect([path, screen.queryAllByText(DEAD_END).length]).toEqual([path, 0]);
   }
 

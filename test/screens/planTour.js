@@ -161,6 +161,7 @@ const tour = {
 
 const visits = Object.entries(tour).map(([who, [{ id = null, email = null }, ...paths]]) => ({
   who,
+  stage: { visitor: 'signedOut', onboarding: 'onboarding' }[who],
   id,
   email,
   paths,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { firstNameOf } from '@rinkday/domain';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, Sheet } from '@shared/components';
 import { useFamily, useSession } from '@shared/session';
@@ -14,11 +14,10 @@ export function ProfileSwitcher() {
   const { uid } = useSession();
   const { everyone, acting, actAs } = useFamily();
   const [isOpen, setOpen] = useState(false);
-  const sheet = useRef(null);
   const hasChildren = everyone.length > 1;
 
   const closeAnd = (act) => () => {
-    sheet.current.close();
+    setOpen(false);
     act();
   };
   const opening = (...route) => closeAnd(() => navigation.navigate(...route));
@@ -32,11 +31,7 @@ export function ProfileSwitcher() {
         onPress={() => setOpen(true)}
       />
       {isOpen && (
-        <Sheet
-          ref={sheet}
-          title={hasChildren ? t('switcher.title') : acting.displayName}
-          onClose={() => setOpen(false)}
-        >
+        <Sheet title={hasChildren ? t('switcher.title') : acting.displayName} onClose={() => setOpen(false)}>
           {hasChildren && (
             <RowGroup>
               {everyone.map((person) => (

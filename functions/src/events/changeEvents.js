@@ -2,7 +2,6 @@ import { hasGame, newEvent, shiftInstant, signUpsCloseAt, spotIdsAnswering } fro
 import { isEqual, keyBy, omit, pick, pickBy } from 'es-toolkit';
 import { hashedId, readByIds, readWhereIn, wasCreated } from '../core/index.js';
 import { notifyOfEvents } from './notifyOfEvents.js';
-import { refuseDoubles } from './refuseDoubles.js';
 import { reviseSignUps } from './reviseSignUps.js';
 import { stageGames } from './stageGames.js';
 
@@ -101,10 +100,10 @@ export async function settleEvents(context, changes, { quietly = false } = {}) {
   if (gameIds.length > 0) await context.announce('gamesMoved', { gameIds });
 }
 
-/** Checks, stages, commits and settles one team's plan. */
+/** Stages, commits and settles a plan. */
 export async function changeEvents(context, plan) {
   const batch = context.db.batch();
-  const [changes] = await Promise.all([stageEvents(context, batch, plan), refuseDoubles(context, plan)]);
+  const changes = await stageEvents(context, batch, plan);
   if (!(await wasCreated(batch.commit()))) return [];
   await settleEvents(context, changes);
   return changes;

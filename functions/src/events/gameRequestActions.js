@@ -4,7 +4,6 @@ import { z } from 'zod';
 import { hashedId, limitRate, readDoc, readQuery, requireDoc, requirePermission } from '../core/index.js';
 import { settleEvents, stageEvents } from './changeEvents.js';
 import { managesEvents, notifyOfEvent } from './notifyOfEvents.js';
-import { refuseDoubles } from './refuseDoubles.js';
 
 const MOST_MATCHES = 8;
 const SHOWN_IN_SEARCH = ['id', 'name', 'abbr', 'colorPrimary', 'colorSecondary', 'logoKey', 'timeZone'];
@@ -37,12 +36,13 @@ export async function notifyInvitedTeams(context, changes) {
   }
 }
 
-async function planAcceptance(context, request, event) {
-  const host = await readDoc(context.db.doc(`teams/${event.teamId}`));
+async function planAcceptance({ db }, request, event) {
+  const host = await readDoc(db.doc(`teams/${event.teamId}`));
   const id = hashedId(event.gameId, request.teamId);
-  const create = [{ ...request, id, opponentName: host.name, gameId: event.gameId }];
-  await refuseDoubles(context, { create });
-  return { create, edit: [{ event, invitedTeamId: null, opponentTeamId: request.teamId }] };
+  return {
+    create: [{ ...request, id, opponentName: host.name, gameId: event.gameId }],
+    edit: [{ event, invitedTeamId: null, opponentTeamId: request.teamId }],
+  };
 }
 
 export const gameRequestActions = {

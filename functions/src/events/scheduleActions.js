@@ -17,6 +17,7 @@ import { changeEvents } from './changeEvents.js';
 import { itsEvent, requireEvent } from './eventChecks.js';
 import { invitationFields, notifyInvitedTeams } from './gameRequestActions.js';
 import { planEdit, planSeriesEdit } from './planEdit.js';
+import { refuseDoubles } from './refuseDoubles.js';
 
 const scopedSchema = z.object({ eventId: idField, scope: z.enum(SERIES_SCOPES).default('one') });
 
@@ -79,6 +80,7 @@ export const scheduleActions = {
       const plan = spreads
         ? planSeriesEdit(edit, await readSeries(context, event), context.now)
         : planEdit(edit);
+      await refuseDoubles(context, plan);
       await reschedule(context, plan);
     },
   },

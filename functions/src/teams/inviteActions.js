@@ -17,6 +17,7 @@ import {
   requirePermission,
   requireThat,
   reviseDoc,
+  takeSnapshot,
 } from '../core/index.js';
 import { mailInvite } from './mailInvite.js';
 import { WITHDRAWN } from './withdrawInvites.js';
@@ -50,7 +51,9 @@ function newInvite({ now, linkTo }, fields) {
  */
 export async function issueInvite(context, { inviteId, ...fields }) {
   const { db, now, uid } = context;
-  const { after: invite } = await reviseDoc(db.doc(`invites/${inviteId}`), async (existing) => {
+  const ref = db.doc(`invites/${inviteId}`);
+
+  async function issue(existing) {
     if (existing) {
       requireThat(existing.teamId === fields.teamId);
       if (existing.state !== 'pending' || isEqual(pick(existing, Object.keys(fields)), fields)) return null;
@@ -62,7 +65,9 @@ export async function issueInvite(context, { inviteId, ...fields }) {
     }
     await limitRate(context, ['invite', uid], MAILS_PER_DAY);
     return newInvite(context, { ...fields, issuedBy: uid, expiresAt: expiryFrom(now) });
-  });
+  }
+
+  const { after: invite } = await reviseDoc(ref, issue, takeSnapshot(context, ref));
   if (invite.state === 'pending') await mailInvite(context, invite, invite.code);
   return invite;
 }
@@ -86,6 +91,7 @@ async function reviseInvite(context, inviteId, changes) {
 export const inviteActions = {
   invite: {
     schema: inviteSchema,
+    reads: ({ teamId, inviteId }) => [`teams/${teamId}`, `invites/${inviteId}`],
     run(context, input) {
       requirePermission(context, input.teamId, 'manageTeam');
       return issueInvite(context, input);

@@ -1,13 +1,13 @@
 import { cardForPublic, formatCode, INVITE_DAYS, isStaffRole, numberedName } from '@rinkday/domain';
 import { compact } from 'es-toolkit';
-import { readDoc } from '../core/index.js';
+import { readDoc, recallDoc } from '../core/index.js';
 import { queueMail } from '../notifications/index.js';
 import { t } from './texts.js';
 
 export async function mailInvite(context, invite, sendId) {
   if (invite.channel !== 'email') return;
   const [team, spot] = await Promise.all([
-    readDoc(context.db.doc(`teams/${invite.teamId}`)),
+    recallDoc(context, `teams/${invite.teamId}`),
     invite.spotId && readDoc(context.db.doc(`memberships/${invite.spotId}`)),
   ]);
   const role = invite.role ?? spot?.roles[0] ?? 'player';

@@ -52,3 +52,14 @@ test('news that cannot be delivered holds up no other, and is dropped in the end
   expect(await heardBy(players[0], 'charged')).toHaveLength(1);
   expect(await readQueue()).toEqual([]);
 });
+
+test('a deleted account leaves nothing in the queue, and its teammates still hear', async () => {
+  const [leaver, teammate] = players;
+  await scheduleEvent(server, team, { day: '2027-11-02' });
+  expect(JSON.stringify(await readQueue())).toContain(leaver.id);
+  await leaver.call('accounts.deleteAccount');
+
+  expect(JSON.stringify(await readQueue())).not.toContain(leaver.id);
+  expect(await server.notificationsOf(leaver)).toEqual([]);
+  expect(await heardBy(teammate, 'eventCreated')).toHaveLength(1);
+});

@@ -97,7 +97,7 @@ test('nothing of a deleted person is stored anywhere', () => {
   expect(findSecrets(secretsOf(LEAVER), stored)).toEqual([]);
 });
 
-test.each(['memberships', 'publicRosters', 'careers'])(
+test.each(['memberships', 'publicRosters', 'careers', 'newsQueue'])(
   'the deletion took the person’s id out of %s',
   (collection) => {
     const mentionsIn = (documents) => findSecrets([world.leaver.id], within(documents, collection));

@@ -1,7 +1,7 @@
 import { shiftInstant } from '@rinkday/domain';
 import { deleteAll, readQuery } from '../core/index.js';
 import { deliverMail, retryMail } from './mailQueue.js';
-import { deliverQueuedNews, retryNews } from './newsQueue.js';
+import { deliverNewsNaming, deliverQueuedNews, retryNews } from './newsQueue.js';
 
 export { queueMail } from './mailQueue.js';
 export { queueNews } from './newsQueue.js';
@@ -31,7 +31,9 @@ export const notifications = {
         db.collection('notifications').where('createdAt', '<', shiftInstant(now, { days: -KEPT_DAYS })),
       );
     },
-    async personDeleted({ db }, { user }) {
+    async personDeleted(context, { user }) {
+      const { db } = context;
+      await deliverNewsNaming(context, user.id);
       await deleteAll(ownedBy(db, 'notifications', user));
       if (user.email) await deleteAll(db.collection('mailQueue').where('mail.to', '==', user.email));
     },

@@ -29,3 +29,10 @@ export async function retryNews(context) {
     await deliverQueuedNews(context, queued).catch((error) => logError('News was not delivered', error));
   await deleteAll(olderThan({ days: -KEPT_DAYS }));
 }
+
+/** Takes a person's id out of the queue, without the others losing their news. */
+export async function deliverNewsNaming(context, userId) {
+  const queue = await readQuery(context.db.collection('newsQueue'));
+  for (const queued of queue.filter(({ news }) => news.includes(userId)))
+    await deliverQueuedNews(context, queued);
+}

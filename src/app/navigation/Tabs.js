@@ -1,27 +1,28 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { ProfileSwitcher } from '@features/family';
-import { NotificationBell } from '@features/notifications';
-import { TabHeaderContext } from '@shared/components';
+import { InTabContext } from '@shared/components';
 import { BottomBar } from './BottomBar.jsx';
 import { tabs } from './routes.js';
+import { TabHeader } from './TabHeader.jsx';
 
 const Tab = createBottomTabNavigator();
 
-const headerActions = (
+const underHeader = ({ state, children }) => (
   <>
-    <NotificationBell />
-    <ProfileSwitcher />
+    <TabHeader tab={state.routes[state.index].name} />
+    <InTabContext value>{children}</InTabContext>
   </>
 );
 
 export function Tabs() {
   return (
-    <TabHeaderContext value={headerActions}>
-      <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <BottomBar {...props} />}>
-        {tabs.map(({ name, component }) => (
-          <Tab.Screen key={name} name={name} component={component} />
-        ))}
-      </Tab.Navigator>
-    </TabHeaderContext>
+    <Tab.Navigator
+      layout={underHeader}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <BottomBar {...props} />}
+    >
+      {tabs.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
   );
 }

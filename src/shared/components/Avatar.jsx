@@ -1,10 +1,11 @@
 import { initialsOf } from '@rinkday/domain';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius } from '../theme/index.js';
 import { Text } from './Text.jsx';
 
 /** A person: their jersey number, or failing that their initials. */
-export function Avatar({ name, jersey = null, size = 40 }) {
+export const Avatar = memo(function Avatar({ name, jersey = null, size = 40 }) {
   const letters = name ? initialsOf(name).replace(/[. ]/g, '') : '–';
   return (
     <View
@@ -22,7 +23,7 @@ export function Avatar({ name, jersey = null, size = 40 }) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },

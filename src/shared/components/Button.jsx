@@ -4,6 +4,7 @@ import { radius, size, space, useColors } from '../theme/index.js';
 import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
+import { withSteadyPress } from './withSteadyPress.jsx';
 
 const KINDS = {
   primary: { surface: 'bg-selected', tone: 'onSelected' },
@@ -13,7 +14,7 @@ const KINDS = {
 };
 
 /** `busy` shows progress and ignores taps. `compact` is the pill for rows and headers. Long labels wrap. */
-export function Button({
+export const Button = withSteadyPress(function Button({
   label,
   icon,
   kind = 'primary',
@@ -44,7 +45,7 @@ export function Button({
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

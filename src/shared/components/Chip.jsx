@@ -3,9 +3,16 @@ import { size, space } from '../theme/index.js';
 import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
+import { withSteadyPress } from './withSteadyPress.jsx';
 
 /** A choice. Its `role` is 'radio' among exclusive ones, and otherwise 'checkbox'. */
-export function Chip({ label, icon, selected = false, role = 'radio', ...props }) {
+export const Chip = withSteadyPress(function Chip({
+  label,
+  icon,
+  selected = false,
+  role = 'radio',
+  ...props
+}) {
   const tone = selected ? 'onSelected' : 'ink';
   return (
     <Touchable
@@ -22,7 +29,7 @@ export function Chip({ label, icon, selected = false, role = 'radio', ...props }
       </Text>
     </Touchable>
   );
-}
+});
 
 /** Chips that wrap, or with `scrolls`, one line that runs to the screen's edges. */
 export function ChipRow({ scrolls = false, ...props }) {

@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMediaUrl } from '../hooks/index.js';
 import { TeamGradient } from './TeamGradient.jsx';
 import { Text } from './Text.jsx';
 
 /** A team's logo, or its abbreviation on its colours. */
-export function Crest({ team, size = 40 }) {
+export const Crest = memo(function Crest({ team, size = 40 }) {
   const { data: logoUrl } = useMediaUrl(team?.logoKey);
   const disc = { width: size, height: size, borderRadius: size / 2 };
   const ring = team?.colorSecondary && {
@@ -26,7 +27,7 @@ export function Crest({ team, size = 40 }) {
       </TeamGradient>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   crest: { alignItems: 'center', justifyContent: 'center' },

@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { useScheme } from '../theme/index.js';
@@ -6,7 +6,8 @@ import { useScheme } from '../theme/index.js';
 const STRENGTH = { dark: 0.32, light: 0.17 };
 
 /** Rink lights: a wash from the top left corner, and with a second colour, one from the top right. */
-export function Glow({ colors }) {
+export const Glow = memo(function Glow({ left, right }) {
+  const colors = right ? [left, right] : [left];
   const id = useId().replace(/\W/g, '');
   const strength = STRENGTH[useScheme()];
   return (
@@ -26,7 +27,7 @@ export function Glow({ colors }) {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   glow: { position: 'absolute', top: 0, left: 0, right: 0, height: 320, pointerEvents: 'none' },

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useViewChoice } from '../hooks/index.js';
 import { formatAs } from '../libs/formatTime.js';
 import { WEEK, weeksAround } from '../libs/weeks.js';
 import { radius, size, space } from '../theme/index.js';
@@ -49,13 +50,15 @@ const DayCell = memo(function DayCell({ day, isToday, selected, teamColors = [],
  */
 export function MonthGrid({ day, picked = day, today, colorsByDay = {}, onPick, onTurn = onPick }) {
   const { t } = useTranslation();
-  const month = inZone(day, 'utc').startOf('month');
-  const title = formatAs('LLLL yyyy', day, 'utc');
+  const [turnedTo, turnTo] = useViewChoice(day, onTurn);
+  const [marked, pick] = useViewChoice(picked, onPick);
+  const month = inZone(turnedTo, 'utc').startOf('month');
+  const title = formatAs('LLLL yyyy', turnedTo, 'utc');
   const holdsToday = (start) => start.hasSame(inZone(today, 'utc'), 'month');
 
   function turn(months) {
     const start = month.plus({ months });
-    onTurn(holdsToday(start) ? today : start.toISODate());
+    turnTo(holdsToday(start) ? today : start.toISODate());
   }
 
   const swipe = Gesture.Pan()
@@ -70,9 +73,9 @@ export function MonthGrid({ day, picked = day, today, colorsByDay = {}, onPick, 
         key={shown}
         day={shown}
         isToday={shown === today}
-        selected={shown === picked}
+        selected={shown === marked}
         teamColors={colorsByDay[shown]}
-        onPick={onPick}
+        onPick={pick}
       />
     ) : (
       <View key={index} style={styles.cell} />
@@ -91,7 +94,7 @@ export function MonthGrid({ day, picked = day, today, colorsByDay = {}, onPick, 
           {title}
         </Text>
         {!holdsToday(month) && (
-          <Touchable onPress={() => onTurn(today)} style={styles.toToday}>
+          <Touchable onPress={() => turnTo(today)} style={styles.toToday}>
             <Text variant="label" tone="accent" maxFontSizeMultiplier={1.3}>
               {t('time.today')}
             </Text>

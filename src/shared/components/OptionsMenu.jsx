@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from './IconButton.jsx';
 import { ListRow } from './ListRow.jsx';
@@ -7,13 +7,9 @@ import { Sheet } from './Sheet.jsx';
 
 /** A sheet of `options`, each `{ label, icon, destructive, onPress }`. Falsy ones are left out. */
 export function OptionsSheet({ title, options, onClose }) {
-  function choose(option) {
-    onClose();
-    option.onPress();
-  }
-
+  const sheet = useRef(null);
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet ref={sheet} title={title} onClose={onClose}>
       <RowGroup>
         {options.filter(Boolean).map((option) => (
           <ListRow
@@ -22,7 +18,7 @@ export function OptionsSheet({ title, options, onClose }) {
             icon={option.icon}
             tone={option.destructive ? 'danger' : 'ink'}
             trailing={null}
-            onPress={() => choose(option)}
+            onPress={() => sheet.current.close(option.onPress)}
           />
         ))}
       </RowGroup>

@@ -1,10 +1,18 @@
 import { StyleSheet, View } from 'react-native';
+import { useViewChoice } from '../hooks/index.js';
 import { radius, size, space } from '../theme/index.js';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
+import { withSteadyPress } from './withSteadyPress.jsx';
 
 /** One of several exclusive choices that share a surface. */
-export function Segment({ label, selected, tone = 'muted', largestText, ...props }) {
+export const Segment = withSteadyPress(function Segment({
+  label,
+  selected,
+  tone = 'muted',
+  largestText,
+  ...props
+}) {
   return (
     <Touchable
       role="radio"
@@ -22,7 +30,7 @@ export function Segment({ label, selected, tone = 'muted', largestText, ...props
       </Text>
     </Touchable>
   );
-}
+});
 
 /** A pill of two to four exclusive `options`, each `{ value, label }`. */
 export function Segments({ label, options, value, onChange }) {
@@ -40,6 +48,12 @@ export function Segments({ label, options, value, onChange }) {
       ))}
     </View>
   );
+}
+
+/** Segments that choose what a screen shows. */
+export function ViewSwitch({ value, onChange, ...props }) {
+  const [shown, choose] = useViewChoice(value, onChange);
+  return <Segments value={shown} onChange={choose} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,13 +3,14 @@ import BottomSheet, {
   BottomSheetFooter,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { delay } from 'es-toolkit/promise';
 import {
   createContext,
   startTransition,
   useContext,
   useEffect,
-  useEffectEvent,
   useImperativeHandle,
+  useRef,
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,13 +53,15 @@ function Footer(props) {
   );
 }
 
-/** `ref.close()` hides the sheet in the frame that answers the tap, and takes it apart straight after. */
 function Scrim({ ref, title, onClose, children }) {
   const [isHidden, setHidden] = useState(false);
   useImperativeHandle(ref, () => ({
-    close() {
+    async close(next) {
+      if (isHidden) return;
       setHidden(true);
+      await delay(0);
       startTransition(onClose);
+      next?.();
     },
   }));
   return (
@@ -66,6 +69,7 @@ function Scrim({ ref, title, onClose, children }) {
       role="dialog"
       aria-modal
       aria-label={title}
+      aria-hidden={isHidden}
       className="bg-scrim"
       style={[StyleSheet.absoluteFill, isHidden && styles.hidden]}
     >
@@ -77,18 +81,21 @@ function Scrim({ ref, title, onClose, children }) {
 /**
  * A bottom sheet, open for as long as it is rendered. `header` replaces the drawn title, and `footer` is
  * a line of buttons that stays in view. It is for tapping; for typing, use a Dialog.
+ * `ref.close(next)` hides it in the frame that answers the tap; `onClose` and `next` follow.
  */
 export function Sheet({ ref, title, header, footer, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const scrim = useRef(null);
+  const close = (next) => scrim.current.close(next);
+  useImperativeHandle(ref, () => ({ close }));
 
   useEffect(() => Keyboard.dismiss(), []);
   // Android asks its newest listener first, so listening anew would take Back from a Dialog on top.
-  const closeOnBack = useEffectEvent(() => onClose());
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeOnBack();
+      scrim.current.close();
       return true;
     });
     return () => subscription.remove();
@@ -96,7 +103,7 @@ export function Sheet({ ref, title, header, footer, onClose, children }) {
 
   return (
     <Portal>
-      <Scrim ref={ref} title={title} onClose={onClose}>
+      <Scrim ref={scrim} title={title} onClose={onClose}>
         <AfterFirstFrame>
           <FooterContext value={footer}>
             <BottomSheet
@@ -122,7 +129,7 @@ export function Sheet({ ref, title, header, footer, onClose, children }) {
                         </Text>
                       )}
                     </View>
-                    <IconButton icon="close" tone="muted" label={t('action.close')} onPress={onClose} />
+                    <IconButton icon="close" tone="muted" label={t('action.close')} onPress={() => close()} />
                   </View>
                   {children}
                   {footer && <View style={styles.footerRoom} />}

@@ -1,10 +1,12 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useViewChoice } from '../hooks/index.js';
 import { size, space } from '../theme/index.js';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
 
 /** The tabs within a screen. `options` are `{ value, label }`. */
 export function UnderlineTabs({ options, value, onChange }) {
+  const [shown, choose] = useViewChoice(value, onChange);
   return (
     <View className="border-line" style={styles.rule}>
       <ScrollView
@@ -15,13 +17,13 @@ export function UnderlineTabs({ options, value, onChange }) {
         contentContainerStyle={styles.tabs}
       >
         {options.map((option) => {
-          const selected = option.value === value;
+          const selected = option.value === shown;
           return (
             <Touchable
               key={option.value}
               role="tab"
               aria-selected={selected}
-              onPress={() => onChange(option.value)}
+              onPress={() => choose(option.value)}
               className={selected ? 'border-ink' : 'border-clear'}
               style={styles.tab}
             >

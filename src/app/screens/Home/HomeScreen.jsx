@@ -3,7 +3,7 @@ import { ComingUp, NextEvent } from '@features/events';
 import { OpenChargesTile } from '@features/finances';
 import { LiveGames } from '@features/games';
 import { LatestNews, OwnLeagues } from '@features/leagues';
-import { ButtonRow, ScreenFrame, ScrollBody, Wordmark } from '@shared/components';
+import { ButtonRow, ScreenFrame, ScrollBody } from '@shared/components';
 import { useSession } from '@shared/session';
 import { FirstSteps } from './components/FirstSteps.jsx';
 
@@ -11,7 +11,7 @@ export function HomeScreen() {
   const { access } = useSession();
   const hasTeam = Object.keys(access.teams).length > 0;
   return (
-    <ScreenFrame title={<Wordmark />}>
+    <ScreenFrame>
       <ScrollBody>
         {!hasTeam && (access.organizerOf.length > 0 ? <OwnLeagues /> : <FirstSteps />)}
         <LiveGames />

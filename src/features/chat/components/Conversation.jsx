@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { BlankSlate, QueryView, ScrollBody } from '@shared/components';
 import { useOutbox, useOutgoing } from '../hooks/useOutbox.js';
 import { useReading } from '../hooks/useReading.js';
@@ -9,10 +9,8 @@ import { MessageOptions } from './MessageOptions.jsx';
 
 const NONE = [];
 
-/** A thread's messages, followed by those still on their way. `color` is for the user's own. */
-export function Conversation({ threadId, emptyTitle, emptyText, ...look }) {
+const Timeline = memo(function Timeline({ threadId, outgoing, emptyTitle, emptyText, ...look }) {
   const outbox = useOutbox();
-  const outgoing = useOutgoing(threadId);
   const pages = useMessages(threadId);
   const stored = pages.data ?? NONE;
   const firstUnreadId = useReading(threadId, stored);
@@ -55,4 +53,10 @@ export function Conversation({ threadId, emptyTitle, emptyText, ...look }) {
       )}
     </>
   );
+});
+
+/** A thread's messages, followed by those still on their way. `color` is for the user's own. */
+export function Conversation(props) {
+  // A tap on Send empties the box first, and the bubble follows.
+  return <Timeline {...props} outgoing={useDeferredValue(useOutgoing(props.threadId))} />;
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Segments } from '@shared/components';
+import { IconButton, ViewSwitch } from '@shared/components';
 import { radius, space } from '@shared/theme';
 import { useManagedTeamIds } from '../hooks/useAgenda.js';
 import { PastEvents, UpcomingEvents } from './EventLists.jsx';
@@ -24,7 +24,7 @@ export function Schedule({ teamIds, filter, Mark }) {
       <View style={styles.controls}>
         <View style={styles.line}>
           <View style={styles.fill}>
-            <Segments label={t('view.label')} options={options} value={view} onChange={setView} />
+            <ViewSwitch label={t('view.label')} options={options} value={view} onChange={setView} />
           </View>
           {teamId && (
             <IconButton

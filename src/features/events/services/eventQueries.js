@@ -105,6 +105,7 @@ export function useAnswerNotes({ id, teamId }) {
     queryKey: eventKeys.notes(id, readers),
     source: (db) => api.answerNotes(db, id, readers),
     select: notesBySpot,
+    placeholderData: [],
     enabled: ownSpotIds.length > 0,
   });
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { firstNameOf } from '@rinkday/domain';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, Sheet } from '@shared/components';
 import { useFamily, useSession } from '@shared/session';
@@ -14,12 +14,10 @@ export function ProfileSwitcher() {
   const { uid } = useSession();
   const { everyone, acting, actAs } = useFamily();
   const [isOpen, setOpen] = useState(false);
+  const sheet = useRef(null);
   const hasChildren = everyone.length > 1;
 
-  const closeAnd = (act) => () => {
-    setOpen(false);
-    act();
-  };
+  const closeAnd = (act) => () => sheet.current.close(act);
   const opening = (...route) => closeAnd(() => navigation.navigate(...route));
 
   return (
@@ -31,7 +29,11 @@ export function ProfileSwitcher() {
         onPress={() => setOpen(true)}
       />
       {isOpen && (
-        <Sheet title={hasChildren ? t('switcher.title') : acting.displayName} onClose={() => setOpen(false)}>
+        <Sheet
+          ref={sheet}
+          title={hasChildren ? t('switcher.title') : acting.displayName}
+          onClose={() => setOpen(false)}
+        >
           {hasChildren && (
             <RowGroup>
               {everyone.map((person) => (

@@ -1,8 +1,9 @@
 import { systemHasTies } from '@rinkday/domain';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Text } from '@shared/components';
+import { useViewChoice } from '@shared/hooks';
 import { joinFacts } from '@shared/libs/joinFacts.js';
 import { useSession } from '@shared/session';
 import { ColorScope, space } from '@shared/theme';
@@ -35,19 +36,31 @@ function TieBreakNotes({ league, season, rows }) {
   });
 }
 
-export function StandingsCard({ league, season, title, rows, qualifying }) {
+function ColumnsButton({ view, onChange }) {
+  const { t } = useTranslation('leagues');
+  const [shown, choose] = useViewChoice(view, onChange);
+  const other = shown === 'results' ? 'goals' : 'results';
+  return (
+    <Button
+      compact
+      kind="quiet"
+      icon="swap-horizontal"
+      label={t(`standings.${other}`)}
+      onPress={() => choose(other)}
+    />
+  );
+}
+
+const TableCard = memo(function TableCard({ league, season, title, rows, qualifying, onOpen }) {
   const { t } = useTranslation('leagues');
   const { memberTeamIds } = useSession().access;
   const [view, setView] = useState('results');
   const [shownCount, setShownCount] = useState(ROWS_AT_FIRST);
   const [wantsNotes, setWantsNotes] = useState(false);
-  const [openTeamId, setOpenTeamId] = useState(null);
 
-  const otherView = view === 'results' ? 'goals' : 'results';
   const shownRows = rows.filter(({ teamId }, index) => index < shownCount || memberTeamIds.includes(teamId));
   const notedRows = rows.slice(0, shownCount);
   const showsNotes = wantsNotes || notedRows.filter(({ splitBy }) => splitBy).length <= MOST_NOTES_AT_FIRST;
-  const openRow = rows.find(({ teamId }) => teamId === openTeamId);
   const columns = Object.entries(WIDTHS[view])
     .filter(([name]) => name !== 't' || systemHasTies(season.pointSystem))
     .map(([name, width]) => ({
@@ -59,52 +72,55 @@ export function StandingsCard({ league, season, title, rows, qualifying }) {
     }));
 
   return (
-    <>
-      <ColorScope scheme="light">
-        <Card flush style={styles.card}>
-          <View style={styles.top}>
-            <Text variant="heading" role="heading">
-              {title}
-            </Text>
-            <Text variant="caption" tone="muted">
-              {joinFacts(season.name, t('standings.system', { system: season.pointSystem }), qualifying)}
-            </Text>
-          </View>
-          <TeamTable
-            league={league}
-            columns={columns}
-            rows={shownRows}
-            ownTeamIds={memberTeamIds}
-            onOpen={setOpenTeamId}
-          />
-          {showsNotes && <TieBreakNotes league={league} season={season} rows={notedRows} />}
-          <View style={styles.buttons}>
-            {!showsNotes && (
-              <Button
-                compact
-                kind="quiet"
-                label={t('standings.tieBreaks')}
-                onPress={() => setWantsNotes(true)}
-              />
-            )}
-            {rows.length > shownCount && (
-              <Button
-                compact
-                kind="quiet"
-                label={t('standings.showAll', { teams: rows.length })}
-                onPress={() => setShownCount(rows.length)}
-              />
-            )}
+    <ColorScope scheme="light">
+      <Card flush style={styles.card}>
+        <View style={styles.top}>
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {joinFacts(season.name, t('standings.system', { system: season.pointSystem }), qualifying)}
+          </Text>
+        </View>
+        <TeamTable
+          league={league}
+          columns={columns}
+          rows={shownRows}
+          ownTeamIds={memberTeamIds}
+          onOpen={onOpen}
+        />
+        {showsNotes && <TieBreakNotes league={league} season={season} rows={notedRows} />}
+        <View style={styles.buttons}>
+          {!showsNotes && (
             <Button
               compact
               kind="quiet"
-              icon="swap-horizontal"
-              label={t(`standings.${otherView}`)}
-              onPress={() => setView(otherView)}
+              label={t('standings.tieBreaks')}
+              onPress={() => setWantsNotes(true)}
             />
-          </View>
-        </Card>
-      </ColorScope>
+          )}
+          {rows.length > shownCount && (
+            <Button
+              compact
+              kind="quiet"
+              label={t('standings.showAll', { teams: rows.length })}
+              onPress={() => setShownCount(rows.length)}
+            />
+          )}
+          <ColumnsButton view={view} onChange={setView} />
+        </View>
+      </Card>
+    </ColorScope>
+  );
+});
+
+export function StandingsCard(props) {
+  const { league, season, rows } = props;
+  const [openTeamId, setOpenTeamId] = useState(null);
+  const openRow = rows.find(({ teamId }) => teamId === openTeamId);
+  return (
+    <>
+      <TableCard {...props} onOpen={setOpenTeamId} />
       {openRow && (
         <TeamBreakdown
           team={league.teams[openTeamId]}

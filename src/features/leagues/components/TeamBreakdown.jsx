@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { systemHasTies } from '@rinkday/domain';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -22,6 +23,7 @@ const OUTCOME_TONES = { w: 'good', otw: 'good', otl: 'warning', t: 'muted', l: '
 export function TeamBreakdown({ team, row, season, onClose }) {
   const { t } = useTranslation('leagues');
   const navigation = useNavigation();
+  const sheet = useRef(null);
   const { powerPlay, penaltyKill } = row;
   // A major can cost more than one goal.
   const kills = Math.max(penaltyKill.chances - penaltyKill.goals, 0);
@@ -40,10 +42,7 @@ export function TeamBreakdown({ team, row, season, onClose }) {
     ['penaltyKill', ...unitOf('killed', kills, penaltyKill)],
   ];
 
-  function openTeam() {
-    onClose();
-    navigation.navigate('Team', { teamId: row.teamId });
-  }
+  const openTeam = () => sheet.current.close(() => navigation.navigate('Team', { teamId: row.teamId }));
 
   const header = (
     <View style={styles.header}>
@@ -71,7 +70,7 @@ export function TeamBreakdown({ team, row, season, onClose }) {
   );
 
   return (
-    <Sheet title={team.name} header={header} onClose={onClose}>
+    <Sheet ref={sheet} title={team.name} header={header} onClose={onClose}>
       <ButtonRow>
         <FigureTile label={t('breakdown.goals')} figure={`${row.gf}–${row.ga} (${goalDifferenceOf(row)})`} />
         <FigureTile label={t('columnName.streak')} figure={streakOf(row)} />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Notice, Segments } from '@shared/components';
+import { Notice, ViewSwitch } from '@shared/components';
 import { space } from '@shared/theme';
 
 /** Says so while any of the stat lines is from a game that is still being played. */
@@ -16,7 +16,7 @@ export function BoardHeader({ views, view, onViewChange, filter, liveLines, chil
   return (
     <View style={styles.header}>
       {children}
-      <Segments label={t('view.label')} options={options} value={view} onChange={onViewChange} />
+      <ViewSwitch label={t('view.label')} options={options} value={view} onChange={onViewChange} />
       {filter}
       <LiveNotice lines={liveLines} />
     </View>

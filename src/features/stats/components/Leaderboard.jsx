@@ -1,6 +1,6 @@
 import { DEFAULT_STAT_COLUMN, rankLeaderboard } from '@rinkday/domain';
 import { mapValues } from 'es-toolkit/object';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BlankSlate, LongList } from '@shared/components';
 import { useColumnPage } from '../hooks/useColumnPage.js';
@@ -22,18 +22,14 @@ export function Leaderboard({ board, rows, showsTeams = false, header, empty }) 
   const page = useColumnPage(board);
   const [sorts, setSorts] = useState(FIRST_SORTS);
   const sort = sorts[board];
-  // What was tapped answers at once, and the rows follow.
-  const shown = useDeferredValue(
-    useMemo(() => ({ rows, sort, columns: page.columns }), [rows, sort, page.columns]),
-  );
-  const ranked = useMemo(() => rankLeaderboard(shown.rows, shown.sort), [shown]);
+  const ranked = useMemo(() => rankLeaderboard(rows, sort), [rows, sort]);
   const hasRows = ranked.length > 0;
 
   const renderRow = (row) =>
     row === HEADINGS ? (
       <StatHeadings page={page} sort={sort} onSort={(next) => setSorts({ ...sorts, [board]: next })} />
     ) : (
-      <LeaderboardRow row={row} showsTeam={showsTeams} columns={shown.columns} stressed={shown.sort.column} />
+      <LeaderboardRow row={row} showsTeam={showsTeams} columns={page.columns} stressed={sort.column} />
     );
 
   return (

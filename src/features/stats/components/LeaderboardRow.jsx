@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { playingPosition } from '@rinkday/domain';
+import { isEqual } from 'es-toolkit/predicate';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRoster, useTeam } from '@features/teams';
@@ -34,4 +35,4 @@ export const LeaderboardRow = memo(function LeaderboardRow({ row, showsTeam, ...
       {...props}
     />
   );
-});
+}, isEqual);

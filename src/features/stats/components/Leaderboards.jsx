@@ -1,11 +1,10 @@
 import { leaderboardRows, leagueSeasonKey, linesInSeason, totalsByTeam } from '@rinkday/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryView } from '@shared/components';
+import { ChipFilter, QueryView } from '@shared/components';
 import { useSeasonLiveLines } from '../hooks/useLiveLines.js';
 import { useLeagueTotals } from '../services/statQueries.js';
 import { BoardHeader } from './BoardHeader.jsx';
-import { ChipChoice } from './ChipChoice.jsx';
 import { Leaderboard, NoLeaders } from './Leaderboard.jsx';
 
 const STAGES = ['regular', 'playoffs'];
@@ -23,10 +22,9 @@ export function Leaderboards({ leagueId, seasonId }) {
     const played = STAGES.filter((stage) => totalsOf(stage).length > 0);
     const stage = played.find((one) => one === chosenStage) ?? played[0] ?? STAGES[0];
     const stageChoice = played.length > 1 && (
-      <ChipChoice
+      <ChipFilter
         label={t('season.label')}
-        values={played}
-        labelOf={(option) => t(`season.${option}`)}
+        options={played.map((value) => ({ value, label: t(`season.${value}`) }))}
         value={stage}
         onChange={setStage}
       />

@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text, Touchable } from '@shared/components';
+import { useViewChoice } from '@shared/hooks';
 import { size, space } from '@shared/theme';
 import { useSpokenFigures } from '../hooks/useSpokenFigures.js';
 
@@ -51,16 +52,18 @@ function ColumnHeading({ column, sort, onSort }) {
 /** A table's first row. `page` is from useColumnPage. With `onSort`, each heading sorts by its column. */
 export function StatHeadings({ page, sort, onSort }) {
   const { t } = useTranslation('stats');
+  const [shownSort, sortBy] = useViewChoice(sort, onSort);
+  const [isMain, showMain] = useViewChoice(page.isMain, page.showMain);
   return (
     <View className="border-line" style={[styles.row, styles.headings]}>
-      <Touchable onPress={page.turn} style={styles.turn}>
+      <Touchable onPress={() => showMain(!isMain)} style={styles.turn}>
         <Icon name="swap-horizontal" size={18} tone="accent" />
         <Text variant="label" tone="accent" maxFontSizeMultiplier={TEXT_GROWTH}>
-          {t(page.isMain ? 'table.more' : 'table.main')}
+          {t(isMain ? 'table.more' : 'table.main')}
         </Text>
       </Touchable>
       {page.columns.map((column) => (
-        <ColumnHeading key={column} column={column} sort={sort} onSort={onSort} />
+        <ColumnHeading key={column} column={column} sort={shownSort} onSort={onSort && sortBy} />
       ))}
     </View>
   );

@@ -45,9 +45,9 @@ test('a deleted person stays on the board as a former player', async () => {
 
 test('an empty board says why', async () => {
   await renderTab(TOTALS);
-  const choose = (name) => fireEvent.press(screen.getByRole('radio', { name }));
-  choose('Goalies');
-  expect(screen.getByText('No goalie stats yet')).toBeOnTheScreen();
-  ['Career', 'Players', 'Defence'].forEach(choose);
-  expect(screen.getByText('Nobody in this position')).toBeOnTheScreen();
+  const choose = async (name) => fireEvent.press(await screen.findByRole('radio', { name }));
+  await choose('Goalies');
+  expect(await screen.findByText('No goalie stats yet')).toBeOnTheScreen();
+  for (const name of ['Career', 'Players', 'Defence']) await choose(name);
+  expect(await screen.findByText('Nobody in this position')).toBeOnTheScreen();
 });

@@ -8,10 +8,9 @@ import {
 } from '@rinkday/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryView } from '@shared/components';
+import { ChipFilter, QueryView } from '@shared/components';
 import { useSeasonTotals } from '../services/statQueries.js';
 import { BoardHeader } from './BoardHeader.jsx';
-import { ChipChoice } from './ChipChoice.jsx';
 import { Leaderboard, NoLeaders } from './Leaderboard.jsx';
 import { RecordCard } from './RecordCard.jsx';
 import { ResultList, SeasonList } from './ResultLists.jsx';
@@ -48,10 +47,9 @@ export function TeamBoards({ team, roster, allTime, liveLines }) {
       liveLines={isCareer ? liveLines : seasonLines}
       filter={
         hasFilter && (
-          <ChipChoice
+          <ChipFilter
             label={t('filter.label')}
-            values={['all', ...POSITIONS]}
-            labelOf={(option) => t(`filter.${option}`)}
+            options={['all', ...POSITIONS].map((value) => ({ value, label: t(`filter.${value}`) }))}
             value={position}
             onChange={setPosition}
           />

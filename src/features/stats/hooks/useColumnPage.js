@@ -12,6 +12,6 @@ export const mainColumns = (board) => PAGES[board][0];
 
 /** Which half of a board's columns is in view. */
 export function useColumnPage(board) {
-  const [isMain, setMain] = useState(true);
-  return { columns: PAGES[board][isMain ? 0 : 1], isMain, turn: () => setMain(!isMain) };
+  const [isMain, showMain] = useState(true);
+  return { columns: PAGES[board][isMain ? 0 : 1], isMain, showMain };
 }

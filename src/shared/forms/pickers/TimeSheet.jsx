@@ -1,6 +1,6 @@
 import { inZone } from '@rinkday/domain';
 import { range } from 'es-toolkit/math';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Sheet, Text } from '@shared/components';
@@ -23,13 +23,15 @@ const MINUTES = range(0, 60, 5)
 export function TimeSheet({ title, value, pick, close }) {
   const { t } = useTranslation();
   const [time, setTime] = useState(value ?? USUAL_ICE_TIME);
+  const sheet = useRef(null);
   const [hour, minute] = time.split(':');
   const nudge = (minutes) => setTime(inZone(time, 'utc').plus({ minutes }).toISOTime().slice(0, 5));
 
   return (
     <Sheet
+      ref={sheet}
       title={title}
-      footer={<Button label={t('action.done')} onPress={() => pick(time)} />}
+      footer={<Button label={t('action.done')} onPress={() => sheet.current.close(() => pick(time))} />}
       onClose={close}
     >
       <View style={styles.readout}>

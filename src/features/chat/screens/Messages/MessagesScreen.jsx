@@ -41,7 +41,7 @@ export function MessagesScreen({ navigation }) {
   );
 
   return (
-    <ScreenFrame title={t('title')}>
+    <ScreenFrame>
       {isModerator && <ReportsNotice teamId={null} />}
       <QueryView query={pages} empty={empty}>
         {(threads) => (

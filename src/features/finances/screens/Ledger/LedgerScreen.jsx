@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   BlankSlate,
-  Chip,
-  ChipRow,
+  ChipFilter,
   IconButton,
   QueryView,
   ScreenFrame,
@@ -58,16 +57,12 @@ function Ledger({ team, roster, onAdd }) {
           <Text tone="muted">{t('kitty.balance')}</Text>
           {kitty && <Amount variant="figure" amountMinor={kitty.balanceMinor} currency={currency} />}
         </View>
-        <ChipRow scrolls role="radiogroup" aria-label={t('ledger.category')}>
-          {FILTERS.map((value) => (
-            <Chip
-              key={String(value)}
-              label={t(value ? `category.${value}` : 'ledger.all')}
-              selected={value === category}
-              onPress={() => setCategory(value)}
-            />
-          ))}
-        </ChipRow>
+        <ChipFilter
+          label={t('ledger.category')}
+          options={FILTERS.map((value) => ({ value, label: t(value ? `category.${value}` : 'ledger.all') }))}
+          value={category}
+          onChange={setCategory}
+        />
       </View>
       <QueryView query={pages} empty={empty}>
         {(entries) => (

@@ -2,7 +2,7 @@ import { CHARGE_STATUSES, CHARGES_PER_PAYMENT } from '@rinkday/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BlankSlate, IconButton, LongList, QueryView, ScreenFrame, Segments } from '@shared/components';
+import { BlankSlate, IconButton, LongList, QueryView, ScreenFrame, ViewSwitch } from '@shared/components';
 import { useNow } from '@shared/hooks';
 import { space } from '@shared/theme';
 import { ChargeRow } from '../../components/ChargeRow.jsx';
@@ -29,7 +29,7 @@ function TeamCharges({ team, roster, spotId, onNew }) {
       footer={canSettle && <RecordPaymentButton charges={pages.data.slice(0, CHARGES_PER_PAYMENT)} />}
     >
       <View style={styles.filter}>
-        <Segments
+        <ViewSwitch
           label={t('charges.status')}
           options={CHARGE_STATUSES.map((value) => ({ value, label: t(`standing.${value}`) }))}
           value={status}

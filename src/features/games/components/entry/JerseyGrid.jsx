@@ -1,13 +1,13 @@
 import { numberedPlayerId, wholeNumberField } from '@rinkday/domain';
 import { selectionAsync } from 'expo-haptics';
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-import { Dialog, Icon, Text, Touchable } from '@shared/components';
+import { Dialog, Icon, Text, Touchable, useIsPastFirstFrame } from '@shared/components';
 import { SubmitButton, TextField, useSchemaForm } from '@shared/forms';
+import { useSteadyCallback } from '@shared/hooks';
 import { radius } from '@shared/theme';
-import { useSteadyCallback } from '../../hooks/useSteadyCallback.js';
 import { playerLabel, playersOf, surnameOf } from '../../utils/players.js';
 
 const MOST_IN_FOUR_COLUMNS = 12;
@@ -90,7 +90,7 @@ export function JerseyGrid({ bench, playerIds, markOf, nobody, onPick }) {
   const columns = count > MOST_IN_FOUR_COLUMNS ? 5 : 4;
   const width = `${100 / columns - 2}%`;
   // The tiles are most of a sheet, so they are drawn while it slides in.
-  const isDrawn = useDeferredValue(true, false);
+  const isDrawn = useIsPastFirstFrame();
   if (!isDrawn) return <View style={[styles.grid, { height: Math.ceil(count / columns) * ROW_HEIGHT }]} />;
 
   const choice = (id, label) => ({

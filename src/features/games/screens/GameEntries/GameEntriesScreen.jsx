@@ -2,7 +2,7 @@ import { range } from 'es-toolkit/math';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BlankSlate, Button, Notice, ScreenFrame, SectionedList, Segments } from '@shared/components';
+import { BlankSlate, Button, Notice, ScreenFrame, SectionedList, ViewSwitch } from '@shared/components';
 import { space } from '@shared/theme';
 import { ClockNote } from '../../components/ClockNote.jsx';
 import { EntryRow } from '../../components/entry/EntryRow.jsx';
@@ -53,7 +53,7 @@ function Entries({ match }) {
         header={
           <View style={styles.header}>
             {summary.overruled && <Notice text={t('entries.overruled')} />}
-            <Segments
+            <ViewSwitch
               label={t('entries.show')}
               options={filters}
               value={showsShots}

@@ -3,7 +3,7 @@ import { isOpenForScoring, isScorer } from '@rinkday/domain';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GameClips } from '@features/clips';
-import { Button, ScreenFrame, ScrollBody, Segments } from '@shared/components';
+import { Button, ScreenFrame, ScrollBody, ViewSwitch } from '@shared/components';
 import { useNow } from '@shared/hooks';
 import { useSession } from '@shared/session';
 import { MatchLoader } from '../../components/MatchLoader.jsx';
@@ -46,7 +46,7 @@ function MatchPage({ match, navigation }) {
         <MatchHero match={match} />
         {hasPlays && (
           <>
-            <Segments
+            <ViewSwitch
               label={t('match.view')}
               options={VIEWS.map((value) => ({ value, label: t(`match.${value}`) }))}
               value={view}

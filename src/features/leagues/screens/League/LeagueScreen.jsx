@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Leaderboards } from '@features/stats';
-import { Missing, Notice, QueryView, ScreenFrame, Segments } from '@shared/components';
+import { Missing, Notice, QueryView, ScreenFrame, ViewSwitch } from '@shared/components';
 import { isDenied } from '@shared/libs/errors.js';
 import { space } from '@shared/theme';
 import { LeagueGate } from '../../components/LeagueGate.jsx';
@@ -61,7 +61,7 @@ function League({ league, params, navigation }) {
       actions={<LeagueMenu league={league} seasonId={seasonId} />}
     >
       <View style={styles.segments}>
-        <Segments
+        <ViewSwitch
           label={t('tabs')}
           options={TABS.map((value) => ({ value, label: t(`tab.${value}`) }))}
           value={tab}

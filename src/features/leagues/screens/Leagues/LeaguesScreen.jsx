@@ -47,7 +47,7 @@ export function LeaguesScreen({ navigation }) {
     />
   );
   return (
-    <ScreenFrame title={t('title')} glow={LEAGUE_GLOW}>
+    <ScreenFrame glow={LEAGUE_GLOW}>
       <QueryView query={useMyLeagues()} empty={empty}>
         {(leagues) => (
           <ScrollBody>

@@ -57,7 +57,7 @@ export function TeamsScreen({ navigation }) {
   }
 
   return (
-    <ScreenFrame title={t('title')}>
+    <ScreenFrame>
       <QueryView query={useMyTeams()}>{renderTeams}</QueryView>
     </ScreenFrame>
   );

@@ -7,9 +7,8 @@ import { PenaltyClocks } from '@features/games/components/PenaltyClocks.jsx';
 import { useClockFace } from '@features/games/hooks/useClockFace.js';
 import { clockEntry, momentNow, useGameClock } from '@features/games/hooks/useGameClock.js';
 import { periodName } from '@features/games/utils/wording.js';
-import { Card, Icon, Text, Touchable } from '@shared/components';
+import { Card, Icon, Text, Touchable, withSteadyPress } from '@shared/components';
 import { radius, space } from '@shared/theme';
-import { withSteadyPress } from './withSteadyPress.jsx';
 
 const Face = withSteadyPress(function Face({ period, time, onPress }) {
   const { t } = useTranslation('games');

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EntrySheet } from '@features/games/components/entry/EntrySheet.jsx';
 import { clockEntry, momentNow } from '@features/games/hooks/useGameClock.js';
-import { useSteadyCallback } from '@features/games/hooks/useSteadyCallback.js';
+import { useSteadyCallback } from '@shared/hooks';
 import { space } from '@shared/theme';
 import { LastEntry } from './LastEntry.jsx';
 import { ShootoutPad, TeamPad } from './TeamPad.jsx';

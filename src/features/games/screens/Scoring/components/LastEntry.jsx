@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useClockFace } from '@features/games/hooks/useClockFace.js';
 import { describeEntry } from '@features/games/utils/wording.js';
-import { Text, Touchable } from '@shared/components';
+import { Button, Text, Touchable } from '@shared/components';
 import { radius, size, space } from '@shared/theme';
-import { SteadyButton } from './withSteadyPress.jsx';
 
 /** The newest entry, to take back or to tap and complete, such as with a shot's shooter. */
 export const LastEntry = memo(function LastEntry({ match, record, onOpen }) {
@@ -33,7 +32,7 @@ export const LastEntry = memo(function LastEntry({ match, record, onOpen }) {
           </Text>
         )}
       </Main>
-      <SteadyButton
+      <Button
         compact
         kind="quiet"
         icon="undo"

@@ -2,8 +2,8 @@ import { isOvertime, nextStepOf, periodLength, secondsToClock } from '@rinkday/d
 import { useTranslation } from 'react-i18next';
 import { stoppingClock, useGameClock } from '@features/games/hooks/useGameClock.js';
 import { goalieIdsOf } from '@features/games/utils/players.js';
+import { Button } from '@shared/components';
 import { askToConfirm } from '@shared/feedback';
-import { SteadyButton } from './withSteadyPress.jsx';
 
 const KIND_OF_STEP = {
   endPeriod: 'periodEnd',
@@ -45,5 +45,5 @@ export function NextStep({ match, record }) {
     record([...stoppingClock(summary), ...returns, { kind, ...horn }]);
   }
 
-  return <SteadyButton kind={isDue ? 'primary' : 'quiet'} label={label} onPress={take} />;
+  return <Button kind={isDue ? 'primary' : 'quiet'} label={label} onPress={take} />;
 }

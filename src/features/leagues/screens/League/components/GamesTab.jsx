@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GameRow } from '@features/games';
 import { useOrganizes, useSeasonGames } from '@features/leagues/services/leagueQueries.js';
-import { BlankSlate, Chip, ChipRow, IconButton, LongList, QueryView } from '@shared/components';
+import { BlankSlate, ChipFilter, IconButton, LongList, QueryView } from '@shared/components';
 import { space } from '@shared/theme';
 
 export function GamesTab({ league, season }) {
@@ -27,16 +27,13 @@ export function GamesTab({ league, season }) {
   return (
     <>
       <View style={styles.bar}>
-        <ChipRow role="radiogroup" aria-label={t('tab.games')}>
-          {['upcoming', 'results'].map((value) => (
-            <Chip
-              key={value}
-              label={t(`games.${value}`)}
-              selected={value === list}
-              onPress={() => setList(value)}
-            />
-          ))}
-        </ChipRow>
+        <ChipFilter
+          scrolls={false}
+          label={t('tab.games')}
+          options={['upcoming', 'results'].map((value) => ({ value, label: t(`games.${value}`) }))}
+          value={list}
+          onChange={setList}
+        />
         {manage && <IconButton icon="calendar-edit" {...manage} />}
       </View>
       <QueryView query={pages} empty={empty}>

@@ -1,5 +1,5 @@
 import { groupBy, sortBy } from 'es-toolkit/array';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { occasionOf, pairingOf } from '@features/leagues/utils/fixtureLabels.js';
 import { ListRow, OptionsSheet, SectionedList } from '@shared/components';
 import { formatAs, formatDay, formatTime } from '@shared/libs/formatTime.js';
@@ -11,9 +11,7 @@ export const sectionsByDay = (fixtures) =>
     rows,
   }));
 
-/** A tap on a fixture offers `optionsFor(fixture)`, unless `onPick` takes it. A row with `showsDay` names its day. */
-export function FixtureList({ league, season, schedule, optionsFor, markOf, onPick, ...list }) {
-  const [opened, setOpened] = useState(null);
+const Fixtures = memo(function Fixtures({ league, season, schedule, markOf, onPick, ...list }) {
   const detailsOf = (fixture) =>
     joinFacts(
       fixture.showsDay && formatDay(fixture.day),
@@ -22,21 +20,29 @@ export function FixtureList({ league, season, schedule, optionsFor, markOf, onPi
       occasionOf(season, schedule, fixture),
     );
   return (
+    <SectionedList
+      {...list}
+      renderRow={(fixture) => (
+        <ListRow
+          title={pairingOf(league, fixture)}
+          subtitle={detailsOf(fixture)}
+          trailing={markOf(fixture)}
+          onPress={() => onPick(fixture)}
+        />
+      )}
+    />
+  );
+});
+
+/** A tap on a fixture offers `optionsFor(fixture)`, unless `onPick` takes it. A row with `showsDay` names its day. */
+export function FixtureList({ optionsFor, onPick, ...list }) {
+  const [opened, setOpened] = useState(null);
+  return (
     <>
-      <SectionedList
-        {...list}
-        renderRow={(fixture) => (
-          <ListRow
-            title={pairingOf(league, fixture)}
-            subtitle={detailsOf(fixture)}
-            trailing={markOf(fixture)}
-            onPress={() => (onPick ?? setOpened)(fixture)}
-          />
-        )}
-      />
+      <Fixtures {...list} onPick={onPick ?? setOpened} />
       {opened && (
         <OptionsSheet
-          title={pairingOf(league, opened)}
+          title={pairingOf(list.league, opened)}
           options={optionsFor(opened)}
           onClose={() => setOpened(null)}
         />

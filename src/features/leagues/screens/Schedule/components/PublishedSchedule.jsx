@@ -5,7 +5,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCallOffGame, usePostponeGame } from '@features/leagues/services/leagueMutations.js';
 import { askingOption } from '@features/leagues/utils/agreesTo.js';
-import { Chip, ChipRow, ScreenFrame, Section, Tag, Text } from '@shared/components';
+import { ChipFilter, ScreenFrame, Section, Tag, Text } from '@shared/components';
 import { useNow } from '@shared/hooks';
 import { FixtureList, sectionsByDay } from './FixtureList.jsx';
 
@@ -54,16 +54,15 @@ function Progress({ league, season, schedule: { fixtures, results, ended }, team
   return (
     <Section title={t('schedule.progress', { played, count: games.length })}>
       <Text tone="muted">{t(ended ? 'schedule.endedHint' : 'schedule.hint')}</Text>
-      <ChipRow scrolls role="radiogroup" aria-label={t('season.teams')}>
-        {[null, ...teamIds].map((id) => (
-          <Chip
-            key={id}
-            label={id ? league.teams[id].name : t('schedule.allTeams')}
-            selected={id === teamId}
-            onPress={() => onChoose(id)}
-          />
-        ))}
-      </ChipRow>
+      <ChipFilter
+        label={t('season.teams')}
+        options={[
+          { value: null, label: t('schedule.allTeams') },
+          ...teamIds.map((id) => ({ value: id, label: league.teams[id].name })),
+        ]}
+        value={teamId}
+        onChange={onChoose}
+      />
     </Section>
   );
 }

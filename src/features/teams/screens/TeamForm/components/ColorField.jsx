@@ -1,9 +1,21 @@
 import { TEAM_COLORS } from '@rinkday/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, TeamGradient, Touchable } from '@shared/components';
+import { Icon, TeamGradient, Touchable, withSteadyPress } from '@shared/components';
 import { FieldShell, useField } from '@shared/forms';
 import { radius, size, space } from '@shared/theme';
+
+const Swatch = withSteadyPress(function Swatch({ color, label, selected, onPress }) {
+  return (
+    <Touchable role="radio" aria-label={label} aria-checked={selected} onPress={onPress} style={styles.cell}>
+      <View className={selected ? 'border-ink' : 'border-line'} style={styles.ring}>
+        <TeamGradient color={color} style={styles.swatch}>
+          {selected && <Icon name="check" size={20} />}
+        </TeamGradient>
+      </View>
+    </Touchable>
+  );
+});
 
 /** An optional colour is cleared by tapping it again. */
 export function ColorField({ form, name, label, optional }) {
@@ -13,20 +25,13 @@ export function ColorField({ form, name, label, optional }) {
     <FieldShell label={label} optional={optional} error={error}>
       <View role="radiogroup" aria-label={label} style={styles.swatches}>
         {Object.entries(TEAM_COLORS).map(([colorName, color]) => (
-          <Touchable
+          <Swatch
             key={color}
-            role="radio"
-            aria-label={t(`color.${colorName}`)}
-            aria-checked={color === value}
+            color={color}
+            label={t(`color.${colorName}`)}
+            selected={color === value}
             onPress={() => onChange(optional && color === value ? null : color)}
-            style={styles.cell}
-          >
-            <View className={color === value ? 'border-ink' : 'border-line'} style={styles.ring}>
-              <TeamGradient color={color} style={styles.swatch}>
-                {color === value && <Icon name="check" size={20} />}
-              </TeamGradient>
-            </View>
-          </Touchable>
+          />
         ))}
       </View>
     </FieldShell>

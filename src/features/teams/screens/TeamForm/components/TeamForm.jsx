@@ -25,6 +25,11 @@ function CrestPreview({ control }) {
   );
 }
 
+function GlowingScreen(props) {
+  const color = useWatch({ control: props.form.control, name: 'colorPrimary' });
+  return <FormScreen glow={[color]} {...props} />;
+}
+
 export function TeamForm({ team, isNew = false, onSubmit, onDone, ...screen }) {
   const { t } = useTranslation('teams');
   const form = useSchemaForm({
@@ -33,7 +38,6 @@ export function TeamForm({ team, isNew = false, onSubmit, onDone, ...screen }) {
     onSubmit,
     onDone,
   });
-  const color = useWatch({ control: form.control, name: 'colorPrimary' });
 
   function followName(name) {
     if (isNew && !form.getFieldState('abbr').isTouched)
@@ -41,7 +45,7 @@ export function TeamForm({ team, isNew = false, onSubmit, onDone, ...screen }) {
   }
 
   return (
-    <FormScreen form={form} glow={[color]} {...screen}>
+    <GlowingScreen form={form} {...screen}>
       <CrestPreview control={form.control} />
       <TextField
         form={form}
@@ -76,7 +80,7 @@ export function TeamForm({ team, isNew = false, onSubmit, onDone, ...screen }) {
       />
       <TimeZoneField form={form} name="timeZone" label={t('form.timeZone')} hint={t('form.timeZoneHint')} />
       <SwitchField form={form} name="adult" label={t('form.adult')} hint={t('form.adultHint')} />
-    </FormScreen>
+    </GlowingScreen>
   );
 }
 

@@ -15,6 +15,7 @@ import { portsFrom, PROJECT_ID } from './ports.js';
 import { showLink } from './showLink.js';
 import { browserServices } from './standIns/browserServices.js';
 import { browserShelf } from './standIns/browserShelf.js';
+import './standIns/coveredScreens.css';
 import { createLocalMediaStore } from './standIns/localMediaStore.js';
 import { phoneShelf } from './standIns/phoneShelf.js';
 import { silentPush } from './standIns/silentPush.js';

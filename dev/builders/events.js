@@ -36,7 +36,7 @@ export async function scheduleFriendly(server, host, guest, fields) {
 
 /** `player` has a `spotId`. `by` answers for them: a guardian, or a coach. */
 export const answerEvent = (event, player, state, { by = player, note } = {}) =>
-  by.call('events.answer', { eventId: event.id, spotId: player.spotId, state, note });
+  by.call('events.answer', { eventId: event.id, teamId: event.teamId, spotId: player.spotId, state, note });
 
 async function schedule(server, team, fields) {
   const { eventIds } = await team.admin.call('events.create', eventForm(team, fields));

@@ -8,6 +8,7 @@ import { isCancelled, underWayAt } from './event.js';
 
 export const answerSchema = z.object({
   eventId: idField,
+  teamId: idField.optional(),
   spotId: idField,
   state: z.enum(['in', 'waiting', 'out']),
   note: optionalField(lineField(140)),

@@ -1,6 +1,7 @@
 import { hasGame, newEvent, shiftInstant, signUpsCloseAt, spotIdsAnswering } from '@rinkday/domain';
 import { isEqual, keyBy, omit, pick, pickBy } from 'es-toolkit';
-import { hashedId, readByIds, readWhereIn, wasCreated } from '../core/index.js';
+import { hashedId, readWhereIn, recallDocs, wasCreated } from '../core/index.js';
+import { stageNews } from '../notifications/index.js';
 import { notifyOfEvents } from './notifyOfEvents.js';
 import { reviseSignUps } from './reviseSignUps.js';
 import { stageGames } from './stageGames.js';
@@ -19,15 +20,17 @@ const reminderTime = (event, now) =>
     (instant) => instant > now,
   ) ?? null;
 
-async function planCreations({ db, now }, fieldsList) {
-  const ids = fieldsList.map(({ id }) => id);
-  const existing = new Set((await readByIds(db.collection('events'), ids)).map(({ id }) => id));
+export const ownGameId = (eventId) => hashedId('game', eventId);
+
+async function planCreations(context, fieldsList) {
+  const paths = fieldsList.map(({ id }) => `events/${id}`);
+  const existing = new Set((await recallDocs(context, paths)).map(({ id }) => id));
   return fieldsList
     .filter(({ id }) => !existing.has(id))
     .map((fields) => {
       const event = newEvent(fields);
-      const gameId = event.gameId ?? (hasGame(event) ? hashedId('game', event.id) : null);
-      return { before: null, after: { ...event, gameId, remindAt: reminderTime(event, now) } };
+      const gameId = event.gameId ?? (hasGame(event) ? ownGameId(event.id) : null);
+      return { before: null, after: { ...event, gameId, remindAt: reminderTime(event, context.now) } };
     });
 }
 
@@ -104,7 +107,9 @@ export async function settleEvents(context, changes, { quietly = false } = {}) {
 export async function changeEvents(context, plan) {
   const batch = context.db.batch();
   const changes = await stageEvents(context, batch, plan);
+  const afterCommit = await stageNews(context, batch, (teller) => notifyOfEvents(teller, changes));
   if (!(await wasCreated(batch.commit()))) return [];
-  await settleEvents(context, changes);
+  await afterCommit();
+  await settleEvents(context, changes, { quietly: true });
   return changes;
 }

@@ -2,13 +2,26 @@ import { answerOf, can, dropoutIds, idField, lineupField, Refusal } from '@rinkd
 import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
 import { requireFound } from '../core/index.js';
+import { stageNews } from '../notifications/index.js';
 import { readRoster } from '../people/index.js';
 import { itsEvent, requireEvent, requireScheduled } from './eventChecks.js';
 import { managesEvents, notifyOfEvent } from './notifyOfEvents.js';
 
-const lineupSchema = z.object({ eventId: idField, lineup: lineupField });
+const lineupSchema = z.object({ eventId: idField, teamId: idField.optional(), lineup: lineupField });
 
 const draftRef = ({ db }, event) => db.doc(`teams/${event.teamId}/lineupDrafts/${event.id}`);
+
+async function notifyOfLineup(context, event, lineup) {
+  const { now } = context;
+  if (isEqual(lineup, event.lineup) || event.end <= now) return;
+  const concerns = (spot) => answerOf(event, spot.id) === 'in';
+  await notifyOfEvent(context, event, {
+    kind: 'lineupPublished',
+    topic: 'lineups',
+    key: [now, lineup],
+    concerns,
+  });
+}
 
 export const lineupActions = {
   saveLineup: {
@@ -40,19 +53,13 @@ export const lineupActions = {
       if (Object.keys(lineup).length === 0) throw new Refusal('events:refusal.emptyLineup');
       if (dropoutIds(lineup, event).length > 0) throw new Refusal('events:refusal.dropoutInLineup');
 
-      await db
+      const batch = db
         .batch()
         .update(db.doc(`events/${eventId}`), { lineup, lineupPublishedAt: now })
-        .delete(draftRef(context, event))
-        .commit();
-      if (isEqual(lineup, event.lineup) || event.end <= now) return;
-      const concerns = (spot) => answerOf(event, spot.id) === 'in';
-      await notifyOfEvent(context, event, {
-        kind: 'lineupPublished',
-        topic: 'lineups',
-        key: [now, lineup],
-        concerns,
-      });
+        .delete(draftRef(context, event));
+      const afterCommit = await stageNews(context, batch, (teller) => notifyOfLineup(teller, event, lineup));
+      await batch.commit();
+      await afterCommit();
     },
   },
 };

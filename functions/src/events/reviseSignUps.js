@@ -2,6 +2,7 @@ import { admittedSpotIds, dropoutIds, spotIsGranted, withWaitlistAdmitted } from
 import { difference, pick } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { requireFound, reviseDoc, takeSnapshot } from '../core/index.js';
+import { stageNews } from '../notifications/index.js';
 import { notifyOfEvent } from './notifyOfEvents.js';
 
 export const noteRef = ({ db }, eventId, spotId) => db.doc(`answerNotes/${eventId}_${spotId}`);
@@ -17,6 +18,7 @@ function stageGameSpares({ db }, batch, before, after) {
 }
 
 async function notifyOfSignUps(context, before, after) {
+  if (after.end <= context.now) return;
   for (const spotId of admittedSpotIds(before, after)) {
     const concerns = (spot) => spot.id === spotId;
     await notifyOfEvent(context, after, { kind: 'admitted', key: [spotId, context.now], concerns });
@@ -36,6 +38,7 @@ async function notifyOfSignUps(context, before, after) {
 export async function reviseSignUps(context, eventId, decide) {
   const { db, now } = context;
   const ref = db.doc(`events/${eventId}`);
+  let afterCommit;
 
   async function revise(stored, batch) {
     // Those who wait come first, also in the moment after a capacity was raised.
@@ -43,10 +46,13 @@ export async function reviseSignUps(context, eventId, decide) {
     stageGameSpares(context, batch, stored, decided);
     const withdrawn = difference(Object.keys(stored.answers), Object.keys(decided.answers));
     withdrawn.forEach((spotId) => batch.delete(noteRef(context, eventId, spotId)));
-    return pick(withWaitlistAdmitted(decided, now), ['answers', 'externalSpotIds']);
+    const changes = pick(withWaitlistAdmitted(decided, now), ['answers', 'externalSpotIds']);
+    const tell = (teller) => notifyOfSignUps(teller, stored, { ...stored, ...changes });
+    afterCommit = await stageNews(context, batch, tell);
+    return changes;
   }
 
-  const { before, after } = await reviseDoc(ref, revise, takeSnapshot(context, ref));
-  if (after.end > now) await notifyOfSignUps(context, before, after);
-  return { before, after };
+  const revision = await reviseDoc(ref, revise, takeSnapshot(context, ref));
+  await afterCommit();
+  return revision;
 }

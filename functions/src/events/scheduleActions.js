@@ -12,14 +12,21 @@ import {
 } from '@rinkday/domain';
 import { z } from 'zod';
 import { hashedId, readQuery, recallDoc, requireFound, requirePermission } from '../core/index.js';
-import { teamAndRoster } from '../people/index.js';
-import { changeEvents } from './changeEvents.js';
+import { changeEvents, ownGameId } from './changeEvents.js';
 import { itsEvent, requireEvent } from './eventChecks.js';
 import { invitationFields, notifyInvitedTeams } from './gameRequestActions.js';
 import { planEdit, planSeriesEdit } from './planEdit.js';
 import { refuseDoubles } from './refuseDoubles.js';
 
-const scopedSchema = z.object({ eventId: idField, scope: z.enum(SERIES_SCOPES).default('one') });
+const scopedSchema = z.object({
+  eventId: idField,
+  teamId: idField.optional(),
+  scope: z.enum(SERIES_SCOPES).default('one'),
+});
+
+const occurrenceId = ({ teamId, eventId }, index) => hashedId(teamId, eventId, index);
+
+const itsEventAndGame = (input) => [...itsEvent(input), `games/${ownGameId(input.eventId)}`];
 
 const readSeries = async ({ db }, event) =>
   event.recurrenceId
@@ -37,7 +44,7 @@ const reschedule = async (context, plan) => notifyInvitedTeams(context, await ch
 
 const statusAction = (change) => ({
   schema: scopedSchema,
-  reads: itsEvent,
+  reads: itsEventAndGame,
   async run(context, { eventId, scope }) {
     const event = await requireEvent(context, eventId, 'manageEvents');
     if (event.seasonId) throw new Refusal('events:refusal.leagueGame');
@@ -48,7 +55,7 @@ const statusAction = (change) => ({
 export const scheduleActions = {
   create: {
     schema: newEventSchema,
-    reads: teamAndRoster,
+    reads: (form) => itsEventAndGame({ ...form, eventId: occurrenceId(form, 0) }),
     async run(context, form) {
       const { teamId, eventId, repeats } = form;
       requirePermission(context, teamId, 'manageEvents');
@@ -61,7 +68,7 @@ export const scheduleActions = {
         ...fieldsOfForm(occurrence, timeZone),
         ...invitation,
         ...(repeats && { recurrenceId: hashedId(teamId, eventId), occurrence: index }),
-        id: hashedId(teamId, eventId, index),
+        id: occurrenceId(form, index),
         teamId,
         timeZone,
       }));
@@ -72,7 +79,7 @@ export const scheduleActions = {
 
   update: {
     schema: editEventSchema,
-    reads: itsEvent,
+    reads: itsEventAndGame,
     async run(context, { scope, ...form }) {
       const event = await requireEvent(context, form.eventId, 'manageEvents');
       const edit = { event, form, invitation: await invitationFields(context, form, event) };

@@ -16,7 +16,7 @@ import { difference, omit, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { recallDoc, requireFound, requirePermission, requireThat } from '../core/index.js';
 import { readRoster } from '../people/index.js';
-import { requireEvent, requireScheduled } from './eventChecks.js';
+import { itsEvent, requireEvent, requireScheduled } from './eventChecks.js';
 import { notifyOfEvent } from './notifyOfEvents.js';
 import { noteRef, reviseSignUps } from './reviseSignUps.js';
 
@@ -44,7 +44,11 @@ export const signUpActions = {
   /** A note belongs to its answer, so an answer without one clears the last. */
   answer: {
     schema: answerSchema,
-    reads: ({ eventId, spotId }) => [`events/${eventId}`, `memberships/${spotId}`],
+    // Only an Out is likely to be news to anyone.
+    reads: ({ eventId, teamId, spotId, state }) => [
+      ...itsEvent({ eventId, teamId: state === 'out' && teamId }),
+      `memberships/${spotId}`,
+    ],
     async run(context, { eventId, spotId, state, note }) {
       const spot = requireFound(await recallDoc(context, `memberships/${spotId}`));
       await reviseSignUps(context, eventId, (event, batch) => {

@@ -1,6 +1,6 @@
 import { isCancelled, NAMED_OPPONENT_ID, newGame, Refusal } from '@rinkday/domain';
 import { isEqual, keyBy, pick, pickBy, uniqBy } from 'es-toolkit';
-import { readByIds } from '../core/index.js';
+import { recallDocs } from '../core/index.js';
 
 const SIDE_FIELDS = ['homeTeamId', 'awayTeamId', 'teamIds'];
 const SLOT_FIELDS = ['start', 'timeZone', 'timeTbd', 'rink'];
@@ -60,8 +60,8 @@ export async function stageGames(context, writer, changes) {
     own.map(({ after }) => after),
     (event) => event.gameId,
   );
-  const gameIds = events.map((event) => event.gameId);
-  const stored = keyBy(await readByIds(games, gameIds), (game) => game.id);
+  const paths = events.map((event) => `games/${event.gameId}`);
+  const stored = keyBy(await recallDocs(context, paths), (game) => game.id);
 
   for (const event of events) {
     const game = stored[event.gameId];

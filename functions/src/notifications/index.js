@@ -4,7 +4,7 @@ import { deliverMail, retryMail } from './mailQueue.js';
 import { deliverNewsNaming, deliverQueuedNews, retryNews } from './newsQueue.js';
 
 export { queueMail } from './mailQueue.js';
-export { queueNews } from './newsQueue.js';
+export { queueNews, stageNews } from './newsQueue.js';
 export { notify } from './notify.js';
 
 const KEPT_DAYS = 180;

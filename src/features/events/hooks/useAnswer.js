@@ -44,7 +44,7 @@ export function useAnswer(event, spot) {
     const answer = { eventId: event.id, spotId: spot.id, state };
     const takeBack = showAsSent({ ...answer, position });
     try {
-      await run(answer);
+      await run({ ...answer, teamId: event.teamId });
       setTimeout(takeBack, LISTENER_LAG_MS);
     } catch (error) {
       takeBack();

@@ -32,7 +32,7 @@ export function EventMenu({ event }) {
       const scope = event.recurrenceId
         ? await askForScope(question)
         : (await askToConfirm({ ...question, confirmLabel: label })) && 'one';
-      if (scope) actions[change].attempt({ eventId: event.id, scope }, onDone);
+      if (scope) actions[change].attempt({ eventId: event.id, teamId: event.teamId, scope }, onDone);
     }
     return { label, icon: ICONS[change], destructive, onPress };
   }

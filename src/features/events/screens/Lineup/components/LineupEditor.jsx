@@ -62,7 +62,7 @@ export function LineupEditor({ event, team, roster, saved }) {
 
   const sending = ({ attempt, isPending }, done) => ({
     busy: isPending,
-    onPress: () => attempt({ eventId: event.id, lineup }, () => showToast(done)),
+    onPress: () => attempt({ eventId: event.id, teamId: team.id, lineup }, () => showToast(done)),
   });
   const footer = (
     <>

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../test/app/renderScreen.jsx';
 import { DaySheet } from './DaySheet.jsx';
 import { TimeSheet } from './TimeSheet.jsx';
@@ -12,6 +12,7 @@ async function pickedWith(Picker, props, ...taps) {
   const pick = jest.fn();
   await renderScreen(() => <Picker title="When" pick={pick} close={() => {}} {...props} />);
   for (const name of taps) await userEvent.press(await screen.findByRole(/radio|button/, { name }));
+  await waitFor(() => expect(pick).toHaveBeenCalled());
   return pick.mock.calls.flat();
 }
 

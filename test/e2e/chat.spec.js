@@ -107,7 +107,7 @@ test('a photo, a video and a document are sent, and open after a restart', async
   }
   expect((await storedIn(server, threadId)).map(({ attachment }) => attachment)).toMatchObject([
     { mimeType: 'image/jpeg', width: 1440, height: 720 },
-    { mimeType: 'video/webm', durationSec: 1 },
+    { mimeType: 'video/mp4', durationSec: 1 },
     { name: 'Ice times.txt', size: 14 },
   ]);
 

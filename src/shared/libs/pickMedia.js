@@ -1,6 +1,7 @@
 import { Refusal } from '@rinkday/domain';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { requireKnownFormat } from './videoLocation.js';
 
 /** Encodes a picture anew, at most `longEdge` pixels long, which also drops its location data. */
 export async function shrinkImage(uri, { longEdge, format = SaveFormat.JPEG }) {
@@ -30,6 +31,7 @@ export async function pickVideo(files) {
   });
   if (canceled) return null;
   const [video] = assets;
+  await requireKnownFormat(files, video.uri);
   const seconds = files.secondsOf(video);
   if (!(Number.isFinite(seconds) && seconds > 0)) throw new Refusal('refusal.fileUnreadable');
   return {

@@ -64,3 +64,8 @@ test('a video whose boxes cannot be followed is not uploaded', async () => {
   const cutShort = sample('apple-keys.mov').subarray(0, -1);
   await expect(uploaded(cutShort)).rejects.toMatchObject({ reason: 'refusal.fileUnreadable' });
 });
+
+test('a video in another format, whose place cannot be removed, is not uploaded', async () => {
+  const webm = Buffer.concat([Buffer.from('1a45dfa39f4286', 'hex'), Buffer.from(`LOCATION${LATITUDE}`)]);
+  await expect(uploaded(webm)).rejects.toMatchObject({ reason: 'refusal.videoFormat' });
+});

@@ -108,19 +108,25 @@ function* blanking(parts) {
   }
 }
 
+const readerOf = (files, uri) => async (at, length) => {
+  const bytes = new Uint8Array(length);
+  bytes.set(await files.readPart(uri, at, length));
+  return new DataView(bytes.buffer);
+};
+
+/** Refuses a video that is neither MP4 nor QuickTime. */
+export async function requireKnownFormat(files, uri) {
+  const opening = typeAt(await readerOf(files, uri)(0, HEADER), 4);
+  if (!OPENING_TYPES.includes(opening)) throw new Refusal('refusal.videoFormat');
+}
+
 /**
  * Removes where a video was filmed, which neither platform's picker does, and resolves to its uri. It changes
  * the picker's copy, never the library's. A video that it cannot follow is refused rather than sent as it is.
  */
 export async function removeLocation(files, uri) {
-  async function read(at, length) {
-    const bytes = new Uint8Array(length);
-    bytes.set(await files.readPart(uri, at, length));
-    return new DataView(bytes.buffer);
-  }
-
-  if (!OPENING_TYPES.includes(typeAt(await read(0, HEADER), 4))) return uri;
-  const parts = await unplayedOfFile(read, await files.sizeOf(uri)).catch(() =>
+  await requireKnownFormat(files, uri);
+  const parts = await unplayedOfFile(readerOf(files, uri), await files.sizeOf(uri)).catch(() =>
     Promise.reject(new Refusal('refusal.fileUnreadable')),
   );
   return files.overwrite(uri, blanking(parts));

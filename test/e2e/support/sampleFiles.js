@@ -2,7 +2,7 @@ import { PNG } from 'pngjs';
 import { fromRoot } from '../../../dev/backend/paths.js';
 
 /** Plain colour, a kilobyte or two each: 'first' and 'second' last a second, and there is '61-seconds'. */
-export const sampleVideo = (name) => fromRoot(`test/e2e/support/videos/${name}.webm`);
+export const sampleVideo = (name) => fromRoot(`test/e2e/support/videos/${name}.mp4`);
 
 export const SAMPLE_DOCUMENT = {
   name: 'Ice times.txt',

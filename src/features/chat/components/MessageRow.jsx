@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -46,13 +47,7 @@ function Signed({ authorId, teammates, startsRun, endsRun, children }) {
 }
 
 /** One row of a timeline. Everyone's messages are signed but the user's and `partnerId`'s, who is in the title. */
-export const MessageRow = memo(function MessageRow({
-  startsDay,
-  startsUnread,
-  teammates,
-  partnerId,
-  ...bubble
-}) {
+function TimelineRow({ startsDay, startsUnread, teammates, partnerId, ...bubble }) {
   const { t } = useTranslation('chat');
   const { message, startsRun, endsRun } = bubble;
   const { authorId } = message;
@@ -77,7 +72,10 @@ export const MessageRow = memo(function MessageRow({
       {message.status && <SendStatus entry={message} />}
     </View>
   );
-});
+}
+
+// Compared by value, since a new message shifts the others in the cache and so copies them all.
+export const MessageRow = memo(TimelineRow, isEqual);
 
 const styles = StyleSheet.create({
   newRun: { paddingTop: 10 },

@@ -1,6 +1,6 @@
 import { chatPersonIds, directThreadId, foldText } from '@rinkday/domain';
 import { sortBy, uniqBy } from 'es-toolkit/array';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SpotRow, useRosters, useTeams } from '@features/teams';
@@ -9,10 +9,36 @@ import { combineQueries } from '@shared/data';
 import { useSession } from '@shared/session';
 import { space } from '@shared/theme';
 
+function SearchedPeople({ people, teams, onPick }) {
+  const { t } = useTranslation('chat');
+  const [search, setSearch] = useState('');
+  const matches = people.filter((spot) => foldText(spot.name).includes(foldText(search)));
+  const list = useDeferredValue(
+    <LongList
+      data={sortBy(matches, [(spot) => foldText(spot.name)])}
+      ListEmptyComponent={<BlankSlate icon="magnify" title={t('state.noMatches')} />}
+      renderRow={(spot) => (
+        <SpotRow
+          spot={spot}
+          subtitle={teams.find(({ id }) => id === spot.teamId).name}
+          onPress={() => onPick(spot.userId)}
+        />
+      )}
+    />,
+  );
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchInput label={t('picker.search')} value={search} onChangeText={setSearch} />
+      </View>
+      {list}
+    </>
+  );
+}
+
 export function NewMessageScreen({ navigation }) {
   const { t } = useTranslation('chat');
   const { uid, access } = useSession();
-  const [search, setSearch] = useState('');
   const teamIds = Object.keys(access.teams).sort();
   const query = combineQueries([useTeams(teamIds), useRosters(teamIds)]);
   const familyIds = chatPersonIds(uid, access);
@@ -31,25 +57,12 @@ export function NewMessageScreen({ navigation }) {
         />
       );
 
-    const people = uniqBy(others, (spot) => spot.userId);
-    const matches = people.filter((spot) => foldText(spot.name).includes(foldText(search)));
     return (
-      <>
-        <View style={styles.search}>
-          <SearchInput label={t('picker.search')} value={search} onChangeText={setSearch} />
-        </View>
-        <LongList
-          data={sortBy(matches, [(spot) => foldText(spot.name)])}
-          ListEmptyComponent={<BlankSlate icon="magnify" title={t('state.noMatches')} />}
-          renderRow={(spot) => (
-            <SpotRow
-              spot={spot}
-              subtitle={teams.find(({ id }) => id === spot.teamId).name}
-              onPress={() => navigation.replace('Thread', { threadId: directThreadId(uid, spot.userId) })}
-            />
-          )}
-        />
-      </>
+      <SearchedPeople
+        people={uniqBy(others, (spot) => spot.userId)}
+        teams={teams}
+        onPick={(userId) => navigation.replace('Thread', { threadId: directThreadId(uid, userId) })}
+      />
     );
   }
 

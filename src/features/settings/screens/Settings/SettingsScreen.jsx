@@ -13,15 +13,24 @@ import {
   Text,
 } from '@shared/components';
 import { useSession } from '@shared/session';
-import { useSavePreference } from '../../services/settingsMutations.js';
+import { usePreference } from '../../services/settingsMutations.js';
 import { PhoneRow } from './components/PhoneRow.jsx';
 import { PrivacySection } from './components/PrivacySection.jsx';
 import { SignOutRow } from './components/SignOutRow.jsx';
 
+function ThemeSection() {
+  const { t } = useTranslation('settings');
+  const options = THEMES.map((value) => ({ value, label: t(`theme.${value}`) }));
+  return (
+    <Section title={t('theme.title')}>
+      <Segments label={t('theme.title')} options={options} {...usePreference('theme')} />
+    </Section>
+  );
+}
+
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation('settings');
   const { user } = useSession();
-  const savePreference = useSavePreference();
   const opening = (route, params) => () => navigation.navigate(route, params);
 
   return (
@@ -37,14 +46,7 @@ export function SettingsScreen({ navigation }) {
           <ListRow icon="account-child-outline" title={t('family:title')} onPress={opening('Family')} />
           <ListRow icon="bell-outline" title={t('alerts.title')} onPress={opening('AlertSettings')} />
         </RowGroup>
-        <Section title={t('theme.title')}>
-          <Segments
-            label={t('theme.title')}
-            options={THEMES.map((value) => ({ value, label: t(`theme.${value}`) }))}
-            value={user.theme}
-            onChange={(theme) => savePreference({ theme })}
-          />
-        </Section>
+        <ThemeSection />
         <PrivacySection user={user} />
         <Section title={t('account')}>
           <RowGroup>

@@ -2,6 +2,7 @@ import { shiftDay, weekdayOf, weeklyDays } from '@rinkday/domain';
 import { attempt } from 'es-toolkit/util';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AfterFirstFrame } from '@shared/components';
 import { ChoiceField, DateField, SwitchField } from '@shared/forms';
 import { spellDay } from '@features/events/utils/eventTime.js';
 import { WEEK } from '@shared/libs/weeks.js';
@@ -22,11 +23,11 @@ export function RepeatFields({ form }) {
     <>
       <SwitchField form={form} name="repeats" label={t('form.repeats')} />
       {repeats && (
-        <>
+        <AfterFirstFrame>
           <ChoiceField multiple form={form} name="weekdays" label={t('form.weekdays')} options={WEEK} />
           <DateField form={form} name="until" label={t('form.until')} describe={spellDay} />
           <SeriesPreview refusal={refusal} days={days} />
-        </>
+        </AfterFirstFrame>
       )}
     </>
   );

@@ -2,7 +2,7 @@ import { answerOf, LINEUP_SLOTS, POSITIONS } from '@rinkday/domain';
 import { groupBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Section, Text, Touchable } from '@shared/components';
+import { Section, Text, Touchable, withSteadyPress } from '@shared/components';
 import { joinFacts } from '@shared/libs/joinFacts.js';
 import { useSession } from '@shared/session';
 import { radius, size, space } from '@shared/theme';
@@ -18,7 +18,7 @@ const LOOKS = {
 // A third of a small screen holds about this much at the usual size.
 const LONG_WORD = /[^\s-]{11}/;
 
-function SlotTile({ slot, spot, look, onPress }) {
+const SlotTile = withSteadyPress(function SlotTile({ slot, spot, look, isEditable, onPress }) {
   const { t } = useTranslation('events');
   const { surface, tone, detail } = LOOKS[look];
   const dropped = look === 'dropped' && t('lineup.dropped');
@@ -26,8 +26,8 @@ function SlotTile({ slot, spot, look, onPress }) {
     `${t(`lineup.slot.${slot.place}`, slot)}: ${spot?.name ?? t('lineup.empty')}`,
     dropped,
   );
-  const Tile = onPress ? Touchable : View;
-  const behaviour = onPress
+  const Tile = isEditable ? Touchable : View;
+  const behaviour = isEditable
     ? { onPress, role: 'checkbox', 'aria-checked': look === 'selected' }
     : { role: 'img' };
 
@@ -62,7 +62,7 @@ function SlotTile({ slot, spot, look, onPress }) {
       )}
     </Tile>
   );
-}
+});
 
 /** The lines, pairs and goalies. With `onPressSlot` it is for editing, and offers one empty line of each kind. */
 export function LineupBoard({ event, roster, lineup, selectedId, onPressSlot }) {
@@ -93,7 +93,8 @@ export function LineupBoard({ event, roster, lineup, selectedId, onPressSlot }) 
               slot={slot}
               spot={roster.byId[lineup[slot.id]]}
               look={lookOf(slot.id)}
-              onPress={onPressSlot && (() => onPressSlot(slot.id))}
+              isEditable={Boolean(onPressSlot)}
+              onPress={() => onPressSlot(slot.id)}
             />
           ))}
         </View>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Dialog } from '@shared/components';
+import { AfterFirstFrame, Button, Dialog } from '@shared/components';
 import { SubmitButton, useSchemaForm } from '@shared/forms';
 
 /** A small form that adds to a list in the season's form. */
@@ -14,7 +14,9 @@ export function AddDialog({ title, schema, defaultValues, Fields, onAdd, onClose
   });
   return (
     <Dialog title={title} hasCancel onDismiss={onClose}>
-      <Fields form={form} />
+      <AfterFirstFrame>
+        <Fields form={form} />
+      </AfterFirstFrame>
       <SubmitButton form={form} label={t('ice.submit')} />
       <Button kind="quiet" label={t('action.cancel')} onPress={onClose} />
     </Dialog>

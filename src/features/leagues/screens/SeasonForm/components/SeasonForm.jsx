@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { GameRulesField } from '@features/games';
 import { LEAGUE_GLOW } from '@features/leagues/constants/leagueGlow.js';
 import { useSaveSeason } from '@features/leagues/services/leagueMutations.js';
-import { Button, Notice, RowGroup, SwitchRow } from '@shared/components';
+import { AfterFirstFrame, Button, Notice, RowGroup, SwitchRow } from '@shared/components';
 import {
   ChoiceField,
   DateField,
@@ -71,7 +71,7 @@ function MoreSettings({ form, isDraft }) {
   if (!isOpen)
     return <Button kind="secondary" icon="tune" label={t('season.more')} onPress={() => setOpen(true)} />;
   return (
-    <>
+    <AfterFirstFrame>
       <BlackoutField form={form} />
       {isDraft && <GameRulesField form={form} name="rules" tiesOffered={systemHasTies(pointSystem)} />}
       <ExplainedSegments
@@ -90,7 +90,7 @@ function MoreSettings({ form, isDraft }) {
         label={t('season.twiceADay')}
         hint={t('season.twiceADayHint')}
       />
-    </>
+    </AfterFirstFrame>
   );
 }
 

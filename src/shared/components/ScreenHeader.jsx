@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import { findKey } from 'es-toolkit/object';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../theme/index.js';
 import { IconButton } from './IconButton.jsx';
 import { Text } from './Text.jsx';
 
-const FITS_ONE_LINE = 22;
+// The longest title that each size can show whole on a small phone.
+const LONGEST = { title: 22, heading: 40, label: Infinity };
 
 function Title({ children }) {
-  const variant = children.length > FITS_ONE_LINE ? 'heading' : 'title';
+  const variant = findKey(LONGEST, (length) => children.length <= length);
   return (
-    <Text variant={variant} role="heading" centered numberOfLines={2} maxFontSizeMultiplier={1.3}>
+    <Text variant={variant} role="heading" centered numberOfLines={3} maxFontSizeMultiplier={1.3}>
       {children}
     </Text>
   );

@@ -8,6 +8,7 @@ import { ListRow, Tag, Text } from '@shared/components';
 import { formatAs } from '@shared/libs/formatTime.js';
 import { joinFacts } from '@shared/libs/joinFacts.js';
 import { useSession } from '@shared/session';
+import { space } from '@shared/theme';
 import { takesAnswers } from '../hooks/useAnswer.js';
 import { useWithSentAnswers } from '../store/sentAnswers.js';
 import { startTimeOf } from '../utils/eventTime.js';
@@ -60,7 +61,11 @@ function AgendaRow({ row: { event: stored, team, isOnlyTeam, player, clashes }, 
   const asks =
     player && !hasBegun && takesAnswers(access, event, now) && answerOf(event, player.id) !== 'waiting';
   const title = joinFacts(player?.firstName, eventName(event, t));
-  const mark = Mark && hasBegun && event.gameId && <Mark gameId={event.gameId} teamId={event.teamId} />;
+  const mark = Mark && hasBegun && event.gameId && (
+    <View style={styles.mark}>
+      <Mark gameId={event.gameId} teamId={event.teamId} />
+    </View>
+  );
 
   return (
     <ListRow
@@ -92,4 +97,6 @@ export const EventRow = memo(AgendaRow, isEqual);
 
 const styles = StyleSheet.create({
   day: { minWidth: 32, alignItems: 'center' },
+  // Takes the row's gap back, since a mark may draw nothing.
+  mark: { marginLeft: -space.sm },
 });

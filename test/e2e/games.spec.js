@@ -260,3 +260,26 @@ test('a final score that the server refuses stays on the phone with the reason',
   await phone.tap('Try again');
   await expect.poll(game.read, SYNCED).toMatchObject({ state: 'final', score: { home: 4, away: 2 } });
 });
+
+test('a tap on Save goal in the instant after Close saves nothing', async ({ server, openPhone }) => {
+  const { owls, game } = await friendlyTonight(server);
+  const phone = await openPhone(owls.admin, `${game.path}/scoring`);
+  await phone.tap('Start game');
+  await phone.tap('Goal, Ice Owls');
+  await phone.tap('#11 Jules Roy', 'checkbox');
+  await phone.button('Save goal').click({ trial: true });
+  await phone.button('Save goal').evaluate(async (save) => {
+    const { x, y, width, height } = save.getBoundingClientRect();
+    const dialog = save.closest('[role="dialog"]');
+    await new Promise((onHidden) => {
+      new MutationObserver(onHidden).observe(dialog, { attributeFilter: ['aria-hidden'] });
+      dialog.querySelector('[aria-label="Close"]').click();
+    });
+    document.elementFromPoint(x + width / 2, y + height / 2).click();
+  });
+
+  await phone.tap(/^Shot, Ice Owls/);
+  const kinds = async () => (await eventsOnServer(server, game)).map(({ kind }) => kind);
+  await expect.poll(kinds, SYNCED).toContain('shot');
+  expect(await kinds()).not.toContain('goal');
+});

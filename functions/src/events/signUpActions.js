@@ -46,7 +46,7 @@ export const signUpActions = {
     schema: answerSchema,
     // Only an Out is likely to be news to anyone.
     reads: ({ eventId, teamId, spotId, state }) => [
-      ...itsEvent({ eventId, teamId: state === 'out' && teamId }),
+      ...itsEvent(state === 'out' ? { eventId, teamId } : { eventId }),
       `memberships/${spotId}`,
     ],
     async run(context, { eventId, spotId, state, note }) {

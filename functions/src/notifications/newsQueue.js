@@ -11,7 +11,7 @@ const RETRIES_PER_RUN = 200;
 
 // As JSON, since a key may hold nested lists, which Firestore does not store.
 const enqueue = ({ db, now }, batch, news) =>
-  batch.create(db.collection('newsQueue').doc(), { news: JSON.stringify(news), createdAt: now });
+  batch.set(db.collection('newsQueue').doc(), { news: JSON.stringify(news), createdAt: now });
 
 /** Stores what an action had to tell, so that its caller does not wait for recipients, push and mail. */
 export const queueNews = (context, outbox) =>

@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useViewChoice } from '../hooks/index.js';
+import { useSteadyCallback, useViewChoice } from '../hooks/index.js';
 import { formatAs } from '../libs/formatTime.js';
 import { WEEK, weeksAround } from '../libs/weeks.js';
 import { radius, size, space } from '../theme/index.js';
@@ -51,7 +51,9 @@ const DayCell = memo(function DayCell({ day, isToday, selected, teamColors = [],
 export function MonthGrid({ day, picked = day, today, colorsByDay = {}, onPick, onTurn = onPick }) {
   const { t } = useTranslation();
   const [turnedTo, turnTo] = useViewChoice(day, onTurn);
-  const [marked, pick] = useViewChoice(picked, onPick);
+  // The title turns first, and until the days follow they are another month's.
+  const isTurning = turnedTo !== day;
+  const pick = useSteadyCallback((tapped) => !isTurning && onPick(tapped));
   const month = inZone(turnedTo, 'utc').startOf('month');
   const title = formatAs('LLLL yyyy', turnedTo, 'utc');
   const holdsToday = (start) => start.hasSame(inZone(today, 'utc'), 'month');
@@ -73,7 +75,7 @@ export function MonthGrid({ day, picked = day, today, colorsByDay = {}, onPick, 
         key={shown}
         day={shown}
         isToday={shown === today}
-        selected={shown === marked}
+        selected={shown === picked}
         teamColors={colorsByDay[shown]}
         onPick={pick}
       />
@@ -118,7 +120,7 @@ export function MonthGrid({ day, picked = day, today, colorsByDay = {}, onPick, 
         ))}
       </View>
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <View role="radiogroup" aria-label={title} collapsable={false}>
+        <View role="radiogroup" aria-label={title} collapsable={false} style={isTurning && styles.stale}>
           {weeksAround(day).map((week, index) => (
             <View key={index} style={styles.line}>
               {week.map(renderDay)}
@@ -135,6 +137,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, paddingLeft: space.md },
   toToday: { minHeight: size.target, justifyContent: 'center', paddingHorizontal: space.sm },
+  stale: { opacity: 0.4 },
   weekday: { flex: 1, paddingVertical: space.xs },
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: size.target + 2 },
   tile: {

@@ -15,6 +15,7 @@ export const InTabContext = createContext(false);
 /**
  * What every screen stands in: safe areas, header, offline banner, and a `footer` pinned above the keyboard.
  * `glow` is one or two team colours. `syncsOffline` is for a screen that keeps changes until it can send them.
+ * A tab has no `title` or `actions` of its own.
  */
 export function ScreenFrame({ title, actions, glow = [brand.blue], footer, syncsOffline = false, children }) {
   const { t } = useTranslation();

@@ -30,6 +30,8 @@ function Scrim({ ref, title, onClose, children }) {
       style={[StyleSheet.absoluteFill, isHidden && styles.hidden]}
     >
       {children}
+      {/* Keeps a quick second tap from the buttons that can no longer be seen. */}
+      {isHidden && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { dayOf, inZone } from '@rinkday/domain';
 import { range } from 'es-toolkit/math';
 import { Info } from 'luxon';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MonthGrid, Sheet } from '@shared/components';
@@ -22,6 +22,7 @@ export function DaySheet({ title, value, isLongAgo = false, pick, close }) {
   const today = dayOf(useNow());
   const [shownDay, setShownDay] = useState(value ?? today);
   const [[unit, ...laterUnits], setUnitsToAsk] = useState(isLongAgo ? ['year', 'month'] : []);
+  const sheet = useRef(null);
 
   function narrow(number) {
     setShownDay(
@@ -33,7 +34,7 @@ export function DaySheet({ title, value, isLongAgo = false, pick, close }) {
   }
 
   return (
-    <Sheet title={title} onClose={close}>
+    <Sheet ref={sheet} title={title} onClose={close}>
       <View style={styles.room}>
         {unit ? (
           <OptionGrid
@@ -44,7 +45,13 @@ export function DaySheet({ title, value, isLongAgo = false, pick, close }) {
             onChange={narrow}
           />
         ) : (
-          <MonthGrid day={shownDay} picked={value} today={today} onPick={pick} onTurn={setShownDay} />
+          <MonthGrid
+            day={shownDay}
+            picked={value}
+            today={today}
+            onPick={(day) => sheet.current.close(() => pick(day))}
+            onTurn={setShownDay}
+          />
         )}
       </View>
     </Sheet>

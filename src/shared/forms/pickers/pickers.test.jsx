@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../test/app/renderScreen.jsx';
 import { DaySheet } from './DaySheet.jsx';
 import { TimeSheet } from './TimeSheet.jsx';
@@ -28,6 +28,18 @@ test.each([
 test('turning the month picks nothing until a day is tapped', async () => {
   const taps = ['Next month', 'Next month', 'Tuesday 29 February'];
   expect(await pickedWith(DaySheet, { value: '1999-12-31' }, ...taps)).toEqual(['2000-02-29']);
+});
+
+test('neither a day of the month being left nor a second day is picked', async () => {
+  const [pick, close] = [jest.fn(), jest.fn()];
+  await renderScreen(() => <DaySheet title="When" value="1999-12-31" pick={pick} close={close} />);
+  const tap = (name) => fireEvent.press(screen.getByLabelText(name, { includeHiddenElements: true }));
+  ['Next month', 'Monday 20 December'].forEach(tap);
+  await screen.findByLabelText('Monday 17 January');
+  ['Monday 17 January', 'Tuesday 18 January'].forEach(tap);
+
+  await waitFor(() => expect(close).toHaveBeenCalled());
+  expect(pick.mock.calls).toEqual([['2000-01-17']]);
 });
 
 test('a birth date is found by its year and month', async () => {

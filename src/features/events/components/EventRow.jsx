@@ -61,11 +61,9 @@ function AgendaRow({ row: { event: stored, team, isOnlyTeam, player, clashes }, 
   const asks =
     player && !hasBegun && takesAnswers(access, event, now) && answerOf(event, player.id) !== 'waiting';
   const title = joinFacts(player?.firstName, eventName(event, t));
-  const mark = Mark && hasBegun && event.gameId && (
-    <View style={styles.mark}>
-      <Mark gameId={event.gameId} teamId={event.teamId} />
-    </View>
-  );
+  const mark = Mark && hasBegun && event.gameId && <Mark gameId={event.gameId} teamId={event.teamId} />;
+  const standing = standingOf(event, player, t);
+  const tag = mark && standing ? <View style={styles.besideMark}>{standing}</View> : standing;
 
   return (
     <ListRow
@@ -82,7 +80,7 @@ function AgendaRow({ row: { event: stored, team, isOnlyTeam, player, clashes }, 
           {clashes && !hasBegun && <Text variant="label" tone="warning">{`\n${t('clash')}`}</Text>}
         </>
       }
-      trailing={asks ? null : standingOf(event, player, t)}
+      trailing={asks ? null : tag}
       actions={asks ? <AnswerPills event={event} spot={player} about={title} /> : mark}
       onPress={() => navigation.navigate('Event', { eventId: event.id })}
     />
@@ -98,5 +96,5 @@ export const EventRow = memo(AgendaRow, isEqual);
 const styles = StyleSheet.create({
   day: { minWidth: 32, alignItems: 'center' },
   // Takes the row's gap back, since a mark may draw nothing.
-  mark: { marginLeft: -space.sm },
+  besideMark: { marginRight: -space.sm },
 });

@@ -4,7 +4,7 @@ import { foundLeague, nameTeams } from '../../dev/builders/leagues.js';
 import { joinTeam } from '../../dev/builders/teams.js';
 import { findAccessFaults } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
-import { friendlyTonight, rowOf, setClock } from './support/rink.js';
+import { friendlyTonight, rowOf, setClock, startWithRosters } from './support/rink.js';
 
 const BANNER = 'Offline – changes will sync';
 const SYNCED = { timeout: 45_000 };
@@ -32,7 +32,7 @@ test('Acceptance 5, live goal: a power-play goal with two assists reaches scoreb
     `${game.path}/scoring`,
   );
   const fan = await openPhone(blades.admin, game.path);
-  await coach.tap('Start game');
+  await startWithRosters(coach);
   await coach.tap('Goal, Ice Owls');
   await coach.tap('Save goal');
   await expect(coach.text('1 – 0')).toBeVisible();
@@ -264,7 +264,7 @@ test('a final score that the server refuses stays on the phone with the reason',
 test('a tap on Save goal in the instant after Close saves nothing', async ({ server, openPhone }) => {
   const { owls, game } = await friendlyTonight(server);
   const phone = await openPhone(owls.admin, `${game.path}/scoring`);
-  await phone.tap('Start game');
+  await startWithRosters(phone);
   await phone.tap('Goal, Ice Owls');
   await phone.tap('#11 Jules Roy', 'checkbox');
   await phone.button('Save goal').click({ trial: true });

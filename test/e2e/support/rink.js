@@ -43,3 +43,11 @@ export async function setClock(phone, timeLeft) {
 
 /** A table's row, whose name is all of its cells. */
 export const rowOf = (phone, cells) => phone.role('row', cells);
+
+/** Starts the friendly once both rosters are there, as a scorer who looks them over would. */
+export async function startWithRosters(phone) {
+  await phone.role('checkbox', '#11 Jules Roy').waitFor();
+  await phone.tap(/^Away/, 'radio');
+  await phone.role('checkbox', '#8 Tom Reyes').waitFor();
+  await phone.tap('Start game');
+}

@@ -91,6 +91,7 @@ const mayOpenPlaces = ({ before, after }) =>
   mayHaveWaitlist(before) && OPENS_PLACES.some((field) => before[field] !== after[field]);
 
 const movesOwnGame = ({ before, after }) => after.gameId && !after.seasonId && before.start !== after.start;
+const mayBePlayed = (event, now) => event.result || event.start <= now;
 
 /** What follows the commit of `stageEvents`: the teams are told, unless `quietly`, and waitlists move up. */
 export async function settleEvents(context, changes, { quietly = false } = {}) {
@@ -99,7 +100,9 @@ export async function settleEvents(context, changes, { quietly = false } = {}) {
   await Promise.all(
     edits.filter(mayOpenPlaces).map(({ after }) => reviseSignUps(context, after.id, (event) => event)),
   );
-  const gameIds = edits.filter(movesOwnGame).map(({ after }) => after.gameId);
+  const gameIds = edits
+    .filter((edit) => movesOwnGame(edit) && mayBePlayed(edit.before, context.now))
+    .map(({ after }) => after.gameId);
   if (gameIds.length > 0) await context.announce('gamesMoved', { gameIds });
 }
 

@@ -1,8 +1,8 @@
-import { delay } from 'es-toolkit/promise';
 import { startTransition, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { afterPaint } from '../libs/afterPaint.js';
 import { space } from '../theme/index.js';
 import { AfterFirstFrame } from './AfterFirstFrame.jsx';
 import { IconButton } from './IconButton.jsx';
@@ -15,7 +15,7 @@ function Scrim({ ref, title, onClose, children }) {
     async close(next) {
       if (isHidden) return;
       setHidden(true);
-      await delay(0);
+      await afterPaint();
       startTransition(onClose);
       next?.();
     },

@@ -14,11 +14,14 @@ export function SubmitButton({ form, ...props }) {
   );
 }
 
+function LeaveGuard({ form }) {
+  useLeaveGuard(useFormState({ control: form.control }).isDirty, form.wasJustSaved);
+}
+
 /** A screen that is one form: its button is pinned, below any `status`, and leaving with changes asks first. */
 export function FormScreen({ form, submitLabel, status, children, ...frame }) {
   const { t } = useTranslation();
-  const { isDirty, errors } = useFormState({ control: form.control });
-  useLeaveGuard(isDirty, form.wasJustSaved);
+  const { errors } = useFormState({ control: form.control });
 
   const footer = (
     <>
@@ -30,8 +33,11 @@ export function FormScreen({ form, submitLabel, status, children, ...frame }) {
     </>
   );
   return (
-    <ScreenFrame footer={footer} {...frame}>
-      <ScrollBody>{children}</ScrollBody>
-    </ScreenFrame>
+    <>
+      <LeaveGuard form={form} />
+      <ScreenFrame footer={footer} {...frame}>
+        <ScrollBody>{children}</ScrollBody>
+      </ScreenFrame>
+    </>
   );
 }

@@ -1,5 +1,5 @@
-import { delay } from 'es-toolkit/promise';
 import { startTransition, useOptimistic } from 'react';
+import { afterPaint } from '../libs/afterPaint.js';
 import { useSteadyCallback } from './useSteadyCallback.js';
 
 /**
@@ -12,7 +12,7 @@ export function useViewChoice(value, onChange) {
     startTransition(async () => {
       show(choice);
       // A change of the route's params cannot be a transition, and would hold up the answer.
-      await delay(0);
+      await afterPaint();
       startTransition(() => onChange(choice));
     }),
   );

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { isOpenForScoring, isScorer, scorelineOf } from '@rinkday/domain';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/shallow';
 import { ListRow, RowGroup, Section } from '@shared/components';
@@ -51,15 +51,11 @@ function UnsyncedGame({ gameId }) {
   return <LiveGame game={{ ...game, ...scoreline }} note={t('sync.unsent', { count })} />;
 }
 
-/** For Home: the games being played, those that the user is about to score, and any with unsent scoring. */
-export function LiveGames() {
+const GamesNow = memo(function GamesNow({ unsyncedIds }) {
   const { t } = useTranslation('games');
   const { uid, access } = useSession();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const now = Date.parse(useNow());
-  // Home stays mounted beneath the scoring screen, and must not be drawn again at each tap there.
-  const isFocused = useIsFocused();
-  const unsyncedIds = useScoringStore(useShallow((store) => (isFocused ? unsyncedGameIds(store) : [])));
   const isDue = (game) =>
     game.state === 'scheduled' &&
     Math.abs(Date.parse(game.start) - now) < NEAR_MS &&
@@ -82,4 +78,12 @@ export function LiveGames() {
       ))}
     </Section>
   );
+});
+
+/** For Home: the games being played, those that the user is about to score, and any with unsent scoring. */
+export function LiveGames() {
+  // Home stays mounted beneath the scoring screen, and must not be drawn again at each tap there.
+  const isFocused = useIsFocused();
+  const unsyncedIds = useScoringStore(useShallow((store) => (isFocused ? unsyncedGameIds(store) : [])));
+  return <GamesNow unsyncedIds={unsyncedIds} />;
 }

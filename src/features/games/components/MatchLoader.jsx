@@ -1,11 +1,15 @@
-import { QueryScreen } from '@shared/components';
+import { QueryScreen, ScreenFrame, useIsPastFirstFrame } from '@shared/components';
 import { useMatch, useStoredMatch } from '../hooks/useMatch.js';
 
 const WithOwnEntries = ({ storedMatch, ...screen }) => (
   <QueryScreen query={useMatch(storedMatch)} {...screen} />
 );
 
-/** A QueryScreen for `children(match)`. It is two components, so that an entry runs none of the queries again. */
-export const MatchLoader = ({ gameId, ...screen }) => (
+// Apart from the above, so that an entry runs none of the queries again.
+const WithStoredMatch = ({ gameId, ...screen }) => (
   <WithOwnEntries storedMatch={useStoredMatch(gameId)} {...screen} />
 );
+
+/** A QueryScreen for `children(match)`. Its title answers the tap before the game is replayed. */
+export const MatchLoader = (props) =>
+  useIsPastFirstFrame() ? <WithStoredMatch {...props} /> : <ScreenFrame title={props.title} />;

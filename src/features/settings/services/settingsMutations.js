@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { delay } from 'es-toolkit/promise';
 import { doc, updateDoc } from 'firebase/firestore';
 import { useState } from 'react';
 import { usePatchUser } from '@features/family';
 import { confirmed, useAction } from '@shared/data';
 import { showError } from '@shared/feedback';
+import { afterPaint } from '@shared/libs/afterPaint.js';
 import { useServices } from '@shared/libs/services.js';
 import { useSession } from '@shared/session';
 
@@ -25,7 +25,7 @@ export function usePreference(...path) {
   const { mutate } = useMutation({
     async mutationFn(value) {
       // Every screen depends on the user, so the control moves before they are drawn again.
-      await delay(0);
+      await afterPaint();
       patchUser(path.reduceRight((inner, key) => ({ [key]: inner }), value));
       await confirmed(updateDoc(doc(db, 'users', uid), { [path.join('.')]: value }));
     },

@@ -10,7 +10,7 @@ import { useThreadList } from '../../hooks/useThreadList.js';
 import { useBlockedIds, useIsModerator } from '../../services/chatQueries.js';
 import { ThreadRow } from './components/ThreadRow.jsx';
 
-export function MessagesScreen({ navigation }) {
+function Threads({ navigation }) {
   const { t } = useTranslation('chat');
   const pages = useThreadList();
   const teammates = useTeammates(useSession().access.memberTeamIds);
@@ -41,7 +41,7 @@ export function MessagesScreen({ navigation }) {
   );
 
   return (
-    <ScreenFrame>
+    <>
       {isModerator && <ReportsNotice teamId={null} />}
       <QueryView query={pages} empty={empty}>
         {(threads) => (
@@ -56,9 +56,15 @@ export function MessagesScreen({ navigation }) {
           />
         )}
       </QueryView>
-    </ScreenFrame>
+    </>
   );
 }
+
+export const MessagesScreen = (props) => (
+  <ScreenFrame>
+    <Threads {...props} />
+  </ScreenFrame>
+);
 
 const styles = StyleSheet.create({
   blocked: { marginTop: space.md },

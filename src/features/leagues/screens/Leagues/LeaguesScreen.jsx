@@ -33,7 +33,7 @@ function LeagueOverview({ league }) {
   );
 }
 
-export function LeaguesScreen({ navigation }) {
+function MyLeagues({ navigation }) {
   const { t } = useTranslation('leagues');
   const create = () => navigation.navigate('NewLeague');
   const join = () => navigation.navigate('LeagueCode');
@@ -47,23 +47,27 @@ export function LeaguesScreen({ navigation }) {
     />
   );
   return (
-    <ScreenFrame glow={LEAGUE_GLOW}>
-      <QueryView query={useMyLeagues()} empty={empty}>
-        {(leagues) => (
-          <ScrollBody>
-            {sortBy(leagues, ['name']).map((league) => (
-              <LeagueOverview key={league.id} league={league} />
-            ))}
-            <RowGroup>
-              <ListRow icon="plus" title={t('create')} onPress={create} />
-              <ListRow icon="ticket-outline" title={t('join.withCode')} onPress={join} />
-            </RowGroup>
-          </ScrollBody>
-        )}
-      </QueryView>
-    </ScreenFrame>
+    <QueryView query={useMyLeagues()} empty={empty}>
+      {(leagues) => (
+        <ScrollBody>
+          {sortBy(leagues, ['name']).map((league) => (
+            <LeagueOverview key={league.id} league={league} />
+          ))}
+          <RowGroup>
+            <ListRow icon="plus" title={t('create')} onPress={create} />
+            <ListRow icon="ticket-outline" title={t('join.withCode')} onPress={join} />
+          </RowGroup>
+        </ScrollBody>
+      )}
+    </QueryView>
   );
 }
+
+export const LeaguesScreen = (props) => (
+  <ScreenFrame glow={LEAGUE_GLOW}>
+    <MyLeagues {...props} />
+  </ScreenFrame>
+);
 
 const styles = StyleSheet.create({
   league: { gap: space.md },

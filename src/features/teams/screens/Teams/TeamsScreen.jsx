@@ -8,7 +8,7 @@ import { NoTeams } from '../../components/NoTeams.jsx';
 import { useForChildren } from '../../hooks/useForChildren.js';
 import { useMyTeams } from '../../services/teamQueries.js';
 
-export function TeamsScreen({ navigation }) {
+function MyTeams({ navigation }) {
   const { t } = useTranslation('teams');
   const { uid, access } = useSession();
   const forChildren = useForChildren();
@@ -56,9 +56,11 @@ export function TeamsScreen({ navigation }) {
     );
   }
 
-  return (
-    <ScreenFrame>
-      <QueryView query={useMyTeams()}>{renderTeams}</QueryView>
-    </ScreenFrame>
-  );
+  return <QueryView query={useMyTeams()}>{renderTeams}</QueryView>;
 }
+
+export const TeamsScreen = (props) => (
+  <ScreenFrame>
+    <MyTeams {...props} />
+  </ScreenFrame>
+);

@@ -2,7 +2,7 @@ import { EVENT_TYPES, hasGame, inZone } from '@rinkday/domain';
 import { isEqual } from 'es-toolkit/predicate';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@shared/components';
+import { AfterFirstFrame, Notice } from '@shared/components';
 import { ChoiceField, DateField, FieldPair, TextField, TimeField } from '@shared/forms';
 import { spellDay } from '@features/events/utils/eventTime.js';
 import { OpponentFields } from './OpponentFields.jsx';
@@ -47,7 +47,11 @@ export function ScheduleFields({ form, event }) {
       {event?.opponentTeamId ? (
         <Notice text={t('form.agreed', { opponent: event.opponentName })} />
       ) : (
-        hasGame({ type }) && <OpponentFields form={form} />
+        hasGame({ type }) && (
+          <AfterFirstFrame>
+            <OpponentFields form={form} />
+          </AfterFirstFrame>
+        )
       )}
       <DateField {...field('day')} describe={spellDay} onPicked={followDay} />
       {(endDay || MAY_TAKE_DAYS.includes(type)) && (

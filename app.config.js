@@ -31,7 +31,7 @@ export default {
   name: 'Rinkday',
   slug: 'rinkday',
   scheme: 'rinkday',
-  version: '0.2.0',
+  version: '0.3.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

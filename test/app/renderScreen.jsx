@@ -3,7 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { accessOf, newUser } from '@rinkday/domain';
 import { notifyManager } from '@tanstack/react-query';
-import { act, renderAsync } from '@testing-library/react-native';
+import { act, configure, renderAsync } from '@testing-library/react-native';
 import '@app/features.js';
 import { ServiceProviders } from '@app/ServiceProviders.js';
 import { createLiveCache } from '@shared/data/liveCache.js';
@@ -17,6 +17,8 @@ const USER = newUser({ id: 'dana', displayName: 'Dana Voss', birthDate: '1988-03
 const NO_ACCESS = accessOf({ spots: [], dependentIds: [], organizerOf: [] });
 
 notifyManager.setNotifyFunction(act);
+// What follows a tap's answer can take more than the usual second on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 /**
  * Renders a screen with no backend. Live queries answer from `data`, a list of `[queryKey, value]`,

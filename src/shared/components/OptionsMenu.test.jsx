@@ -13,6 +13,8 @@ test('a menu is gone before its option runs, and a double tap runs it once', asy
   expect(onPress).not.toHaveBeenCalled();
   fireEvent.press(option);
 
-  await waitFor(() => expect(screen.queryByText('Remind', { includeHiddenElements: true })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Remind', { includeHiddenElements: true })).not.toBeOnTheScreen(),
+  );
   expect(onPress).toHaveBeenCalledTimes(1);
 });

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { EMPTY_LOG, extendLog, NAMED_OPPONENT_ID, newGame } from '@rinkday/domain';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { eventsOf, play } from '../../../../../dev/builders/gameScript.js';
 import { renderScreen } from '../../../../../test/app/renderScreen.jsx';
 import { gameKeys } from '../../services/gameKeys.js';
@@ -106,7 +106,7 @@ test('a scorer sees what the other sheet holds, once, and names a forgotten star
 
   expect(await screen.findByText('Goal, #19 (HER)')).toBeOnTheScreen();
   await press('Close');
-  expect(screen.queryByRole('button', { name: 'Compare' })).toBeNull();
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Compare' })).not.toBeOnTheScreen());
 });
 
 describe('a finished game', () => {

@@ -1,5 +1,5 @@
 import { Refusal } from '@rinkday/domain';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createClip } from '@features/clips/services/clipApi.js';
 import { pickVideo } from '@shared/libs/pickMedia.js';
 import { uploadPicked } from '@shared/libs/uploadPicked.js';
@@ -22,8 +22,10 @@ const Form = () => (
 
 const press = async (name, role = 'button') => userEvent.press(await screen.findByRole(role, { name }));
 
+const videoAt = (uri) => ({ uri, name: uri, mimeType: 'video/mp4', size: 900, durationSec: 9 });
+
 async function pick(rowName, uri) {
-  pickVideo.mockResolvedValueOnce({ uri, name: uri, mimeType: 'video/mp4', size: 900, durationSec: 9 });
+  pickVideo.mockResolvedValueOnce(videoAt(uri));
   await press(rowName);
   await screen.findByText(uri);
 }
@@ -60,6 +62,17 @@ test('a second try with another video takes the first one back', async () => {
   await screen.findByText('Clip added');
   expect(callServer.mock.calls).toEqual([['clips.remove', { clipId }]]);
   expect(media.remove).toHaveBeenCalledWith('key of goal.mp4');
+  expect(createClip.mock.lastCall[2].storageKey).toBe('key of save.mp4');
+});
+
+test('a tap on Upload waits for a video that is still being read', async () => {
+  await failOnce();
+  let finishReading;
+  pickVideo.mockReturnValueOnce(new Promise((resolve) => (finishReading = resolve)));
+  await press(/^goal\.mp4/);
+  await press('Try again');
+  await act(async () => finishReading(videoAt('save.mp4')));
+  await screen.findByText('Clip added');
   expect(createClip.mock.lastCall[2].storageKey).toBe('key of save.mp4');
 });
 

@@ -14,14 +14,14 @@ export function VideoField({ form, name }) {
   const { t } = useTranslation('clips');
   const { files } = useServices();
   const { value: video, onChange, error } = useField(form, name);
-  const picking = useMutation({
-    async mutationFn() {
-      const picked = await pickVideo(files);
-      if (!picked) return;
-      requireClipFits(picked);
-      onChange(picked);
-    },
-  });
+
+  async function pick() {
+    const picked = await pickVideo(files);
+    if (!picked) return;
+    requireClipFits(picked);
+    onChange(picked);
+  }
+  const picking = useMutation({ mutationFn: () => form.waitFor(pick()) });
 
   return (
     <FieldShell

@@ -55,7 +55,7 @@ test('Acceptance 4, calendar sync: the event is in the phone calendar once, and 
   });
   await phone.tap(/Add to phone calendar/);
   await phone.tap('Open settings');
-  expect(await phone.standIns()).toMatchObject({ settingsOpened: 1 });
+  await expect.poll(phone.standIns).toMatchObject({ settingsOpened: 1 });
   expect(await calendarOf(phone)).toEqual([]);
 
   await phone.setStandIns({ deniedPermissions: [] });

@@ -48,8 +48,7 @@ test('a second guardian joins by the shared link, and hands the profile over', a
   const parent = await server.signUp();
   const child = await addChild(parent, { birthDate: bornYearsAgo(17) });
   const first = await openPhone(parent, `/family/${child.id}`);
-  await Promise.all([first.page.waitForEvent('download'), first.tap(/^Invite a second guardian/)]);
-  const [{ content }] = (await first.standIns()).shared;
+  const { content } = await first.share(/^Invite a second guardian/);
 
   const second = await openPhone(
     await server.signUp({ displayName: 'Minh Tran' }),

@@ -40,8 +40,7 @@ test('Acceptance 11, finances: a charge of 20.00 is paid, and the balance rises 
   await member.tap('Pay €20.00');
   const payload = `BCD\n002\n1\nSCT\n\nIce Owls e.V.\n${GERMAN_IBAN}\nEUR20.00\n\n\nOWL 1001 Ice time`;
   expect(await codeOn(member)).toBe(payload);
-  await Promise.all([member.page.waitForEvent('download'), member.tap('Share code')]);
-  const [{ content }] = (await member.standIns()).shared;
+  const { content } = await member.share('Share code');
   expect(await readQrCode({ screenshot: () => Buffer.from(content, 'base64') })).toBe(payload);
   await member.tap("I've paid");
   await expect(member.button(/Ice time.*Unconfirmed/)).toBeVisible();
@@ -99,7 +98,8 @@ test('a parent on a German phone pays each team in its own currency and its own 
   await phone.page.evaluate(() => void (globalThis.open = (url) => (globalThis.openedUrl = url)));
   await phone.tap('Card', 'radio');
   await phone.tap('Open payment page');
-  expect(await phone.page.evaluate(() => globalThis.openedUrl)).toBe('https://paypal.me/NAME/25.00CAD');
+  const openedUrl = () => phone.page.evaluate(() => globalThis.openedUrl);
+  await expect.poll(openedUrl).toBe('https://paypal.me/NAME/25.00CAD');
   await phone.tap('Back');
 
   await phone.tap('Pay 1.000 ¥');

@@ -227,8 +227,7 @@ test('a finished game is corrected, shows by whom, and prints as a scoresheet', 
   for (const text of ['Power play · Unassisted', 'Corrected by Dana Voss', 'Added by Dana Voss'])
     await expect(phone.text(text)).toBeVisible();
   await phone.tap('More options');
-  await phone.tap('Print or share the scoresheet');
-  const [{ content }] = (await phone.standIns()).shared;
+  const { content } = await phone.share('Print or share the scoresheet');
   expect(content).toContain('<td>7:12</td><td>#27</td><td></td><td>Power play</td>');
 });
 

@@ -140,11 +140,9 @@ test("an invited team's admin enters it, and then reads the league's news on Hom
   await expect(organizer.role('heading', 'Playoff dates are set')).toBeVisible();
 
   await organizer.open(`/leagues/${league.id}/teams`);
-  await organizer.tap(/^Invite a team/);
-  const sharedLink = async () => /\/league-invite\/\w+/.exec(JSON.stringify(await organizer.standIns()))?.[0];
-  await expect.poll(sharedLink).toBeDefined();
+  const { content } = await organizer.share(/^Invite a team/);
 
-  const admin = await openPhone(owls.admin, await sharedLink());
+  const admin = await openPhone(owls.admin, /\/league-invite\/\w+/.exec(content)[0]);
   await admin.tap('Enter team');
   await expect(admin.role('heading', 'No season yet')).toBeVisible();
   await admin.tap('Back');

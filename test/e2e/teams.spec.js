@@ -149,7 +149,7 @@ test('an invite goes to the share sheet, and can be revoked', async ({ server, o
   await phone.tap('Invite');
   await phone.tap('WhatsApp', 'radio');
   await phone.type('Phone number', '416 555 0123');
-  await phone.tap('Share invite');
+  await phone.share('Share invite');
   await phone.tap('More options');
   expect((await phone.standIns()).shared).toMatchObject([
     { content: expect.stringMatching(/Join Ice Owls.*\/invite\/\w{8}/) },

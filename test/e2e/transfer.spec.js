@@ -12,12 +12,6 @@ const upload = (phone, name, content) =>
     buffer: Buffer.from(content),
   });
 
-async function share(phone, row) {
-  await phone.setStandIns({ shared: [] });
-  await Promise.all([phone.page.waitForEvent('download'), phone.tap(row)]);
-  return (await phone.standIns()).shared[0];
-}
-
 test('a team moves in: 20 players from a workbook, their invites, and 30 games', async ({
   server,
   openPhone,
@@ -102,7 +96,7 @@ test('an exported roster comes back unchanged, and Settings has all of my data',
   const team = await foundTeam(await server.signUp());
   await addSpot(team, { typedName: '=1+1' });
   const phone = await openPhone(team.admin, `/teams/${team.id}/export`);
-  const { name, content } = await share(phone, /^Roster/);
+  const { name, content } = await phone.share(/^Roster/);
   expect(content).toContain('"\'=1+1"');
 
   await phone.open(`/teams/${team.id}/import-roster`);
@@ -110,6 +104,6 @@ test('an exported roster comes back unchanged, and Settings has all of my data',
   await expect(phone.text(/there is nothing to import/)).toBeVisible();
 
   await phone.open('/settings');
-  const data = await share(phone, /^Download my data/);
+  const data = await phone.share(/^Download my data/);
   expect(JSON.parse(data.content).profile.email).toBe(team.admin.email);
 });

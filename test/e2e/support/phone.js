@@ -48,6 +48,12 @@ export function phoneOf(page) {
       await chooser.setFiles(file);
     },
 
+    /** Taps a button, and waits for what it hands to the share sheet. */
+    async share(buttonName) {
+      await Promise.all([page.waitForEvent('download'), phone.tap(buttonName)]);
+      return page.evaluate(() => globalThis.standIns.shared.at(-1));
+    },
+
     async signIn({ email }) {
       await phone.tap('Sign in');
       await phone.type('E-mail', email);

@@ -32,12 +32,12 @@ function replayOf(game, stored, queued = []) {
 
 function useBench(game, side) {
   const team = useGameTeam(game, side);
-  const { data: roster } = useRoster(realTeamIdOn(game, side));
+  const { data: roster, isLoading: isRosterLoading } = useRoster(realTeamIdOn(game, side));
   const teamId = game && teamIdOn(game, side);
-  return useMemo(() => ({ side, teamId, team, roster }), [side, teamId, team, roster]);
+  return useMemo(() => ({ side, teamId, team, roster, isRosterLoading }), [side, teamId, team, roster, isRosterLoading]);
 }
 
-/** What the server has of a match. Each side's bench is `{ side, teamId, team, roster }`. */
+/** What the server has of a match. Each side's bench is `{ side, teamId, team, roster, isRosterLoading }`. */
 export function useStoredMatch(gameId) {
   const gameQuery = useGame(gameId);
   const storedQuery = useLiveQuery(logQuery(gameId));

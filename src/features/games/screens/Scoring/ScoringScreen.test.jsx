@@ -1,6 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { EMPTY_LOG, extendLog, NAMED_OPPONENT_ID, newGame } from '@rinkday/domain';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { useQueryClient } from '@tanstack/react-query';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { eventQueries } from '@features/events';
+import { teamKeys } from '@features/teams/services/teamKeys.js';
+import { useConnection } from '@shared/data/connection.js';
+import { afterPaint } from '@shared/libs/afterPaint.js';
 import { eventsOf, play } from '../../../../../dev/builders/gameScript.js';
 import { renderScreen } from '../../../../../test/app/renderScreen.jsx';
 import { gameKeys } from '../../services/gameKeys.js';
@@ -20,6 +25,13 @@ const GAME = newGame({
   timeZone: 'UTC',
 });
 
+const spotOf = (jersey, name) => ({ jersey, name, position: 'F', plays: true, roles: ['player'], status: 'active' });
+const ROSTER = [
+  teamKeys.roster('owls', true),
+  { id: 'owls', spots: { jules: spotOf(11, 'Jules Roy'), ben: spotOf(27, 'Ben Okafor') } },
+];
+const LINEUP = [eventQueries.ofGame('owls', GAME.id).queryKey, [{ lineup: { 'F1-C': 'jules' }, answers: {} }]];
+
 const press = async (name, role = 'button') => userEvent.press(await screen.findByRole(role, { name }));
 
 /** Each script is a sheet of its own, and the first one counts. */
@@ -31,7 +43,7 @@ const logOf = (...scripts) =>
     ),
   );
 
-async function openAs(role, fields, { log = null, Screen = ScoringScreen } = {}) {
+async function openAs(role, fields, { log = null, Screen = ScoringScreen, loaded = [ROSTER, LINEUP] } = {}) {
   await AsyncStorage.clear();
   await createScoringQueue({ uid: 'dana' }).open();
   await renderScreen(Screen, {
@@ -39,6 +51,7 @@ async function openAs(role, fields, { log = null, Screen = ScoringScreen } = {})
     data: [
       [gameKeys.game(GAME.id), { ...GAME, ...fields }],
       [gameKeys.log(GAME.id), log],
+      ...loaded,
     ],
     access: { teams: { owls: { level: 'member', roles: [role] } } },
   });
@@ -107,6 +120,44 @@ test('a scorer sees what the other sheet holds, once, and names a forgotten star
   expect(await screen.findByText('Goal, #19 (HER)')).toBeOnTheScreen();
   await press('Close');
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Compare' })).not.toBeOnTheScreen());
+});
+
+describe('before the roster and the lineup have loaded', () => {
+  const startButton = () => screen.queryByRole('button', { name: 'Start game' });
+  afterEach(() => act(() => useConnection.setState({ hasNetwork: true })));
+
+  test('the game waits for both, and starts with those in the lineup', async () => {
+    const onClient = jest.fn();
+    function Screen(props) {
+      onClient(useQueryClient());
+      return <ScoringScreen {...props} />;
+    }
+    await openAs('coach', {}, { Screen, loaded: [] });
+    await screen.findByText('Before the game');
+    const [client] = onClient.mock.lastCall;
+    for (const arrival of [ROSTER, LINEUP]) {
+      expect(startButton()).not.toBeOnTheScreen();
+      client.setQueryData(...arrival);
+      await act(afterPaint);
+    }
+    await userEvent.press(startButton());
+    await screen.findByText('0 – 0');
+    expect(recorded()[0]).toMatchObject({ kind: 'dressed', teamId: 'owls', playerIds: ['jules'] });
+  });
+
+  test('a weak signal does not keep the game from starting', async () => {
+    await openAs('coach', {}, { loaded: [] });
+    expect(await screen.findByText(/^The roster isn't on this phone yet/)).toBeOnTheScreen();
+    await press('Start game');
+    expect(await screen.findByText('0 – 0')).toBeOnTheScreen();
+  });
+
+  test('with no signal there is no wait', async () => {
+    useConnection.setState({ hasNetwork: false });
+    await openAs('coach', {}, { loaded: [] });
+    await screen.findByText('Before the game');
+    expect(startButton()).toBeOnTheScreen();
+  });
 });
 
 describe('a finished game', () => {

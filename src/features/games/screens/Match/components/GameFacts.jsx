@@ -14,7 +14,7 @@ export function GameFacts({ match: { game, summary } }) {
   const navigation = useNavigation();
   const { start, timeZone } = game;
   const isAhead = game.state === 'scheduled' && summary.state === 'scheduled';
-  const event = useTeamEvent(
+  const { event } = useTeamEvent(
     game.id,
     game.teamIds.find((teamId) => isAhead && isMember(access, teamId)),
   );

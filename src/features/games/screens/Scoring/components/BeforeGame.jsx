@@ -7,6 +7,7 @@ import { JerseyGrid } from '@features/games/components/entry/JerseyGrid.jsx';
 import { describeRules } from '@features/games/components/rules/GameRulesField.jsx';
 import { glowOf } from '@features/games/components/Scoreboard.jsx';
 import { SyncNotices } from '@features/games/components/SyncNotices.jsx';
+import { useBriefWait } from '@features/games/hooks/useBriefWait.js';
 import { useExpectedPlayers } from '@features/games/hooks/useExpectedPlayers.js';
 import { useRecorder } from '@features/games/hooks/useRecorder.js';
 import { playerLabel, playerOf } from '@features/games/utils/players.js';
@@ -22,6 +23,7 @@ import {
   Section,
   Segments,
   Sheet,
+  Spinner,
   Text,
 } from '@shared/components';
 import { useNow } from '@shared/hooks';
@@ -45,6 +47,7 @@ export function BeforeGame({ match }) {
     home: useExpectedPlayers(game.id, benches.home),
     away: useExpectedPlayers(game.id, benches.away),
   };
+  const isWaiting = useBriefWait(SIDES.some((each) => expected[each].isLoading));
   const [chosen, setChosen] = useState({});
   const [agreedRules, setAgreedRules] = useState(null);
   const [side, setSide] = useState('home');
@@ -74,6 +77,15 @@ export function BeforeGame({ match }) {
       { kind: 'gameStart', rules },
     ]);
 
+  const frame = { title: t('setUp.title'), glow: glowOf(benches), syncsOffline: true };
+  if (isWaiting) {
+    return (
+      <ScreenFrame {...frame}>
+        <Spinner />
+      </ScreenFrame>
+    );
+  }
+
   const footer = overfull ? (
     <Notice
       tone="danger"
@@ -84,7 +96,7 @@ export function BeforeGame({ match }) {
   );
 
   return (
-    <ScreenFrame title={t('setUp.title')} glow={glowOf(benches)} footer={footer} syncsOffline>
+    <ScreenFrame {...frame} footer={footer}>
       <ScrollBody>
         <SyncNotices match={match} />
         {isEarly && (

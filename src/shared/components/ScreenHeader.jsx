@@ -7,7 +7,7 @@ import { IconButton } from './IconButton.jsx';
 import { Text } from './Text.jsx';
 
 // The longest title that each size can show whole on a small phone.
-const LONGEST = { title: 22, heading: 40, label: Infinity };
+const LONGEST = { title: 20, heading: 40, label: Infinity };
 
 function Title({ children }) {
   const variant = findKey(LONGEST, (length) => children.length <= length);

@@ -15,5 +15,10 @@ export function useExpectedPlayers(gameId, { teamId, roster, isRosterLoading }) 
 
   const goalie =
     expected.find(({ id }) => id === event?.lineup?.[STARTING_GOALIE_SLOT]) ?? expected.find(isGoalie);
-  return { source, playerIds: expected.map(({ id }) => id), goalieId: goalie?.id ?? null, isLoading: isLoading || isRosterLoading };
+  return {
+    source,
+    playerIds: expected.map(({ id }) => id),
+    goalieId: goalie?.id ?? null,
+    isLoading: isLoading || isRosterLoading,
+  };
 }

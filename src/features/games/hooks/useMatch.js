@@ -34,7 +34,10 @@ function useBench(game, side) {
   const team = useGameTeam(game, side);
   const { data: roster, isLoading: isRosterLoading } = useRoster(realTeamIdOn(game, side));
   const teamId = game && teamIdOn(game, side);
-  return useMemo(() => ({ side, teamId, team, roster, isRosterLoading }), [side, teamId, team, roster, isRosterLoading]);
+  return useMemo(
+    () => ({ side, teamId, team, roster, isRosterLoading }),
+    [side, teamId, team, roster, isRosterLoading],
+  );
 }
 
 /** What the server has of a match. Each side's bench is `{ side, teamId, team, roster, isRosterLoading }`. */

@@ -25,12 +25,22 @@ const GAME = newGame({
   timeZone: 'UTC',
 });
 
-const spotOf = (jersey, name) => ({ jersey, name, position: 'F', plays: true, roles: ['player'], status: 'active' });
+const spotOf = (jersey, name) => ({
+  jersey,
+  name,
+  position: 'F',
+  plays: true,
+  roles: ['player'],
+  status: 'active',
+});
 const ROSTER = [
   teamKeys.roster('owls', true),
   { id: 'owls', spots: { jules: spotOf(11, 'Jules Roy'), ben: spotOf(27, 'Ben Okafor') } },
 ];
-const LINEUP = [eventQueries.ofGame('owls', GAME.id).queryKey, [{ lineup: { 'F1-C': 'jules' }, answers: {} }]];
+const LINEUP = [
+  eventQueries.ofGame('owls', GAME.id).queryKey,
+  [{ lineup: { 'F1-C': 'jules' }, answers: {} }],
+];
 
 const press = async (name, role = 'button') => userEvent.press(await screen.findByRole(role, { name }));
 
@@ -48,11 +58,7 @@ async function openAs(role, fields, { log = null, Screen = ScoringScreen, loaded
   await createScoringQueue({ uid: 'dana' }).open();
   await renderScreen(Screen, {
     params: { gameId: GAME.id },
-    data: [
-      [gameKeys.game(GAME.id), { ...GAME, ...fields }],
-      [gameKeys.log(GAME.id), log],
-      ...loaded,
-    ],
+    data: [[gameKeys.game(GAME.id), { ...GAME, ...fields }], [gameKeys.log(GAME.id), log], ...loaded],
     access: { teams: { owls: { level: 'member', roles: [role] } } },
   });
 }

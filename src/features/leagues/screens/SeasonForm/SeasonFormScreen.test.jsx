@@ -43,6 +43,23 @@ test('stages in a wrong order are named, and once mended are sent with the ice o
   ]);
 });
 
+test('stages keep their types and settings as others are added and removed', async () => {
+  const { callServer } = await open();
+  await userEvent.press(screen.getAllByRole('radio', { name: 'Groups' })[1]);
+  expect(screen.getByLabelText('Teams that qualify')).toHaveDisplayValue('');
+  await userEvent.paste(screen.getAllByLabelText('Rounds')[1], '3');
+  for (const name of ['Add a stage', 'Remove stage 1', 'Add a stage'])
+    await userEvent.press(screen.getByRole('button', { name }));
+  expect(screen.getAllByRole('radio', { name: 'Groups' })[0]).toBeChecked();
+  expect(screen.getAllByRole('radio', { name: 'Playoffs' })[2]).toBeChecked();
+  await submit();
+  expect(callServer.mock.calls[0][1].stages).toMatchObject([
+    { type: 'groups', rounds: 3 },
+    { type: 'regular', rounds: 2 },
+    { type: 'playoffs', teamCount: 4 },
+  ]);
+});
+
 test('too many games are refused before anything is sent', async () => {
   const { callServer } = await open();
   await userEvent.paste(screen.getByLabelText('Rounds'), '16');

@@ -109,12 +109,7 @@ export function StagesField({ form, lockedCount }) {
             <ListRow icon="lock-outline" title={t(`stage.${type}`)} subtitle={t('stages.published')} />
           </RowGroup>
         ) : (
-          <StageCard
-            key={id}
-            form={form}
-            index={index}
-            onRemove={fields.length > 1 && remove}
-          />
+          <StageCard key={id} form={form} index={index} onRemove={fields.length > 1 && remove} />
         ),
       )}
       {hasRoom && (

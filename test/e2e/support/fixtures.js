@@ -44,7 +44,7 @@ export const test = base.extend({
       });
       await context.addInitScript((controls) => (globalThis.standIns = controls), standIns);
       const phone = phoneOf(await context.newPage());
-      if (!isMetered) recoverDroppedChanges(phone.page);
+      if (!isMetered) await recoverDroppedChanges(phone.page);
       await phone.page.goto(path);
       if (person) await phone.signIn(person);
       return phone;

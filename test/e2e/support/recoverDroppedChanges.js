@@ -1,4 +1,5 @@
 import { debounce, noop } from 'es-toolkit';
+import { mendListenStream } from './mendListenStream.js';
 
 const STALLED_MS = 5000;
 
@@ -6,9 +7,11 @@ const STALLED_MS = 5000;
  * The emulator can drop a change that is written while any listener of the page is being attached.
  * So a page whose stream has gone quiet reconnects, and is sent the current state.
  */
-export function recoverDroppedChanges(page) {
+export async function recoverDroppedChanges(page) {
   const reconnectSoon = debounce(() => page.evaluate(() => globalThis.reconnect()).catch(noop), STALLED_MS);
-  page.on('response', (response) => response.url().includes('/Listen/channel') && reconnectSoon());
+  // Counted from an answer, not a request, or a slow emulator would be cut off again and again.
+  await page.exposeFunction('noteEmulatorAnswer', reconnectSoon);
+  await page.addInitScript(mendListenStream);
   page.on(
     'requestfailed',
     (request) => request.failure().errorText !== 'net::ERR_ABORTED' && reconnectSoon.cancel(),
